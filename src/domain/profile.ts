@@ -1,0 +1,31 @@
+import type { Row } from './row';
+
+/** The only titles besides "Arabulucu" that a mediator's papers may carry (6325 md. 10). */
+export const MEDIATOR_TITLES = ['Av.', 'Dr.', 'Doç. Dr.', 'Prof. Dr.'] as const;
+export type MediatorTitle = (typeof MEDIATOR_TITLES)[number];
+
+/** The mediator's own details, printed on documents. */
+export interface Profile extends Row {
+  /** Without titles. */
+  name: string;
+  titles: MediatorTitle[];
+  registryNo: string;
+  idNumber: string;
+  /** Where the mediator works: the place of drawing up, and the court that annotates an agreement. */
+  city: string;
+  address: string;
+  phone: string;
+  email: string;
+  bank: string;
+  iban: string;
+  publicServant: boolean;
+}
+
+export function isProfileComplete({ name, registryNo }: Profile): boolean {
+  return name !== '' && registryNo !== '';
+}
+
+/** `Av. Dr. Selin Timsal` */
+export function mediatorName({ titles, name }: Pick<Profile, 'titles' | 'name'>): string {
+  return [...titles, name].join(' ');
+}

@@ -1,0 +1,60 @@
+import type { Day } from './day';
+import type { Kurus } from './money';
+
+export const CURRENCIES = ['TRY', 'USD', 'EUR', 'GBP'] as const;
+export type Currency = (typeof CURRENCIES)[number];
+
+export interface Fraction {
+  numerator: number;
+  denominator: number;
+}
+
+export interface Instalment {
+  day: Day;
+  amount: Kurus;
+}
+
+export interface Parcel {
+  province: string;
+  district: string;
+  neighbourhood: string;
+  /** Ada. Some village parcels have none. */
+  block: string;
+  parcel: string;
+  /** Nitelik, such as arsa or mesken. */
+  nature: string;
+  areaM2: number | null;
+  share: Fraction | null;
+  /** For a flat: blok, bağımsız bölüm number and arsa payı. */
+  building: string;
+  unit: string;
+  landShare: Fraction | null;
+}
+
+/** A value that fits in a sentence or in one cell of an item list. */
+export type SimpleValue =
+  | { kind: 'text'; text: string }
+  | { kind: 'choice'; option: string }
+  | { kind: 'count'; count: number }
+  | { kind: 'decimal'; decimal: number }
+  | { kind: 'percent'; basisPoints: number }
+  | { kind: 'date'; day: Day }
+  | { kind: 'money'; amount: Kurus; currency: Currency }
+  | { kind: 'share'; share: Fraction }
+  | { kind: 'iban'; iban: string; bank: string; holder: string }
+  | { kind: 'party'; partyIds: string[] };
+
+/** One row of an item list, by column key. */
+export type Item = Partial<Record<string, SimpleValue>>;
+
+/** What the mediator puts in a placeholder. */
+export type Value =
+  | SimpleValue
+  | { kind: 'plan'; instalments: Instalment[]; currency: Currency }
+  | { kind: 'parcel'; parcels: Parcel[] }
+  | { kind: 'items'; items: Item[] };
+
+export type ValueKind = Value['kind'];
+
+/** A document's values, by placeholder key. */
+export type Values = Partial<Record<string, Value>>;
