@@ -7,12 +7,37 @@ export interface DocumentBody {
 
 export type Block = Paragraph | Table | PageBreak;
 
-export interface Run {
+/** A4, with the 2.5 cm margins of a court document. */
+export const PAGE = { width: 595.28, height: 841.89, margin: 70.875 };
+
+/** The size of a run that states none. */
+export const BODY_TEXT_SIZE = 12;
+
+export interface Run extends ImportedLook {
   text: string;
   bold?: boolean;
   italic?: boolean;
   underline?: boolean;
   size?: number;
+}
+
+/** What only a file from another editor holds. It is shown and printed, but the UDF writer leaves it out. */
+interface ImportedLook {
+  strikethrough?: boolean;
+  script?: 'sub' | 'super';
+  /** `#rrggbb` */
+  colour?: string;
+  /** `#rrggbb` */
+  highlight?: string;
+  /** Drawn in place of the run, whose text is then empty. */
+  picture?: Picture;
+}
+
+export interface Picture {
+  /** A `data:` address of a PNG or JPEG. */
+  uri: string;
+  width: number;
+  height: number;
 }
 
 export type Alignment = 'left' | 'center' | 'right' | 'justify';
@@ -31,6 +56,8 @@ export interface Paragraph {
 
 export interface Cell {
   blocks: Block[];
+  /** In place of its column's width, on every cell of an imported row that has merged cells. */
+  width?: number;
 }
 
 export interface Table {
