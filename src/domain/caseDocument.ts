@@ -19,6 +19,8 @@ export interface CaseDocument extends FileRow {
   outcome: Outcome | null;
   /** The party or representative that an invitation letter goes to. */
   addressee: { id: string; name: string } | null;
+  /** The clause sets that the draft has been seeded from, so that a clause deleted since does not come back. */
+  seededSets: string[];
   createdAt: Instant;
 }
 

@@ -11,6 +11,8 @@ export interface DraftClause extends FileRow {
   text: string;
   /** The bundled clause that it came from, such as `eviction.vacate`; null for the mediator's own. */
   originKey: string | null;
+  /** The mediator added it against its template's conditions, so it shows whatever they say. */
+  pinned: boolean;
 }
 
 /** One value of a draft, shared by all its clauses. */

@@ -17,6 +17,8 @@ interface PlaceholderBase {
   hint?: string;
   /** Another placeholder, whose value this one has until the mediator sets it. */
   defaultFrom?: string;
+  /** The app works it out from the file and the draft, and the mediator is never asked for it. */
+  computed?: true;
 }
 
 export type Placeholder = PlaceholderBase &
@@ -27,6 +29,7 @@ export type Placeholder = PlaceholderBase &
     | { kind: 'choice'; options: readonly string[]; initial?: string }
     /** Starts as the file's parties that have one of these capacities. */
     | { kind: 'party'; capacities?: readonly Capacity[] }
+    /** One parcel prints as a phrase that stands before "taşınmaz"; `several` print as a numbered table. */
     | { kind: 'parcel'; several?: true }
     /** A list with a money column keyed `amount` has a total. */
     | { kind: 'items'; columns: readonly Column[] }
@@ -42,13 +45,16 @@ export type Condition = { key: string; is: readonly string[] } | { key: string; 
  * - `<subTopic>Terms`: when and where it is paid, as a phrase that stands before the verb. That is "en geç
  *   (date) tarihine kadar (IBAN) hesabına", or a reference to the lump sum or instalment clause that covers it.
  *
- * A list in `amounts` with `payer` and `payee` columns is one debt a row. It has an `iban` column too, and its
- * clause uses `<subTopic>DueDate` alone.
+ * A list in `amounts` with `payer` and `payee` columns is one debt a row. It has an optional `iban` column too,
+ * to which `<subTopic>Terms` then points.
  */
 export interface Payment {
+  /** Stands for `<subTopic>` in the implied keys. Only a sub-topic's second debt needs one. */
+  key?: string;
   /** What the debt is called in labels and in the list of what a total is made of: `depozito iadesi`. */
   debt: string;
   amounts: readonly string[];
+  /** Each counts only while a clause of the agreement prints or asks it. */
   deductions?: readonly string[];
   /** The party placeholders that payer and payee start as. Left out where either side may owe. */
   payer?: string;
@@ -63,6 +69,7 @@ export interface ClauseTemplate {
    * - `{{evictionDate}}` prints a value. No suffix may hang on it, since vowel harmony would break.
    * - `{{tenant|kiracıya|kiracılara}}` picks a form by how many parties, parcels or rows the value holds.
    * - `{{arrearsItems.total}}` prints a list's total.
+   * - `{{trader.titled}}` prints each party after its capacity in the file: `satıcı A ve ithalatçı B`.
    * - `[[ ve {{employmentEndDate}} tarihinde sona ermiş]]` is left out while a placeholder in it is empty.
    * - A line feed starts a paragraph. An item list or a plan stands alone on its line and prints as a table.
    */
@@ -72,6 +79,8 @@ export interface ClauseTemplate {
   /** The clause is in the agreement only while all of these hold. */
   when?: readonly Condition[];
   pay?: Payment;
+  /** It transfers land or creates a right on it, which makes the court's annotation compulsory. */
+  conveysLand?: true;
   /** Placeholders asked beside the clause and not printed in it: inputs of checks, and choices between clauses. */
   asks?: readonly string[];
   /** Clauses of different sub-topics with one `subject` say the same thing, so only the first is seeded. */
