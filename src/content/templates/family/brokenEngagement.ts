@@ -1,0 +1,66 @@
+import type { SubTopic } from '../template';
+import { familyRelationship } from './familyRelationship';
+import { handoverColumns } from './handoverColumns';
+
+const CLAIM_NAMES = [
+  'nişan giderleri',
+  'evlilik hazırlığı giderleri',
+  'geri verilmeyen hediyelerin değeri',
+  'manevi tazminat',
+];
+
+export const brokenEngagement: SubTopic = {
+  key: 'brokenEngagement',
+  name: 'Nişanın bozulması: hediyeler ve tazminat',
+  shortName: 'Nişanın bozulması',
+  voluntaryOnly: true,
+  base: familyRelationship,
+  claims: ['nişan hediyelerinin geri verilmesi', 'nişanın bozulmasından doğan tazminat'],
+  articles: 'TMK md. 120, 121, 122, 123; İİK md. 24',
+  conflicts: ['propertyRegime', 'contributionClaim', 'familyHome', 'spousalMaintenance', 'divorceDamages'],
+  placeholders: {
+    engagementEndDate: { kind: 'date', label: 'Nişanın sona erme tarihi' },
+    gifts: { kind: 'items', label: 'Geri verilecek nişan hediyeleri', columns: handoverColumns('Hediye') },
+    giftReturnPlace: { kind: 'text', label: 'Hediyelerin teslim adresi' },
+    giftReturnDate: { kind: 'date', label: 'Hediyelerin teslim tarihi' },
+    engagementItems: {
+      kind: 'items',
+      label: 'Nişanın bozulmasından doğan alacaklar',
+      columns: [
+        { key: 'payer', label: 'Borçlu', kind: 'party' },
+        { key: 'payee', label: 'Alacaklı', kind: 'party' },
+        { key: 'claim', label: 'Alacak kalemi', kind: 'text', options: CLAIM_NAMES },
+        { key: 'iban', label: 'Hesap', kind: 'iban', optional: true },
+        { key: 'amount', label: 'Tutar', kind: 'money' },
+      ],
+    },
+  },
+  clauses: [
+    {
+      key: 'ending',
+      title: 'Nişanın sona ermesi',
+      text: 'Taraflar, nişanın {{engagementEndDate}} tarihinde sona erdiğini kabul eder.',
+      note: 'Nişanın sona ermesinden doğan dava hakları bir yılda zamanaşımına uğrar (TMK md. 123).',
+    },
+    {
+      key: 'gifts',
+      title: 'Hediyelerin geri verilmesi',
+      text:
+        'Aşağıda teslim edecek olarak gösterilen taraf, nişan dolayısıyla aldığı ve o satırda yazılı alışılmışın ' +
+        'dışındaki hediyeyi, {{giftReturnDate}} günü {{giftReturnPlace}} adresinde teslim alacak tarafa geri ' +
+        'vermeyi kabul ve taahhüt eder. Aynen veya mislen geri verilmeyen hediyenin tabloda yazılı değeri tahsil ' +
+        'edilir.\n' +
+        '{{gifts}}',
+    },
+    {
+      key: 'payment',
+      title: 'Nişan giderleri ve tazminat',
+      optional: true,
+      pay: { debt: 'nişanın bozulmasından doğan alacak', amounts: ['engagementItems'] },
+      text:
+        'Aşağıda borçlu olarak gösterilen taraf, nişanın bozulması nedeniyle kendi satırında yazılı tutarı o ' +
+        'satırdaki alacaklıya {{brokenEngagementTerms}} ödemeyi kabul ve taahhüt eder:\n' +
+        '{{engagementItems}}',
+    },
+  ],
+};

@@ -1,0 +1,64 @@
+import type { SubTopic } from '../template';
+import { familyRelationship } from './familyRelationship';
+
+export const contributionClaim: SubTopic = {
+  key: 'contributionClaim',
+  name: 'Değer artış payı ve katkı alacağı',
+  shortName: 'Değer artış payı',
+  voluntaryOnly: true,
+  base: familyRelationship,
+  claims: ['değer artış payı ve katkı alacağı'],
+  articles: 'TMK md. 227, 239',
+  conflicts: ['brokenEngagement'],
+  placeholders: {
+    contributedAsset: {
+      kind: 'text',
+      label: 'Katkıda bulunulan mal',
+      hint: 'Taşınmazı ada ve parseliyle, aracı plakasıyla yazın.',
+    },
+    contributionDescription: {
+      kind: 'text',
+      label: 'Katkının türü ve zamanı',
+      hint: 'Örnek: Mayıs 2016’da peşinatın miras kalan parayla ödenmesi',
+    },
+    assetValue: { kind: 'money', label: 'Katkıda bulunulan malın güncel değeri' },
+    contributionRatio: { kind: 'percent', label: 'Katkı oranı' },
+    contributionAmount: { kind: 'money', label: 'Katkıdan doğan alacak' },
+  },
+  clauses: [
+    {
+      key: 'contribution',
+      title: 'Mala yapılan katkı',
+      text:
+        '{{contributionClaimPayee.titled}}, maliki {{contributionClaimPayer.titled}} olan şu mala, uygun bir ' +
+        'karşılık almaksızın katkıda bulunmuştur: {{contributedAsset}}. Katkının türü ve zamanı şöyledir: ' +
+        '{{contributionDescription}}.',
+    },
+    {
+      key: 'valuation',
+      title: 'Malın değeri ve katkı oranı',
+      text:
+        'Taraflar, katkıda bulunulan malın bugünkü sürüm değerini {{assetValue}}, katkının oranını ise ' +
+        '{{contributionRatio}} olarak kabul eder.',
+      note: 'Mal değer kaybetmişse katkının başlangıçtaki değeri esas alınır (TMK md. 227/1).',
+    },
+    {
+      key: 'payment',
+      title: 'Katkıdan doğan alacağın ödenmesi',
+      pay: { debt: 'değer artış payı ve katkı alacağı', amounts: ['contributionAmount'] },
+      text:
+        '{{contributionClaimPayer.titled}}, katkının ve ona düşen değer artışının karşılığı olan ' +
+        '{{contributionAmount}} tutarını, {{contributionClaimPayee}} adlı ' +
+        '{{contributionClaimPayee|alacaklıya|alacaklılara}} {{contributionClaimTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder.',
+    },
+    {
+      key: 'ownership',
+      title: 'Malın malikinde kalması',
+      text:
+        'Katkıda bulunulan mal {{contributionClaimPayer|malikinde|maliklerinde}} kalır. ' +
+        '{{contributionClaimPayee.titled}}, bu katkıya dayanarak mal üzerinde mülkiyet, pay veya başka bir ayni ' +
+        'hak istemeyeceğini kabul eder.',
+    },
+  ],
+};
