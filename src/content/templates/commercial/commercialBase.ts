@@ -1,0 +1,33 @@
+import type { ClauseSet } from '../template';
+
+export const commercialBase: ClauseSet = {
+  key: 'commercialBase',
+  placeholders: {
+    contractDescription: { kind: 'text', label: 'Ticari ilişki', hint: 'Örnek: ambalaj malzemesi tedariki' },
+    contractDate: { kind: 'date', label: 'Sözleşme tarihi' },
+    vatBasis: { kind: 'choice', label: 'Tutarlarda KDV', options: ['KDV dahil', 'KDV hariç'] },
+    signatories: {
+      kind: 'items',
+      label: 'Şirketler adına imzalayanlar',
+      columns: [
+        { key: 'party', label: 'Temsil edilen', kind: 'party' },
+        { key: 'name', label: 'İmzalayan', kind: 'text' },
+        { key: 'authority', label: 'Yetkinin dayanağı', kind: 'text' },
+      ],
+    },
+  },
+  clauses: [
+    {
+      key: 'relationship',
+      title: 'Ticari ilişki',
+      text: 'Bu anlaşmaya konu olan ticari ilişki şudur: {{contractDescription}}.[[ Bu ilişkinin dayandığı sözleşme {{contractDate}} tarihlidir.]]\nTarafların birbirine ödeyeceği tutarlardan katma değer vergisine tabi olanlar, bu belgede {{vatBasis}} olarak yazılmıştır.',
+      note: 'Tutarlar KDV hariç yazılırsa belgede görünmeyen vergi bu belgeyle tahsil edilemez. Vergi de tahsil edilecekse tutarları KDV dahil yazın.',
+    },
+    {
+      key: 'signatories',
+      title: 'Temsil ve imza yetkisi',
+      text: 'Bu belgeyi tüzel kişi adına imzalayan {{signatories|kişi ve yetkisinin|kişiler ve yetkilerinin}} dayanağı aşağıda gösterilmiştir:\n{{signatories}}\nAdı {{signatories|geçen|geçenler}}, bu anlaşmayı yapma yetkisinin imza tarihinde sürdüğünü beyan {{signatories|eder|ederler}}.',
+      note: 'İmza sirkülerinde birlikte imza veya tutar sınırı olup olmadığına bakın; birlikte imzada her yetkiliyi ayrı satıra yazın. Tarafların hepsi gerçek kişiyse bu maddeyi silin.',
+    },
+  ],
+};

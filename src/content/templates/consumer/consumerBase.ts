@@ -1,0 +1,44 @@
+import type { ClauseSet } from '../template';
+
+export const consumerBase: ClauseSet = {
+  key: 'consumerBase',
+  placeholders: {
+    consumer: { kind: 'party', label: 'Tüketici', capacities: ['tüketici'] },
+    trader: {
+      kind: 'party',
+      label: 'Satıcı veya sağlayıcı',
+      capacities: [
+        'satıcı',
+        'sağlayıcı',
+        'üretici',
+        'ithalatçı',
+        'kredi veren',
+        'sigortacı',
+        'paket tur düzenleyicisi',
+      ],
+    },
+    purchaseDescription: {
+      kind: 'text',
+      label: 'Alınan mal veya hizmet',
+      hint: 'Malı marka, model ve seri numarasıyla; hizmeti kapsamıyla yazın.',
+    },
+    purchaseDate: { kind: 'date', label: 'Tüketici sözleşmesinin tarihi' },
+    purchaseRef: {
+      kind: 'text',
+      label: 'Fatura veya sipariş numarası',
+      hint: 'Örnek: EFA2026000418 numaralı fatura',
+    },
+    pricePaid: {
+      kind: 'money',
+      label: 'Tüketicinin ödediği bedel',
+      hint: 'Bugüne kadar ödenen toplam. Yazılmayacaksa boş bırakın.',
+    },
+  },
+  clauses: [
+    {
+      key: 'purchase',
+      title: 'Tüketici işlemi',
+      text: '{{consumer.titled}} ile {{trader.titled}} arasındaki uyuşmazlık, {{purchaseDate}} tarihli sözleşmeden doğmuştur. Sözleşmenin konusu şudur: {{purchaseDescription}}[[ (işlem belgesi: {{purchaseRef}})]].[[ {{consumer|Tüketici|Tüketiciler}} bu sözleşme için anlaşma tarihine kadar {{pricePaid}} ödemiştir.]]',
+    },
+  ],
+};
