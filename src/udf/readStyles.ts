@@ -1,0 +1,22 @@
+import type { XmlElement } from './parseXml';
+import { readLook } from './readLook';
+import type { Look } from './readLook';
+
+/** Also ends a chain of styles that inherit from each other. */
+const LONGEST_CHAIN = 8;
+
+/** Each style's look by its name, with what it inherits through `resolver`. */
+export function readStyles(elements: readonly XmlElement[]): Map<string | undefined, Look> {
+  const styles = new Map<string | undefined, { look: Look; parent?: string }>();
+  for (const { attributes } of elements) {
+    if (attributes.name)
+      styles.set(attributes.name, { look: readLook(attributes), parent: attributes.resolver });
+  }
+
+  function resolve(name: string | undefined, links: number): Look {
+    const style = styles.get(name);
+    return style && links < LONGEST_CHAIN ? { ...resolve(style.parent, links + 1), ...style.look } : {};
+  }
+
+  return new Map([...styles.keys()].map((name) => [name, resolve(name, 0)]));
+}
