@@ -1,0 +1,138 @@
+import type { Payment, SubTopic } from '../template';
+import { neighbouring } from './neighbouring';
+
+const pay: Payment = { debt: 'sınır uyuşmazlığında bedel veya tazminat', amounts: ['boundaryPrice'] };
+
+export const boundaryPassage: SubTopic = {
+  key: 'boundaryPassage',
+  name: 'Sınır, taşkın yapı, geçit ve mecra',
+  shortName: 'Sınır ve geçit',
+  base: neighbouring,
+  claims: ['komşu taşınmazlar arasındaki sınır, geçit veya mecra talebi'],
+  articles: 'TMK 683, 719, 720, 725, 744, 747, 780; 3194 md. 16; İİK 30, 31',
+  conflicts: [],
+  placeholders: {
+    boundaryRemedy: {
+      kind: 'choice',
+      label: 'Sınır uyuşmazlığının çözümü',
+      options: ['kaldırma', 'irtifak', 'devir'],
+    },
+    sketchRef: {
+      kind: 'text',
+      label: 'Ölçü krokisi',
+      hint:
+        'Düzenleyeni, tarihi ve sayısıyla. Örneğin: lisanslı harita bürosunun 14.12.2026 tarihli ve 318 ' +
+        'sayılı krokisi',
+    },
+    stripDescription: {
+      kind: 'text',
+      label: 'Krokideki alan veya güzergâh',
+      hint: 'Örneğin: 4 parselin kuzey sınırında (A) harfiyle gösterilen 3 m genişliğinde, 96 m² şerit',
+    },
+    easementContent: {
+      kind: 'text',
+      label: 'İrtifakın içeriği',
+      hint: 'Türünü ve süresini yazın. Örneğin: yaya ve araçla süresiz geçit hakkı',
+    },
+    boundaryDate: { kind: 'date', label: 'Kaldırma veya tescil başvurusunun son günü' },
+    boundaryPrice: { kind: 'money', label: 'Alan için bedel veya tazminat' },
+    registrationCostBearer: { kind: 'party', label: 'Ölçüm, tescil ve bakımı karşılayan' },
+  },
+  clauses: [
+    {
+      key: 'strip',
+      title: 'Uyuşmazlığa konu alan',
+      text:
+        'Uyuşmazlığa konu alan şudur: {{stripDescription}}. Alanın yeri ve ölçülerinde, bu belgenin eki ' +
+        'olan şu kroki esas alınır: {{sketchRef}}.',
+      asks: ['boundaryRemedy'],
+      note:
+        'Ölçekli krokiyi taraflara imzalatıp belgeye ekleyin. Komşuluk hakkına değil yalnızca mülkiyete ' +
+        'dayanan talep ihtiyari arabuluculuğun konusudur (6325 md. 17/B).',
+    },
+    {
+      key: 'removal',
+      title: 'Taşkınlığın kaldırılması ve sınırın işaretlenmesi',
+      text:
+        '{{responsibleParty.titled}}, en geç {{boundaryDate}} tarihine kadar, krokide gösterilen alandaki ' +
+        'yapı, duvar, çit, ağaç ve diğer engelleri gideri {{responsibleParty|kendisine|kendilerine}} ait ' +
+        'olmak üzere kaldırmayı, sınırı krokiye göre işaretletmeyi ve alanı boş olarak ' +
+        '{{affectedParty.titled}} tarafına teslim etmeyi; bu alana yeniden el atmamayı kabul ve taahhüt ' +
+        '{{responsibleParty|eder|ederler}}.',
+      when: [{ key: 'boundaryRemedy', is: ['kaldırma'] }],
+    },
+    {
+      key: 'easement',
+      title: 'İrtifak hakkı kurulması',
+      text:
+        '{{responsibleParty.titled}}, maliki {{responsibleParty|olduğu|oldukları}} {{responsibleProperty}} ' +
+        'taşınmazın (yüklü taşınmaz) krokide gösterilen alanı üzerinde, {{affectedProperty}} taşınmaz ' +
+        '(yararlanan taşınmaz) lehine irtifak hakkı kurulmasını ve tapu siciline tescilini kabul ' +
+        '{{responsibleParty|eder|ederler}}. İrtifakın içeriği şudur: {{easementContent}}.\n' +
+        'Taraflar, tescil için en geç {{boundaryDate}} tarihinde tapu müdürlüğüne başvurmayı; yüklü ' +
+        'taşınmazın {{responsibleParty|maliki|malikleri}} ayrıca alanı aynı tarihe kadar kullanıma açmayı ' +
+        've hakkın kullanılmasını engellememeyi taahhüt eder.',
+      when: [{ key: 'boundaryRemedy', is: ['irtifak'] }],
+      conveysLand: true,
+      note:
+        'İrtifaka katlanan “yükümlü”, ondan yararlanan “hak sahibi” taraftır. Taşkın yapı yerinde ' +
+        'kalacaksa hak sahibi, yapının malikidir (TMK 725).',
+    },
+    {
+      key: 'transfer',
+      title: 'Arazi parçasının devri',
+      text:
+        '{{responsibleParty.titled}}, maliki {{responsibleParty|olduğu|oldukları}} {{responsibleProperty}} ' +
+        'taşınmazın krokide gösterilen kısmının ayrılarak (ifraz) {{affectedProperty}} taşınmazla ' +
+        'birleştirilmesini (tevhit) ve {{affectedParty.titled}} adına tescilini kabul ' +
+        '{{responsibleParty|eder|ederler}}.\n' +
+        'Taraflar, ifraz ve tevhit onayını alarak tescil için en geç {{boundaryDate}} tarihinde tapu ' +
+        'müdürlüğüne başvurmayı; {{responsibleParty|devreden|devredenler}} ayrıca bu kısmı aynı tarihe ' +
+        'kadar {{affectedParty|devralana|devralanlara}} teslim etmeyi taahhüt eder.',
+      when: [{ key: 'boundaryRemedy', is: ['devir'] }],
+      conveysLand: true,
+      note:
+        'Araziyi devreden “yükümlü”, devralan “hak sahibi” taraftır. Mahkeme şerh verirken ifraz ' +
+        'koşullarını denetler; onayın imzadan önce alınması güvenlidir (3194 md. 16).',
+    },
+    {
+      key: 'compensation',
+      title: 'Alanın geçmiş kullanımının tazmini',
+      text:
+        '{{boundaryPassagePayer.titled}}, krokide gösterilen alana bu belgenin tarihine kadar el atılmış ' +
+        'olmasının tazminatı olarak {{boundaryPassageTotal}} tutarını {{boundaryPassagePayee.titled}} ' +
+        'tarafına, {{boundaryPassageTerms}} ödemeyi kabul ve taahhüt {{boundaryPassagePayer|eder|ederler}}.',
+      when: [{ key: 'boundaryRemedy', is: ['kaldırma'] }],
+      pay,
+    },
+    {
+      key: 'price',
+      title: 'İrtifak veya devir bedeli',
+      text:
+        '{{boundaryPassagePayer.titled}}, {{boundaryRemedy}} bedeli olarak {{boundaryPassageTotal}} ' +
+        'tutarını {{boundaryPassagePayee.titled}} tarafına, {{boundaryPassageTerms}} ödemeyi kabul ve ' +
+        'taahhüt {{boundaryPassagePayer|eder|ederler}}.',
+      when: [{ key: 'boundaryRemedy', is: ['irtifak', 'devir'] }],
+      pay,
+      note:
+        'Şerhten sonra taraflardan biri tescili tek başına isteyebilir; bedelin vadesini bundan önceye ' +
+        'koyun.',
+    },
+    {
+      key: 'markingCosts',
+      title: 'Ölçüm ve sınır işaretlerinin giderleri',
+      text:
+        'Alanın ölçülmesi ile sınır işaretlerinin konulması ve bakımı için gereken giderleri ' +
+        '{{registrationCostBearer.titled}} karşılar.',
+      when: [{ key: 'boundaryRemedy', is: ['kaldırma'] }],
+    },
+    {
+      key: 'registrationCosts',
+      title: 'Ölçüm, tescil ve bakım giderleri',
+      text:
+        'Ölçüm, onay ve tescil işlemlerinin harç ve giderleri ile krokide gösterilen alanın bundan sonraki ' +
+        'bakım giderlerini {{registrationCostBearer.titled}} karşılar.',
+      when: [{ key: 'boundaryRemedy', is: ['irtifak', 'devir'] }],
+    },
+  ],
+};

@@ -1,0 +1,72 @@
+import type { SubTopic } from '../template';
+import { lease } from './lease';
+
+export const rentArrears: SubTopic = {
+  key: 'rentArrears',
+  name: 'Kira ve yan gider alacağı',
+  shortName: 'Kira alacağı',
+  base: lease,
+  claims: ['birikmiş kira ve yan gider alacağı'],
+  articles: 'TBK 101, 104, 313, 314, 315, 341, 346',
+  conflicts: [],
+  placeholders: {
+    arrearsItems: {
+      kind: 'items',
+      label: 'Ödenmemiş kira ve yan giderler',
+      columns: [
+        { key: 'month', label: 'Ay', kind: 'text' },
+        { key: 'item', label: 'Kalem', kind: 'text', options: ['kira bedeli', 'yan gider', 'işlemiş faiz'] },
+        { key: 'amount', label: 'Tutar', kind: 'money' },
+      ],
+    },
+    arrearsInterest: { kind: 'choice', label: 'Birikmiş kiranın faizi', options: ['dahil', 'vazgeçildi'] },
+  },
+  clauses: [
+    {
+      key: 'arrears',
+      title: 'Birikmiş kira borcu',
+      text:
+        'Taraflar, kira ilişkisinden doğan ve bu belgenin tarihinde ödenmemiş olan borcun aylara göre ' +
+        'dökümünde anlaşmışlardır:\n' +
+        '{{arrearsItems}}',
+    },
+    {
+      key: 'payment',
+      title: 'Birikmiş kira borcunun ödenmesi',
+      text:
+        '{{rentArrearsPayer.titled}}, birikmiş kira borcunun toplamı olan {{rentArrearsTotal}} tutarını ' +
+        '{{rentArrearsPayee.titled}} tarafına, {{rentArrearsTerms}} ödemeyi kabul ve taahhüt ' +
+        '{{rentArrearsPayer|eder|ederler}}.',
+      pay: { debt: 'birikmiş kira borcu', amounts: ['arrearsItems'], payer: 'tenant', payee: 'landlord' },
+      asks: ['arrearsInterest'],
+    },
+    {
+      key: 'interestIncluded',
+      title: 'Birikmiş kiranın faizi',
+      text:
+        'Birikmiş kira borcuna bu belgenin tarihine kadar işlemiş faiz, kararlaştırılan toplama dahildir; ' +
+        'ayrıca istenemez.',
+      when: [{ key: 'arrearsInterest', is: ['dahil'] }],
+    },
+    {
+      key: 'interestWaived',
+      title: 'Birikmiş kiranın faizinden vazgeçme',
+      text:
+        '{{rentArrearsPayee.titled}}, birikmiş kira borcuna bu belgenin tarihine kadar işlemiş faizden ' +
+        '{{rentArrearsPayee|vazgeçmiştir|vazgeçmişlerdir}}. Vazgeçme, bu belgedeki vadenin geçirilmesinden ' +
+        'doğacak faizi kapsamaz.',
+      when: [{ key: 'arrearsInterest', is: ['vazgeçildi'] }],
+    },
+    {
+      key: 'runningRent',
+      title: 'İşleyecek kiralar ve ödeme açıklaması',
+      text:
+        'Vadesi bu belgenin tarihinden sonra gelen kira veya kullanım bedelleri ile yan giderler birikmiş ' +
+        'borca dahil değildir; kendi vadelerinde ayrıca ödenir. Her havalenin açıklamasına, ödemenin ' +
+        'birikmiş borç için yapıldığı veya hangi aya ait olduğu yazılır.',
+      note:
+        'Sonraki bir ayın kirası için çekincesiz makbuz verilirse önceki aylar da ödenmiş sayılır (TBK ' +
+        '104).',
+    },
+  ],
+};
