@@ -21,18 +21,18 @@ export const boundaryPassage: SubTopic = {
       kind: 'text',
       label: 'Ölçü krokisi',
       hint:
-        'Düzenleyeni, tarihi ve sayısıyla. Örneğin: lisanslı harita bürosunun 14.12.2026 tarihli ve 318 ' +
+        'Düzenleyeni, tarihi ve sayısıyla. Örnek: lisanslı harita bürosunun 14.12.2026 tarihli ve 318 ' +
         'sayılı krokisi',
     },
     stripDescription: {
       kind: 'text',
       label: 'Krokideki alan veya güzergâh',
-      hint: 'Örneğin: 4 parselin kuzey sınırında (A) harfiyle gösterilen 3 m genişliğinde, 96 m² şerit',
+      hint: 'Örnek: 4 parselin kuzey sınırında (A) harfiyle gösterilen 3 m genişliğinde, 96 m² şerit',
     },
     easementContent: {
       kind: 'text',
       label: 'İrtifakın içeriği',
-      hint: 'Türünü ve süresini yazın. Örneğin: yaya ve araçla süresiz geçit hakkı',
+      hint: 'Türünü ve süresini yazın. Örnek: yaya ve araçla süresiz geçit hakkı',
     },
     boundaryDate: { kind: 'date', label: 'Kaldırma veya tescil başvurusunun son günü' },
     boundaryPrice: { kind: 'money', label: 'Alan için bedel veya tazminat' },
@@ -58,7 +58,7 @@ export const boundaryPassage: SubTopic = {
         'yapı, duvar, çit, ağaç ve diğer engelleri gideri {{responsibleParty|kendisine|kendilerine}} ait ' +
         'olmak üzere kaldırmayı, sınırı krokiye göre işaretletmeyi ve alanı boş olarak ' +
         '{{affectedParty.titled}} tarafına teslim etmeyi; bu alana yeniden el atmamayı kabul ve taahhüt ' +
-        '{{responsibleParty|eder|ederler}}.',
+        'eder.',
       when: [{ key: 'boundaryRemedy', is: ['kaldırma'] }],
     },
     {
@@ -67,8 +67,8 @@ export const boundaryPassage: SubTopic = {
       text:
         '{{responsibleParty.titled}}, maliki {{responsibleParty|olduğu|oldukları}} {{responsibleProperty}} ' +
         'taşınmazın (yüklü taşınmaz) krokide gösterilen alanı üzerinde, {{affectedProperty}} taşınmaz ' +
-        '(yararlanan taşınmaz) lehine irtifak hakkı kurulmasını ve tapu siciline tescilini kabul ' +
-        '{{responsibleParty|eder|ederler}}. İrtifakın içeriği şudur: {{easementContent}}.\n' +
+        '(yararlanan taşınmaz) lehine irtifak hakkı kurulmasını ve tapu siciline tescilini kabul eder. ' +
+        'İrtifakın içeriği şudur: {{easementContent}}.\n' +
         'Taraflar, tescil için en geç {{boundaryDate}} tarihinde tapu müdürlüğüne başvurmayı; yüklü ' +
         'taşınmazın {{responsibleParty|maliki|malikleri}} ayrıca alanı aynı tarihe kadar kullanıma açmayı ' +
         've hakkın kullanılmasını engellememeyi taahhüt eder.',
@@ -84,8 +84,7 @@ export const boundaryPassage: SubTopic = {
       text:
         '{{responsibleParty.titled}}, maliki {{responsibleParty|olduğu|oldukları}} {{responsibleProperty}} ' +
         'taşınmazın krokide gösterilen kısmının ayrılarak (ifraz) {{affectedProperty}} taşınmazla ' +
-        'birleştirilmesini (tevhit) ve {{affectedParty.titled}} adına tescilini kabul ' +
-        '{{responsibleParty|eder|ederler}}.\n' +
+        'birleştirilmesini (tevhit) ve {{affectedParty.titled}} adına tescilini kabul eder.\n' +
         'Taraflar, ifraz ve tevhit onayını alarak tescil için en geç {{boundaryDate}} tarihinde tapu ' +
         'müdürlüğüne başvurmayı; {{responsibleParty|devreden|devredenler}} ayrıca bu kısmı aynı tarihe ' +
         'kadar {{affectedParty|devralana|devralanlara}} teslim etmeyi taahhüt eder.',
@@ -101,7 +100,7 @@ export const boundaryPassage: SubTopic = {
       text:
         '{{boundaryPassagePayer.titled}}, krokide gösterilen alana bu belgenin tarihine kadar el atılmış ' +
         'olmasının tazminatı olarak {{boundaryPassageTotal}} tutarını {{boundaryPassagePayee.titled}} ' +
-        'tarafına, {{boundaryPassageTerms}} ödemeyi kabul ve taahhüt {{boundaryPassagePayer|eder|ederler}}.',
+        'tarafına, {{boundaryPassageTerms}} ödemeyi kabul ve taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['kaldırma'] }],
       pay,
     },
@@ -111,7 +110,7 @@ export const boundaryPassage: SubTopic = {
       text:
         '{{boundaryPassagePayer.titled}}, {{boundaryRemedy}} bedeli olarak {{boundaryPassageTotal}} ' +
         'tutarını {{boundaryPassagePayee.titled}} tarafına, {{boundaryPassageTerms}} ödemeyi kabul ve ' +
-        'taahhüt {{boundaryPassagePayer|eder|ederler}}.',
+        'taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['irtifak', 'devir'] }],
       pay,
       note:

@@ -14,17 +14,17 @@ export const condoCommonAreas: SubTopic = {
     commonArea: {
       kind: 'text',
       label: 'Ortak yer ve aykırılık',
-      hint: 'Örneğin: projede sığınak olan bodrumun 18 m²’lik kısmı duvarla çevrilip depo yapılmıştır',
+      hint: 'Örnek: projede sığınak olan bodrumun 18 m²’lik kısmı duvarla çevrilip depo yapılmıştır',
     },
     bannedUse: {
       kind: 'text',
       label: 'Son verilecek kullanım',
-      hint: 'Örneğin: sığınakta eşya depolamak ve kapısını kilitli tutmak',
+      hint: 'Örnek: sığınakta eşya depolamak ve kapısını kilitli tutmak',
     },
     ownersDecision: {
       kind: 'text',
       label: 'Kalacak değişiklik ve maliklerin rızası',
-      hint: 'Örneğin: girişteki rampa (bütün kat maliklerinin imzaladığı 12.12.2026 tarihli karar)',
+      hint: 'Örnek: girişteki rampa (bütün kat maliklerinin imzaladığı 12.12.2026 tarihli karar)',
     },
     removalWorks: { kind: 'items', label: 'Ortak yerde yapılacak işler', columns: WORK_COLUMNS },
     useStopDate: { kind: 'date', label: 'Kullanıma son verme tarihi' },
@@ -35,7 +35,7 @@ export const condoCommonAreas: SubTopic = {
       title: 'Ortak yerin durumu',
       text:
         'Taraflar, anataşınmazın ortak yerinde onaylı mimari projeden veya yönetim planından ayrılan ' +
-        'durumu şöyle saptamışlardır: {{commonArea}}.',
+        'durumu şöyle saptamıştır: {{commonArea}}.',
     },
     {
       key: 'removal',
@@ -56,8 +56,7 @@ export const condoCommonAreas: SubTopic = {
       text:
         '{{responsibleParty.titled}}, {{useStopDate}} tarihinden başlayarak kat maliklerinin bu ortak ' +
         'yerden yararlanmasına engel olmamayı ve şu kullanımdan sürekli olarak kaçınmayı ' +
-        '{{affectedParty.titled}} tarafına karşı kabul ve taahhüt {{responsibleParty|eder|ederler}}: ' +
-        '{{bannedUse}}.',
+        '{{affectedParty.titled}} tarafına karşı kabul ve taahhüt eder: {{bannedUse}}.',
     },
     {
       key: 'ownersConsent',

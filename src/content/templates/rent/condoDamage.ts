@@ -14,7 +14,7 @@ export const condoDamage: SubTopic = {
     damageSource: {
       kind: 'text',
       label: 'Zararın kaynağı',
-      hint: 'Örneğin: 9 numaralı bağımsız bölümün banyo giderindeki kaçak',
+      hint: 'Örnek: 9 numaralı bağımsız bölümün banyo giderindeki kaçak',
     },
     sourceWorks: { kind: 'items', label: 'Zararın kaynağındaki onarımlar', columns: WORK_COLUMNS },
     unitDamageItems: {
@@ -31,9 +31,9 @@ export const condoDamage: SubTopic = {
       key: 'damage',
       title: 'Bağımsız bölümdeki zarar ve kaynağı',
       text:
-        'Taraflar zararın kaynağını şöyle saptamışlardır: {{damageSource}}. Bu sebeple ' +
+        'Taraflar zararın kaynağını şöyle saptamıştır: {{damageSource}}. Bu sebeple ' +
         '{{affectedParty.titled}}, bağımsız {{affectedParty|bölümünde|bölümlerinde}} aşağıdaki zarara ' +
-        '{{affectedParty|uğramıştır|uğramışlardır}}:\n' +
+        'uğramıştır:\n' +
         '{{unitDamageItems}}',
       note:
         'Kaynak çatı veya ana boru gibi bir ortak yer ya da tesisse onarım ortak giderdir (KMK 20); ' +
@@ -55,7 +55,7 @@ export const condoDamage: SubTopic = {
       text:
         'Taraflar; inceleme, onarım ve onarım sonrası kontrol için, maliki oldukları veya kullandıkları ' +
         'bağımsız bölümlere şu gün ve saatlerde girilmesine izin vermeyi ve çalışmalara katlanmayı kabul ' +
-        've taahhüt ederler: {{accessTimes}}.',
+        've taahhüt eder: {{accessTimes}}.',
       note:
         'Bölümde oturanlar da girişe izin vermek zorundadır (KMK 23); ancak belge, onu imzalamayan kişiye ' +
         'karşı icraya konulamaz.',
@@ -66,8 +66,7 @@ export const condoDamage: SubTopic = {
       text:
         '{{condoDamagePayer.titled}}, bağımsız bölümde bu belgenin tarihine kadar oluşan zararın tazminatı ' +
         'olarak {{condoDamageTotal}} tutarını {{condoDamagePayee.titled}} tarafına, {{condoDamageTerms}} ' +
-        'ödemeyi kabul ve taahhüt {{condoDamagePayer|eder|ederler}}. Bu ödeme, zararın kaynağını onarma ' +
-        'borcunu ortadan kaldırmaz.',
+        'ödemeyi kabul ve taahhüt eder. Bu ödeme, zararın kaynağını onarma borcunu ortadan kaldırmaz.',
       pay: {
         debt: 'bağımsız bölüm zararı',
         amounts: ['unitDamageItems'],

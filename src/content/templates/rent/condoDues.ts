@@ -27,7 +27,7 @@ export const condoDues: SubTopic = {
     managerAuthority: {
       kind: 'text',
       label: 'Yöneticiye yetki veren karar',
-      hint: 'Örneğin: kat malikleri kurulunun 12.12.2026 tarihli ve 4 sayılı kararı',
+      hint: 'Örnek: kat malikleri kurulunun 12.12.2026 tarihli ve 4 sayılı kararı',
     },
     tenantDuesPart: { kind: 'money', label: 'Aidatın kiracıya düşen kısmı' },
   },
@@ -47,7 +47,7 @@ export const condoDues: SubTopic = {
       text:
         '{{condoDuesPayer.titled}}, ortak gider borcunun toplamı olan {{condoDuesTotal}} tutarını, kat ' +
         'malikleri adına hareket eden {{condoDuesPayee.titled}} tarafına, {{condoDuesTerms}} ödemeyi kabul ' +
-        've taahhüt {{condoDuesPayer|eder|ederler}}.',
+        've taahhüt eder.',
       pay: {
         debt: 'ortak gider borcu',
         amounts: ['duesItems'],
@@ -70,7 +70,7 @@ export const condoDues: SubTopic = {
       title: 'İşlemiş gecikme tazminatından vazgeçme',
       text:
         '{{condoDuesPayee.titled}}, ortak gider borcu için bu belgenin tarihine kadar işlemiş gecikme ' +
-        'tazminatından kat malikleri adına {{condoDuesPayee|vazgeçmiştir|vazgeçmişlerdir}}.',
+        'tazminatından kat malikleri adına vazgeçmiştir.',
       when: [{ key: 'delayCompensation', is: ['vazgeçildi'] }],
       note: 'Alacak kat maliklerinindir; kurul kararı vazgeçme yetkisini de açıkça içermelidir.',
     },
@@ -87,7 +87,7 @@ export const condoDues: SubTopic = {
       title: 'Kat malikleri adına anlaşma yetkisi',
       text:
         '{{condoDuesPayee.titled}}, kat malikleri adına arabuluculuğa katılma ve bu anlaşmayı yapma ' +
-        'yetkisini şu karardan {{condoDuesPayee|almaktadır|almaktadırlar}}: {{managerAuthority}}.',
+        'yetkisini şu karardan almaktadır: {{managerAuthority}}.',
       note:
         'Karar defterinin ilgili sayfasının örneğini belgeye ekleyin. Yöneticinin aidat toplama görevi, ' +
         'sulh olma yetkisini kendiliğinden içermez (KMK 35, 38).',
@@ -98,7 +98,7 @@ export const condoDues: SubTopic = {
       text:
         'Bağımsız bölümü kiracı olarak kullanan {{tenant}}, ortak gider borcunun {{tenantDuesPart}} ' +
         'tutarındaki kısmını, kat malikiyle birlikte müteselsilen sorumlu olarak, bu borç için belirlenen ' +
-        'vadede aynı hesaba ödemeyi kabul ve taahhüt {{tenant|eder|ederler}}.\n' +
+        'vadede aynı hesaba ödemeyi kabul ve taahhüt eder.\n' +
         '634 sayılı Kat Mülkiyeti Kanunu’nun 22. maddesi uyarınca bu sorumluluk ödenmesi gereken kira ' +
         'miktarıyla sınırlıdır. Yapılan ödeme hem ortak gider borcundan hem kira borcundan düşülür.',
       optional: true,

@@ -37,7 +37,7 @@ export const depositReturn: SubTopic = {
         'Kira sözleşmesinin güvencesi olarak {{depositDate}} tarihinde {{tenant|kiracı|kiracılar}} ' +
         'tarafından {{depositPaid}} depozito verilmiştir. Taraflar, {{depositHolder}} nezdinde bulunan ' +
         'depozitonun bu belgenin tarihindeki değerini, getirisiyle birlikte {{depositValue}} olarak kabul ' +
-        'ederler.',
+        'eder.',
     },
     {
       key: 'deductions',
@@ -54,8 +54,7 @@ export const depositReturn: SubTopic = {
       title: 'Depozitonun iadesi',
       text:
         '{{depositReturnPayer.titled}}, depozito iadesi olarak {{depositReturnTotal}} tutarını ' +
-        '{{depositReturnPayee.titled}} tarafına, {{depositReturnTerms}} ödemeyi kabul ve taahhüt ' +
-        '{{depositReturnPayer|eder|ederler}}.',
+        '{{depositReturnPayee.titled}} tarafına, {{depositReturnTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'depozito iadesi', amounts: ['depositRefund'], payer: 'landlord', payee: 'tenant' },
     },
     {
@@ -64,8 +63,8 @@ export const depositReturn: SubTopic = {
       text:
         'Taraflar, {{depositAccount}} hesabındaki depozitonun {{depositRefund}} tutarındaki kısmının ' +
         '{{tenant.titled}} tarafına, varsa kalanının {{landlord.titled}} tarafına bankaca ödenmesine, 6098 ' +
-        'sayılı Türk Borçlar Kanunu’nun 342. maddesi uyarınca rıza gösterirler ve bankanın isteyeceği ' +
-        'talimatı iade borcunun vadesinden önce vermeyi taahhüt ederler.\n' +
+        'sayılı Türk Borçlar Kanunu’nun 342. maddesi uyarınca rıza gösterir ve bankanın isteyeceği ' +
+        'talimatı iade borcunun vadesinden önce vermeyi taahhüt eder.\n' +
         'Bankanın {{tenant|kiracıya|kiracılara}} ödediği tutar, depozito iadesi borcundan düşülür.',
       when: [{ key: 'depositHolder', is: ['banka'] }],
     },

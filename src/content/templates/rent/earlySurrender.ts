@@ -21,7 +21,7 @@ export const earlySurrender: SubTopic = {
       title: 'Kiralananın süresinden önce geri verilmesi',
       text:
         '{{tenant.titled}}, kiralananı sözleşme süresi dolmadan boşaltmış; {{landlord.titled}}, kiralananı ' +
-        'anahtarlarıyla birlikte {{surrenderDate}} tarihinde teslim {{landlord|almıştır|almışlardır}}.',
+        'anahtarlarıyla birlikte {{surrenderDate}} tarihinde teslim almıştır.',
       note:
         'Bu madde gerçekleşmiş bir teslimi saptar. Kiralanan henüz boşaltılmadıysa “Tahliye” alt konusunu ' +
         'kullanın.',
@@ -30,7 +30,7 @@ export const earlySurrender: SubTopic = {
       key: 'leaseEnd',
       title: 'Sözleşmenin ve kira ödeme borcunun sona ermesi',
       text:
-        'Taraflar, kira sözleşmesini {{leaseEndDate}} tarihi itibarıyla sona erdirmişlerdir. Bu tarihten ' +
+        'Taraflar, kira sözleşmesini {{leaseEndDate}} tarihi itibarıyla sona erdirmiştir. Bu tarihten ' +
         'sonrası için kira bedeli ve yan gider işlemez.',
       subject: 'leaseEnd',
     },
@@ -40,7 +40,7 @@ export const earlySurrender: SubTopic = {
       text:
         '{{earlySurrenderPayer.titled}}, kiralananın benzer koşullarla yeniden kiraya verilebileceği makul ' +
         'sürenin karşılığı olarak {{earlySurrenderTotal}} tutarını {{earlySurrenderPayee.titled}} ' +
-        'tarafına, {{earlySurrenderTerms}} ödemeyi kabul ve taahhüt {{earlySurrenderPayer|eder|ederler}}.\n' +
+        'tarafına, {{earlySurrenderTerms}} ödemeyi kabul ve taahhüt eder.\n' +
         'Kiralananın daha erken veya daha geç kiraya verilmesi bu tutarı değiştirmez. Sözleşmenin kalan ' +
         'süresi için başka bir bedel istenemez.',
       pay: { debt: 'makul süre kirası', amounts: ['relettingAmount'], payer: 'tenant', payee: 'landlord' },
@@ -54,9 +54,8 @@ export const earlySurrender: SubTopic = {
       text:
         '{{utilitiesParty.titled}}, kiralananda kira döneminde kullanılan elektrik, su, doğal gaz ve ' +
         'iletişim aboneliklerini en geç {{utilitiesCloseDate}} tarihinde kapattırmayı ve kapanış ' +
-        'belgelerinin birer örneğini aynı tarihe kadar diğer tarafa vermeyi kabul ve taahhüt ' +
-        '{{utilitiesParty|eder|ederler}}. Kiralananın geri verildiği güne kadarki tüketim bedelleri ' +
-        '{{tenant|kiracıya|kiracılara}} aittir.',
+        'belgelerinin birer örneğini aynı tarihe kadar diğer tarafa vermeyi kabul ve taahhüt eder. ' +
+        'Kiralananın geri verildiği güne kadarki tüketim bedelleri {{tenant|kiracıya|kiracılara}} aittir.',
       optional: true,
     },
   ],

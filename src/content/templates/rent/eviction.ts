@@ -22,7 +22,7 @@ export const eviction: SubTopic = {
       title: 'Kira sözleşmesinin sona ermesi',
       text:
         'Taraflar, kira sözleşmesinin {{leaseEndDate}} tarihi itibarıyla, ayrıca bildirime gerek ' +
-        'olmaksızın sona ermesi konusunda anlaşmışlardır. Sözleşme bu tarihten sonrası için uzamaz ve ' +
+        'olmaksızın sona ermesi konusunda anlaşmıştır. Sözleşme bu tarihten sonrası için uzamaz ve ' +
         'yenilenmez.',
       asks: ['isFamilyHome'],
       subject: 'leaseEnd',
@@ -36,7 +36,7 @@ export const eviction: SubTopic = {
       text:
         '{{tenant.titled}}, {{premisesAddress}} adresindeki kiralananı hiçbir koşula bağlı olmaksızın en ' +
         'geç {{evictionDate}} tarihinde tahliye etmeyi ve boş olarak {{landlord.titled}} tarafına teslim ' +
-        'etmeyi kabul ve taahhüt {{tenant|eder|ederler}}.\n' +
+        'etmeyi kabul ve taahhüt eder.\n' +
         'Bu madde {{tenant|kiracı|kiracıların her biri}} için kesin bir tahliye ve teslim borcu doğurur. ' +
         'Borcun yerine getirilmesini istemek için ihtar çekilmesi veya tahliye davası açılması gerekmez.',
       note:
@@ -61,8 +61,8 @@ export const eviction: SubTopic = {
       text:
         '{{tenant.titled}}, bu belgenin tarihinden kiralananın fiilen teslimine kadar sürecek kullanım ' +
         'için aylık {{interimRent}} tutarını {{landlord.titled}} tarafına, her ayın en geç {{rentDay}}. ' +
-        'günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt {{tenant|eder|ederler}}. Bu ödeme aynı ' +
-        'sürenin kira bedelinin yerini tutar; bir aydan kısa süre gün hesabıyla ödenir.\n' +
+        'günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt eder. Bu ödeme aynı sürenin kira bedelinin ' +
+        'yerini tutar; bir aydan kısa süre gün hesabıyla ödenir.\n' +
         'Sözleşme sona erdikten sonra ödeme alınması yeni bir kira ilişkisi kurmaz ve tahliye tarihini ' +
         'ertelemez.',
       subject: 'monthlyRent',
@@ -77,8 +77,8 @@ export const eviction: SubTopic = {
         'Bu belgeyi {{tenantSpouse|kiracının eşi|kiracıların eşleri}} sıfatıyla imzalayan ' +
         '{{tenantSpouse}}, aile konutu olarak kullanılan kiralanana ilişkin kira sözleşmesinin sona ' +
         'erdirilmesine, 6098 sayılı Türk Borçlar Kanunu’nun 349. ve 4721 sayılı Türk Medeni Kanunu’nun ' +
-        '194. maddeleri uyarınca açıkça rıza {{tenantSpouse|gösterir|gösterirler}} ve kiralananı en geç ' +
-        '{{evictionDate}} tarihinde boşaltmayı kabul ve taahhüt {{tenantSpouse|eder|ederler}}.',
+        '194. maddeleri uyarınca açıkça rıza gösterir ve kiralananı en geç {{evictionDate}} tarihinde ' +
+        'boşaltmayı kabul ve taahhüt eder.',
       optional: true,
       note: 'Eşi, belgeyi imzalayabilmesi için “kiracının eşi” sıfatıyla dosyaya ekleyin.',
     },
@@ -87,8 +87,8 @@ export const eviction: SubTopic = {
       title: 'Taşınma katkısı',
       text:
         '{{evictionPayer.titled}}, taşınma giderlerine katkı olarak {{evictionTotal}} tutarını ' +
-        '{{evictionPayee.titled}} tarafına, {{evictionTerms}} ödemeyi kabul ve taahhüt ' +
-        '{{evictionPayer|eder|ederler}}. Bu ödeme ile tahliye borcu birbirinin koşulu değildir.',
+        '{{evictionPayee.titled}} tarafına, {{evictionTerms}} ödemeyi kabul ve taahhüt eder. Bu ödeme ile ' +
+        'tahliye borcu birbirinin koşulu değildir.',
       optional: true,
       pay: { debt: 'taşınma katkısı', amounts: ['movingContribution'], payer: 'landlord', payee: 'tenant' },
     },

@@ -15,9 +15,9 @@ export const lease: ClauseSet = {
     leaseStartDate: { kind: 'date', label: 'Kira başlangıç tarihi' },
     currentRent: { kind: 'money', label: 'Mevcut aylık kira' },
     leaseEndDate: { kind: 'date', label: 'Kiranın sona erme tarihi' },
-    rentDay: { kind: 'count', label: 'Aylık bedelin ödeme günü', hint: 'Ayın kaçıncı günü? Örneğin: 5' },
+    rentDay: { kind: 'count', label: 'Aylık bedelin ödeme günü', hint: 'Ayın kaçıncı günü? Örnek: 5' },
     rentIban: { kind: 'iban', label: 'Aylık bedelin ödeneceği hesap' },
-    accessTimes: { kind: 'text', label: 'Giriş gün ve saatleri', hint: 'Örneğin: hafta içi 09.00–18.00' },
+    accessTimes: { kind: 'text', label: 'Giriş gün ve saatleri', hint: 'Örnek: hafta içi 09.00–18.00' },
   },
   clauses: [
     {

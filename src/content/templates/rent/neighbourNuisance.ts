@@ -14,7 +14,7 @@ export const neighbourNuisance: SubTopic = {
     nuisanceSource: {
       kind: 'text',
       label: 'Rahatsızlığın kaynağı',
-      hint: 'Gürültü, duman, koku, su, kazı veya dallar. Örneğin: arka bahçedeki soğutucunun gürültüsü',
+      hint: 'Gürültü, duman, koku, su, kazı veya dallar. Örnek: arka bahçedeki soğutucunun gürültüsü',
     },
     restrictions: {
       kind: 'items',
@@ -43,8 +43,7 @@ export const neighbourNuisance: SubTopic = {
         '{{responsibleParty.titled}}, taşınmazı kullanırken aşağıdaki ' +
         '{{restrictions|sınırlamaya|sınırlamalara}} karşısında yazılı günden başlayarak uymayı ve ' +
         'taşınmazdan {{responsibleParty|kendi izniyle|kendi izinleriyle}} yararlananların da uymasını ' +
-        'sağlamayı {{affectedParty.titled}} tarafına karşı kabul ve taahhüt ' +
-        '{{responsibleParty|eder|ederler}}:\n' +
+        'sağlamayı {{affectedParty.titled}} tarafına karşı kabul ve taahhüt eder:\n' +
         '{{restrictions}}',
       note:
         'Sınırı gün, saat, uzaklık veya ölçülebilir bir değerle yazın. “Rahatsız etmeyecektir” gibi bir ' +
@@ -66,8 +65,8 @@ export const neighbourNuisance: SubTopic = {
       text:
         '{{neighbourNuisancePayer.titled}}, rahatsızlık yüzünden bu belgenin tarihine kadar doğan zararın ' +
         'karşılığı olarak {{neighbourNuisanceTotal}} tutarını {{neighbourNuisancePayee.titled}} tarafına, ' +
-        '{{neighbourNuisanceTerms}} ödemeyi kabul ve taahhüt {{neighbourNuisancePayer|eder|ederler}}. ' +
-        'Ödemenin kabulü, rahatsızlığın sürmesine rıza sayılmaz.',
+        '{{neighbourNuisanceTerms}} ödemeyi kabul ve taahhüt eder. Ödemenin kabulü, rahatsızlığın ' +
+        'sürmesine rıza sayılmaz.',
       optional: true,
       pay: {
         debt: 'komşuluk tazminatı',

@@ -34,7 +34,7 @@ export const premisesDamage: SubTopic = {
       title: 'Kiralanandaki hasarlar',
       text:
         'Taraflar, sözleşmeye uygun kullanımdan doğan eskime ve bozulmalar dışında, kiralananda aşağıdaki ' +
-        'hasarların bulunduğunda ve bunların giderilme bedellerinde anlaşmışlardır:\n' +
+        'hasarların bulunduğunda ve bunların giderilme bedellerinde anlaşmıştır:\n' +
         '{{damageItems}}',
       asks: ['hiddenDamage'],
       note:
@@ -47,7 +47,7 @@ export const premisesDamage: SubTopic = {
       text:
         '{{premisesDamagePayer.titled}}, kiralanandaki hasarların tazminatı olarak {{premisesDamageTotal}} ' +
         'tutarını {{premisesDamagePayee.titled}} tarafına, {{premisesDamageTerms}} ödemeyi kabul ve ' +
-        'taahhüt {{premisesDamagePayer|eder|ederler}}.',
+        'taahhüt eder.',
       pay: { debt: 'hor kullanma tazminatı', amounts: ['damageItems'], payer: 'tenant', payee: 'landlord' },
     },
     {
@@ -56,7 +56,7 @@ export const premisesDamage: SubTopic = {
       text:
         '{{tenant.titled}}, aşağıdaki {{restorationWorks|işi|işleri}} gideri ' +
         '{{tenant|kendisine|kendilerine}} ait olmak üzere, karşısında yazılı güne kadar kiralananda ' +
-        'tamamlamayı kabul ve taahhüt {{tenant|eder|ederler}}:\n' +
+        'tamamlamayı kabul ve taahhüt eder:\n' +
         '{{restorationWorks}}\n' +
         '{{landlord|Kiraya veren|Kiraya verenler}} bu amaçla kiralanana girilmesine izin verir. Bu yolla ' +
         'giderilen hasar için ayrıca tazminat istenemez.',
@@ -68,7 +68,7 @@ export const premisesDamage: SubTopic = {
       text:
         'Kararlaştırılan tazminat, kiralananda bu belgenin tarihinde var olup olağan incelemeyle ' +
         'belirlenemeyen hasarları da karşılar. {{landlord.titled}}, bunlar için ayrıca talepte bulunmamayı ' +
-        'kabul {{landlord|eder|ederler}}.',
+        'kabul eder.',
       when: [{ key: 'hiddenDamage', is: ['dahil'] }],
     },
     {

@@ -22,7 +22,7 @@ export const premisesRepairs: SubTopic = {
     setOffMonths: {
       kind: 'text',
       label: 'Masrafın düşüleceği kira ayları',
-      hint: 'Örneğin: Mart 2027 ve Nisan 2027',
+      hint: 'Örnek: Mart 2027 ve Nisan 2027',
     },
     reducedRent: { kind: 'money', label: 'İndirimli aylık kira' },
     tenantOutlay: { kind: 'money', label: 'Kiracının yaptığı masraf' },
@@ -37,7 +37,7 @@ export const premisesRepairs: SubTopic = {
         '{{landlord.titled}}, kiralananın aşağıda gösterilen ' +
         '{{repairWorks|ayıbını|ayıplarından her birini}}, karşısında yazılı işi son gününe kadar tekniğine ' +
         'uygun biçimde yaptırarak gidermeyi ve malzeme ile işçilik giderini karşılamayı kabul ve taahhüt ' +
-        '{{landlord|eder|ederler}}:\n' +
+        'eder:\n' +
         '{{repairWorks}}',
       note:
         'İşi yeri, ölçüsü ve malzemesiyle yazın. Süresinde yapılmayan işin giderini icra dairesi bu tanıma ' +
@@ -49,7 +49,7 @@ export const premisesRepairs: SubTopic = {
       text:
         '{{tenant.titled}}, onarım bitinceye kadar {{landlord|kiraya verenin|kiraya verenlerin}} ve işi ' +
         'yapacak kişilerin kiralanana girip çalışmasına şu gün ve saatlerde izin vermeyi kabul ve taahhüt ' +
-        '{{tenant|eder|ederler}}: {{accessTimes}}.',
+        'eder: {{accessTimes}}.',
     },
     {
       key: 'reduction',
@@ -66,8 +66,8 @@ export const premisesRepairs: SubTopic = {
       text:
         '{{premisesRepairsPayer.titled}}, {{tenant|kiracının|kiracıların}} kiralananda yaptırdığı onarım ' +
         've iyileştirmelerin karşılığı olarak {{premisesRepairsTotal}} tutarını ' +
-        '{{premisesRepairsPayee.titled}} tarafına, {{premisesRepairsTerms}} ödemeyi kabul ve taahhüt ' +
-        '{{premisesRepairsPayer|eder|ederler}}. Karşılığı ödenen iyileştirmeler kiralananda kalır.',
+        '{{premisesRepairsPayee.titled}} tarafına, {{premisesRepairsTerms}} ödemeyi kabul ve taahhüt eder. ' +
+        'Karşılığı ödenen iyileştirmeler kiralananda kalır.',
       optional: true,
       pay: {
         debt: 'kiralanana yapılan masraf',

@@ -27,7 +27,7 @@ export const rentArrears: SubTopic = {
       title: 'Birikmiş kira borcu',
       text:
         'Taraflar, kira ilişkisinden doğan ve bu belgenin tarihinde ödenmemiş olan borcun aylara göre ' +
-        'dökümünde anlaşmışlardır:\n' +
+        'dökümünde anlaşmıştır:\n' +
         '{{arrearsItems}}',
     },
     {
@@ -35,8 +35,7 @@ export const rentArrears: SubTopic = {
       title: 'Birikmiş kira borcunun ödenmesi',
       text:
         '{{rentArrearsPayer.titled}}, birikmiş kira borcunun toplamı olan {{rentArrearsTotal}} tutarını ' +
-        '{{rentArrearsPayee.titled}} tarafına, {{rentArrearsTerms}} ödemeyi kabul ve taahhüt ' +
-        '{{rentArrearsPayer|eder|ederler}}.',
+        '{{rentArrearsPayee.titled}} tarafına, {{rentArrearsTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'birikmiş kira borcu', amounts: ['arrearsItems'], payer: 'tenant', payee: 'landlord' },
       asks: ['arrearsInterest'],
     },
@@ -53,8 +52,7 @@ export const rentArrears: SubTopic = {
       title: 'Birikmiş kiranın faizinden vazgeçme',
       text:
         '{{rentArrearsPayee.titled}}, birikmiş kira borcuna bu belgenin tarihine kadar işlemiş faizden ' +
-        '{{rentArrearsPayee|vazgeçmiştir|vazgeçmişlerdir}}. Vazgeçme, bu belgedeki vadenin geçirilmesinden ' +
-        'doğacak faizi kapsamaz.',
+        'vazgeçmiştir. Vazgeçme, bu belgedeki vadenin geçirilmesinden doğacak faizi kapsamaz.',
       when: [{ key: 'arrearsInterest', is: ['vazgeçildi'] }],
     },
     {

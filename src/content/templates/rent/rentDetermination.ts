@@ -41,7 +41,7 @@ export const rentDetermination: SubTopic = {
       title: 'Yeni kira bedeli',
       text:
         'Taraflar, kiralananın {{newRentDate}} tarihinden başlayarak uygulanacak aylık kira bedelini ' +
-        '{{rentGround}} yoluyla {{newRent}} olarak belirlemişlerdir.',
+        '{{rentGround}} yoluyla {{newRent}} olarak belirlemiştir.',
       asks: ['cpiAverage'],
     },
     {
@@ -59,7 +59,7 @@ export const rentDetermination: SubTopic = {
       text:
         '{{tenant.titled}}, yeni bedelin uygulandığı ve vadesi bu belgenin tarihinden sonra gelen her ay ' +
         'için {{newRent}} tutarındaki kirayı {{landlord.titled}} tarafına, o ayın en geç {{rentDay}}. günü ' +
-        '{{rentIban}} hesabına ödemeyi kabul ve taahhüt {{tenant|eder|ederler}}.',
+        '{{rentIban}} hesabına ödemeyi kabul ve taahhüt eder.',
       subject: 'monthlyRent',
       note:
         'Bu maddeyi silmeyin: bedelin yalnızca belirlenmesi bir tespittir, icraya konulan ise ödeme ' +
@@ -81,7 +81,7 @@ export const rentDetermination: SubTopic = {
         '{{rentDeterminationPayer.titled}}, {{newRentDate}} tarihinden bu belgenin tarihine kadar vadesi ' +
         'gelmiş aylar için eski ve yeni kira bedeli arasındaki fark olarak {{rentDeterminationTotal}} ' +
         'tutarını {{rentDeterminationPayee.titled}} tarafına, {{rentDeterminationTerms}} ödemeyi kabul ve ' +
-        'taahhüt {{rentDeterminationPayer|eder|ederler}}.',
+        'taahhüt eder.',
       optional: true,
       pay: { debt: 'kira farkı', amounts: ['rentDifference'], payer: 'tenant', payee: 'landlord' },
     },
@@ -93,7 +93,7 @@ export const rentDetermination: SubTopic = {
         'bu bedellere ayrıca artış yapılmaz:\n' +
         '{{rentSteps}}\n' +
         '{{tenant.titled}}, bu bedelleri aylık ödemeler için bu belgede gösterilen günde, aynı hesaba ' +
-        'ödemeyi kabul ve taahhüt {{tenant|eder|ederler}}.',
+        'ödemeyi kabul ve taahhüt eder.',
       optional: true,
       note:
         'Konut ve çatılı işyeri kiralarında, sonraki kira yıllarına sarkan kademeler de TBK 344’teki artış ' +
