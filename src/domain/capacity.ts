@@ -84,3 +84,12 @@ export const SIGNER_CAPACITIES = [
 ] as const;
 
 export type Capacity = (typeof CAPACITIES_BY_TYPE)[DisputeType][number] | (typeof SIGNER_CAPACITIES)[number];
+
+/** What the other side most likely is, where the applicant is one of the type's usual two. */
+export function counterpartOf(capacity: Capacity, type: DisputeType): Capacity | null {
+  const [first, second] = CAPACITIES_BY_TYPE[type];
+  if (capacity !== first && capacity !== second) return null;
+  const bothSidesAlike = type === 'coownership' || type === 'family';
+  if (bothSidesAlike) return capacity;
+  return capacity === first ? second : first;
+}

@@ -83,3 +83,8 @@ export function formatDayWeekday(day: Day): string {
 export function formatDayInFull(day: Day): string {
   return `${formatDayMonth(day)} ${day.slice(0, 4)} ${WEEKDAYS_FROM_SUNDAY[toDate(day).getDay()]}`;
 }
+
+/** `7 Ocak Perşembe`, with the year when it is not this one. */
+export function formatDayNear(day: Day, today: Day): string {
+  return day.slice(0, 4) === today.slice(0, 4) ? formatDayWeekday(day) : formatDayInFull(day);
+}

@@ -29,3 +29,20 @@ export function isProfileComplete({ name, registryNo }: Profile): boolean {
 export function mediatorName({ titles, name }: Pick<Profile, 'titles' | 'name'>): string {
   return [...titles, name].join(' ');
 }
+
+const TYPED_TITLES = /^(?:(?:arabulucu|avukat|arb|av|prof|doç|dr)(?:\. ?| ))+/i;
+
+/** Moves titles that were typed into the name to `titles`, so that none is printed twice. */
+export function withTitlesApart({
+  titles,
+  name,
+}: Pick<Profile, 'titles' | 'name'>): Pick<Profile, 'titles' | 'name'> {
+  const all = `${titles.join(' ')} ${TYPED_TITLES.exec(name)?.[0] ?? ''}`.toLowerCase();
+  const isHeld = (title: MediatorTitle) => all.includes(title.slice(0, 2).toLowerCase());
+  const [lawyer, ...ranks] = MEDIATOR_TITLES;
+  const highestRank = ranks.filter(isHeld).slice(-1);
+  return {
+    titles: isHeld(lawyer) ? [lawyer, ...highestRank] : highestRank,
+    name: name.replace(TYPED_TITLES, ''),
+  };
+}

@@ -1,0 +1,65 @@
+// The mediator's rows have no foreign keys, because sync can bring a child before its file.
+export const FILES = `
+  CREATE TABLE ledger (
+    tableName TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    PRIMARY KEY (tableName, id)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE files (
+    id TEXT PRIMARY KEY,
+    updatedAt TEXT NOT NULL,
+    status TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    type TEXT NOT NULL,
+    fileNoKey TEXT NOT NULL,
+    bureauKey TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    runningDeadline TEXT,
+    statusSince TEXT NOT NULL,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX filesInListOrder
+    ON files (status, runningDeadline IS NULL, runningDeadline, statusSince DESC, id, kind, type, searchText);
+  CREATE INDEX filesByNumber ON files (fileNoKey);
+  CREATE INDEX filesByDeadline ON files (runningDeadline) WHERE runningDeadline IS NOT NULL;
+
+  CREATE TABLE parties (
+    id TEXT PRIMARY KEY,
+    updatedAt TEXT NOT NULL,
+    fileId TEXT NOT NULL,
+    searchName TEXT NOT NULL,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX partiesByFile ON parties (fileId, searchName);
+
+  CREATE TABLE representatives (
+    id TEXT PRIMARY KEY,
+    updatedAt TEXT NOT NULL,
+    fileId TEXT NOT NULL,
+    searchName TEXT NOT NULL,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX representativesByFile ON representatives (fileId, searchName);
+
+  CREATE TABLE sessions (
+    id TEXT PRIMARY KEY,
+    updatedAt TEXT NOT NULL,
+    fileId TEXT NOT NULL,
+    day TEXT NOT NULL,
+    time TEXT NOT NULL,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX sessionsByFile ON sessions (fileId, day, time);
+  CREATE INDEX sessionsByDay ON sessions (day, time);
+
+  CREATE TABLE profile (id TEXT PRIMARY KEY, updatedAt TEXT NOT NULL, data TEXT NOT NULL);
+
+  CREATE TABLE unsavedForms (
+    formKey TEXT PRIMARY KEY,
+    fileId TEXT REFERENCES files (id) ON DELETE CASCADE,
+    data TEXT NOT NULL
+  );
+`;

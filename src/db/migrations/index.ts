@@ -1,0 +1,5 @@
+import { FILES } from './001-files';
+import { DOCUMENTS } from './002-documents';
+
+/** Only ever added to: a database's version is how many of these it has run. */
+export const MIGRATIONS = [FILES, DOCUMENTS];

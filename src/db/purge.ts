@@ -1,0 +1,22 @@
+import type { Instant } from '../domain/row';
+import { files } from './files';
+import { FILE_TABLES } from './fileTables';
+import type { Transaction } from './transaction';
+
+export async function purgeFile(transaction: Transaction, fileId: string): Promise<void> {
+  for (const table of FILE_TABLES) {
+    const children = await transaction.all<{ id: string }>(`SELECT id FROM ${table.name} WHERE fileId = ?`, [
+      fileId,
+    ]);
+    for (const { id } of children) await transaction.remove(table, id);
+  }
+  await transaction.remove(files, fileId);
+}
+
+export async function purgeTrashedUpTo(transaction: Transaction, cutOff: Instant): Promise<void> {
+  const due = await transaction.all<{ id: string }>(
+    `SELECT id FROM files WHERE status = 'trashed' AND statusSince <= ?`,
+    [cutOff],
+  );
+  for (const { id } of due) await purgeFile(transaction, id);
+}

@@ -1,0 +1,11 @@
+import { getRandomValues, randomUUID } from 'expo-crypto';
+
+export interface Random {
+  uuid(): string;
+  bytes(count: number): Uint8Array;
+}
+
+export const expoRandom: Random = {
+  uuid: randomUUID,
+  bytes: (count) => getRandomValues(new Uint8Array(count)),
+};

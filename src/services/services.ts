@@ -1,0 +1,18 @@
+import type { SqlConnection } from '../db/sql';
+import type { Clock } from './clock';
+import type { DatePicker } from './datePicker';
+import type { Haptics } from './haptics';
+import type { Lifecycle } from './lifecycle';
+import type { Random } from './random';
+import type { Storage } from './storage';
+
+/** Everything that the app takes from the phone. An entry point builds these and hands them to `<App>`. */
+export interface Services {
+  openSqlite(): Promise<SqlConnection>;
+  clock: Clock;
+  datePicker: DatePicker;
+  haptics: Haptics;
+  lifecycle: Lifecycle;
+  random: Random;
+  storage: Storage;
+}
