@@ -1,0 +1,60 @@
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { inkColor, type Ink, type Palette } from '../theme/palettes';
+import { radii, space } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Variant = 'primary' | 'tinted' | 'danger' | 'accent';
+
+interface ButtonProps {
+  label: string;
+  onPress(): unknown;
+  variant?: Variant;
+  icon?: IconName;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+function looks(theme: Palette): Record<Variant, { backgroundColor: string; ink: Ink }> {
+  return {
+    primary: { backgroundColor: theme.brandFill, ink: 'onBrand' },
+    tinted: { backgroundColor: theme.tones.brand.background, ink: 'brand' },
+    danger: { backgroundColor: theme.tones.red.background, ink: 'red' },
+    accent: { backgroundColor: theme.accent, ink: 'onAccent' },
+  };
+}
+
+export function Button({ label, onPress, variant = 'primary', icon, disabled, style }: ButtonProps) {
+  const theme = useTheme();
+  const { backgroundColor, ink } = looks(theme)[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[layout.row, styles.button, { backgroundColor }, style]}
+    >
+      {(busy) => (
+        <>
+          {busy ? <ActivityIndicator color={inkColor(theme, ink)} /> : icon && <Icon name={icon} ink={ink} />}
+          <Text variant="strong" ink={ink} style={[layout.shrink, layout.centredText]}>
+            {label}
+          </Text>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { BackButton } from './BackButton';
+import { layout } from './layout';
+import { ScreenStatusBar } from './ScreenStatusBar';
+import { Text } from './Text';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** At the right of the header. */
+  actions?: ReactNode;
+  /** The primary action. It stays in reach of the thumb, above the keyboard when that is up. */
+  footer?: ReactNode;
+  /** False when the child is a list that scrolls itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+/** A screen of the stack: a plain header with a way back, a body and a footer. */
+export function Screen({ title, subtitle, actions, footer, scrolls = true, children }: ScreenProps) {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bar = { backgroundColor: theme.card, borderColor: theme.hairline };
+
+  return (
+    <View style={[layout.fill, { backgroundColor: theme.page }]}>
+      <ScreenStatusBar />
+      <View style={[layout.row, styles.header, bar, { paddingTop: insets.top + space.md }]}>
+        <BackButton />
+        <View style={layout.fill}>
+          <Text variant="heading" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" ink="secondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {scrolls ? (
+        <KeyboardAwareScrollView
+          style={layout.fill}
+          bottomOffset={footerHeight + space.section}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.body, !footer && { paddingBottom: insets.bottom + space.lg }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={layout.fill}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, bar, { paddingBottom: insets.bottom + space.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md, borderBottomWidth: 1 },
+  body: { flexGrow: 1, gap: space.md, padding: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, borderTopWidth: 1 },
+});

@@ -1,0 +1,116 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useApp } from '../stores/appCore';
+import { radii, space } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { IconButton } from './IconButton';
+import { layout } from './layout';
+import { createSheetStore } from './sheetStore';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Beside the title, such as a step counter. */
+  badge?: ReactNode;
+  footer?: ReactNode;
+  /** False when the child is a list that scrolls itself; the sheet then takes its full height. */
+  scrolls?: boolean;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open for as long as it is rendered. `SheetHost` draws it, so its children get the app's
+ * and the navigator's contexts but none that the screen provides.
+ */
+export function Sheet(props: SheetProps) {
+  const { show, close } = useApp().store(createSheetStore).getState();
+  const screen = useContext(NavigationContext);
+  const id = useId();
+  const { onClose } = props;
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      close(id);
+    };
+  }, [close, id]);
+  useLayoutEffect(() => {
+    const content = (
+      <NavigationContext value={screen}>
+        <SheetPanel {...props} />
+      </NavigationContext>
+    );
+    show({ id, content, onClose, open: true });
+  });
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
+
+  return null;
+}
+
+function SheetPanel({ title, subtitle, badge, footer, scrolls = true, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const edges = {
+    marginTop: insets.top + space.xxl,
+    paddingBottom: Math.max(keyboardHeight, insets.bottom) + space.md,
+  };
+
+  return (
+    <View
+      role="dialog"
+      onAccessibilityEscape={onClose}
+      style={[styles.panel, !scrolls && layout.fill, edges, { backgroundColor: theme.page }]}
+    >
+      <View style={[styles.handle, { backgroundColor: theme.hairline }]} />
+      <View style={[layout.row, styles.inset]}>
+        <View style={layout.fill}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" ink="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {badge}
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={[styles.inset, styles.body]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={layout.fill}>{children}</View>
+      )}
+      {footer && <View style={[styles.inset, styles.footer]}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    gap: space.sm,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: { alignSelf: 'center', width: 40, height: 5, marginTop: space.sm, borderRadius: radii.pill },
+  inset: { paddingHorizontal: space.lg },
+  scroll: { flexGrow: 0 },
+  body: { gap: space.md, paddingVertical: space.xs },
+  footer: { gap: space.sm },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import type { Action } from '../LinkButton';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import type { EditorControls } from './useEditorForm';
+
+interface EditorScreenProps {
+  title: string;
+  subtitle?: string;
+  form: EditorControls;
+  /** Deletes the record that is being edited. */
+  removal?: Action;
+  children: ReactNode;
+}
+
+export function EditorScreen({ title, subtitle, form, removal, children }: EditorScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  async function remove() {
+    await form.finishWith(async () => removal?.onPress());
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      actions={
+        removal && <IconButton icon="trash-outline" tone="red" label={removal.label} onPress={remove} />
+      }
+      footer={<Button label={t('common.save')} onPress={form.submit} />}
+    >
+      {form.resumed && (
+        <Notice
+          tone="blue"
+          icon="time"
+          text={t('common.resumed')}
+          action={{ label: t('common.startOver'), onPress: form.startOver }}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}

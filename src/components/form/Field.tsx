@@ -1,0 +1,83 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, space } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Text } from '../Text';
+
+export interface FieldProps {
+  label: string;
+  /** Blocks saving, and says how to mend it. */
+  error?: string;
+  /** Does not block. */
+  warning?: string;
+  hint?: string;
+}
+
+/** The label above a control, and its message below. */
+export function Field({ label, error, warning, hint, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={styles.field}>
+      <Text variant="label" ink="secondary">
+        {label}
+      </Text>
+      {children}
+      <FieldMessage error={error} warning={warning} hint={hint} />
+    </View>
+  );
+}
+
+function FieldMessage({ error, warning, hint }: Omit<FieldProps, 'label'>) {
+  if (error)
+    return (
+      <Text variant="caption" ink="red" role="alert">
+        {error}
+      </Text>
+    );
+  if (warning)
+    return (
+      <Text variant="caption" ink="amber" aria-live="polite">
+        {warning}
+      </Text>
+    );
+  return hint ? (
+    <Text variant="caption" ink="secondary">
+      {hint}
+    </Text>
+  ) : null;
+}
+
+/** Fields side by side, or one under the other where the screen is narrow. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+/** The filled box that every input stands in. */
+export function useInputBox({ error, focused }: { error?: string; focused?: boolean }): StyleProp<ViewStyle> {
+  const theme = useTheme();
+  return [
+    styles.box,
+    focused
+      ? { backgroundColor: theme.card, borderColor: theme.brand }
+      : { backgroundColor: theme.input, borderColor: theme.input },
+    Boolean(error) && { borderColor: theme.tones.red.text },
+  ];
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  cell: { flexGrow: 1, flexBasis: 140 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 48,
+    borderWidth: 1.5,
+    borderRadius: radii.control,
+    paddingHorizontal: space.md,
+  },
+});

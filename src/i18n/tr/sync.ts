@@ -1,0 +1,110 @@
+export const sync = {
+  title: 'Şifreli eşitleme',
+  when: { today: 'bugün {{time}}', yesterday: 'dün {{time}}', earlier: '{{day}} {{time}}' },
+  status: {
+    off: 'Kapalı',
+    never: 'Henüz eşitlenmedi',
+    last: 'Son eşitleme {{when}}',
+    level: 'Kayıtlarınız eşitlendi',
+    running: 'Eşitleniyor',
+    failed: 'Eşitleme yapılamadı',
+    receiving: '{{done}} kayıt alındı',
+    sending: '{{done}} / {{total}} kayıt gönderildi',
+  },
+  intro: {
+    title: 'Telefon kaybolsa da dosyalarınız kalır',
+    private: {
+      title: 'Yalnızca siz okursunuz',
+      text: 'Her kayıt telefondan çıkmadan şifrelenir. Biz dahil kimse açamaz.',
+    },
+    phones: {
+      title: 'Her telefonda aynı dosyalar',
+      text: 'Birinde yaptığınız değişiklik diğerine kendiliğinden geçer.',
+    },
+    code: { title: 'Hesap ve parola yok', text: 'Tek anahtar, sizin saklayacağınız kurtarma kodudur.' },
+  },
+  turnOn: 'Eşitlemeyi aç',
+  start: 'Eşitlemeyi başlat',
+  now: 'Şimdi eşitle',
+  join: {
+    open: 'Kurtarma kodum var',
+    text: 'Kod, diğer telefonunuzda Ayarlar’daki “Şifreli eşitleme” sayfasındadır. Bu telefondaki kayıtlar silinmez, gelenlerle birleştirilir.',
+    earlierBackups:
+      'Bu telefonda daha önce aldığınız yedekler yalnızca eski kodunuzla açılır. O kodu da saklayın.',
+    confirm: 'Bağlan',
+  },
+  turnOff: {
+    title: 'Eşitlemeyi kapat',
+    hint: 'Kayıtlar bu telefonda kalır',
+    text: 'Bütün kayıtlarınız bu telefonda kalır. Yeni değişiklikler gönderilmez ve alınmaz.',
+    erase: 'Sunucudaki kopyayı da sil',
+    eraseWarning:
+      'Silinen kopya kurtarma koduyla geri getirilemez. Eşitlemesi açık başka bir telefonunuz varsa önce onda kapatın; yoksa kayıtları yeniden yükler.',
+    confirm: 'Kapat, kopya kalsın',
+    confirmErase: 'Kapat ve kopyayı sil',
+    erased: 'Sunucudaki kopya silindi',
+    notErased: 'Sunucudaki kopya silinemedi; eşitleme açık kaldı. Bağlantınızı kontrol edip yeniden deneyin.',
+  },
+  banner: {
+    failed: 'Eşitleme yapılamadı. Kayıtlarınız bu telefonda duruyor.',
+    unreadable: 'Eşitlemede {{records}} kayıt açılamadı.',
+    details: 'Ayrıntılar',
+  },
+  failure: {
+    unreachable:
+      'Sunucuya ulaşılamadı. İnternet bağlantınızı kontrol edin. Çalışmaya devam edebilirsiniz; değişiklikleriniz sonra gönderilir.',
+    refused:
+      'Sunucu şu anda hizmet veremiyor. Çalışmaya devam edebilirsiniz; değişiklikleriniz sonra gönderilir.',
+    full: 'Sunucuda size ayrılan yer doldu. Gerekmeyen dosyaları çöp kutusundan kalıcı olarak silin.',
+    noCode:
+      'Kurtarma kodu bu telefonda bulunamadı. Eşitlemeyi kapatın, sonra “Kurtarma kodum var” ile yeniden bağlanın.',
+  },
+  unreadable:
+    '{{records}} kayıt açılamadı; diğerleri eşitlendi. Uygulamayı güncelleyin. Uyarı sürerse, kayıtları eksiksiz olan telefonda eşitlemeyi sunucudaki kopyayı silerek kapatıp yeniden açın.',
+  twin: {
+    flag: 'Aynı numara',
+    title: 'Numarası çakışan dosyalar',
+    notice: 'Bu numarayla bir dosya daha var. Birinin numarasını değiştirin veya gerekmeyeni silin.',
+    open: 'Diğerini aç',
+    opened: '{{type}} · açılış {{when}}',
+  },
+  code: {
+    title: 'Kurtarma kodu',
+    forSync: 'Başka bir telefonu bu kodla bağlayın',
+    forBackup: 'Yedekleriniz yalnızca bu kodla açılır',
+    text: 'Yeni bir telefonda kayıtlarınızı ve yedeklerinizi bu kod açar. Kâğıda yazın ve telefonunuzdan ayrı bir yerde saklayın. Kodu bilen herkes dosyalarınızı okuyabilir.',
+    warning: 'Kodu kaybederseniz biz dahil hiç kimse onu geri getiremez.',
+    copy: 'Kodu kopyala',
+    copied: 'Kopyalandı',
+    kept: 'Kodu güvenli bir yere kaydettim',
+    enter: 'Kurtarma kodunu girin',
+    hint: 'Büyük veya küçük harf, boşluk ve tire fark etmez.',
+    length: 'Kod {{expected}} harf ve rakamdan oluşur; siz {{length}} tane yazdınız.',
+    typo: 'Kodda bir yazım hatası var. Harf ve rakamları tek tek karşılaştırın.',
+  },
+  backup: {
+    title: 'Yedekle ve geri yükle',
+    never: 'Henüz yedek alınmadı',
+    last: 'Son yedek {{when}}',
+    heading: 'Şifreli yedek dosyası',
+    text: 'Bütün kayıtlarınız ve belgeleriniz tek bir şifreli dosyaya yazılır; internet gerekmez. Dosyayı bilgisayarınız gibi telefon dışında bir yere kaydedin.',
+    make: 'Yedek al',
+    confirm: 'Yedeği oluştur',
+    writing: 'Yedek hazırlanıyor',
+    restoring: 'Yedek geri yükleniyor',
+    stay: 'Bitene kadar uygulamayı açık tutun.',
+    restore: 'Yedekten geri yükle',
+    restoreHint: 'Yedek, bu telefondaki kayıtlarla birleştirilir',
+    enterCode: 'Bu yedek {{when}} itibarıyla alınmış. Açmak için o zamanki kurtarma kodunuzu girin.',
+    confirmRestore: 'Geri yükle',
+    restored: 'Yedekten {{records}} kayıt yüklendi',
+    nothingNew: 'Yedekte bu telefonda olmayan bir kayıt yok',
+    fault: {
+      notABackup: 'Bu dosya bir Mutabık yedeği değil. Adı “.mutabik” ile biten dosyayı seçin.',
+      laterRelease:
+        'Bu yedek Mutabık’ın daha yeni bir sürümüyle alınmış. Uygulamayı güncelleyip yeniden deneyin.',
+      wrongCode: 'Bu yedek başka bir kurtarma koduyla alınmış. Hiçbir kaydınız değişmedi.',
+      damaged: 'Yedek dosyası bozuk veya eksik. Hiçbir kaydınız değişmedi. Başka bir kopyasını deneyin.',
+    },
+  },
+} as const;

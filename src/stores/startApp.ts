@@ -1,0 +1,23 @@
+import { openDatabase } from '../db/database';
+import type { Services } from '../services/services';
+import { createAppCore, type AppCore } from './appCore';
+import { purgeOldTrash } from './fileActions';
+import { followClock } from './nowStore';
+import { createPreferencesStore } from './preferencesStore';
+import { reportFailure } from './toastStore';
+
+/** Everything that must be ready before the first screen. */
+export async function openApp(services: Services): Promise<AppCore> {
+  const db = await openDatabase(await services.openSqlite(), services.clock);
+  const app = createAppCore(db, services);
+  await app.store(createPreferencesStore).getState().load();
+  // On a full disk the mediator must still be able to read their files.
+  await purgeOldTrash(app).catch((error: unknown) => reportFailure(app, error));
+  return app;
+}
+
+/** Starts what runs for as long as the app does. Returns the way to stop it. */
+export function startBackgroundWork(app: AppCore): () => void {
+  const stops = [followClock(app)];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,23 @@
+import { createStore } from 'zustand';
+import type { AppCore } from './appCore';
+import { describeFailure } from './describeFailure';
+
+export interface Toast {
+  message: string;
+  isFailure?: boolean;
+  /** Offered as "Geri al". */
+  undo?: () => Promise<unknown>;
+}
+
+export function createToastStore() {
+  return createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+}
+
+export function showToast(app: AppCore, toast: Toast | null): void {
+  app.store(createToastStore).setState({ toast });
+}
+
+export function reportFailure(app: AppCore, error: unknown): void {
+  app.services.haptics.error();
+  showToast(app, { message: describeFailure(error), isFailure: true });
+}
