@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext } from 'react';
+import { ScreenGuard } from '../screens/failures/ScreenGuard';
+import { FileDetailScreen } from '../screens/files/FileDetailScreen';
+import { FileEditorScreen } from '../screens/files/FileEditorScreen';
+import { PartyEditorScreen } from '../screens/parties/PartyEditorScreen';
+import { SessionEditorScreen } from '../screens/sessions/SessionEditorScreen';
+import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { palettes } from '../theme/palettes';
+import { SchemeContext } from '../theme/useTheme';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const NAVIGATION_THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palettes.light.page } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: palettes.dark.page } },
+};
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer
+      theme={NAVIGATION_THEMES[useContext(SchemeContext)]}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={ScreenGuard}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="FileEditor" component={FileEditorScreen} />
+        <Stack.Screen name="FileDetail" component={FileDetailScreen} />
+        <Stack.Screen name="PartyEditor" component={PartyEditorScreen} />
+        <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,39 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  useNavigation,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Day } from '../domain/day';
+
+export type TabRoutes = {
+  Files: undefined;
+  Calendar: { day: Day; view: 'month' | 'agenda' } | undefined;
+  Fees: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  FileEditor: { fileId: string } | undefined;
+  FileDetail: { fileId: string };
+  PartyEditor: { fileId: string; partyId?: string };
+  SessionEditor: { fileId: string; sessionId?: string; day?: Day };
+  DocumentPicker: { fileId: string };
+  DraftEditor: { documentId: string };
+  DocumentPreview: { documentId: string };
+  FileFee: { fileId: string };
+  Profile: undefined;
+  ScheduledNotifications: undefined;
+  Paywall: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Tabs'>
+>;
+
+export const useStackNavigation = () => useNavigation<NativeStackNavigationProp<StackRoutes>>();

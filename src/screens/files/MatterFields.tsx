@@ -1,0 +1,60 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Bound } from '../../components/form/Bound';
+import { MultiChoiceField } from '../../components/form/MultiChoiceField';
+import { SelectField } from '../../components/form/SelectField';
+import { Segmented } from '../../components/Segmented';
+import { subTopicsFor } from '../../content/templates/catalogue';
+import type { DisputeType } from '../../domain/caseFile';
+import type { FileForm } from './fileForm';
+import { KIND_OPTIONS, TYPE_OPTIONS } from './fileOptions';
+
+const SUB_TOPICS_SHOWN_AT_FIRST = 4;
+
+/** What the file is about: its kind, type and sub-topics. */
+export function MatterFields({ form }: { form: FileForm }) {
+  const { t } = useTranslation();
+  const [type, subTopics] = useWatch({ control: form.control, name: ['type', 'subTopics'] });
+
+  function keepSubTopicsOf(chosen: DisputeType) {
+    const offered = subTopicsFor(chosen).map(({ key }) => key);
+    form.setValue(
+      'subTopics',
+      subTopics.filter((key) => offered.includes(key)),
+    );
+  }
+
+  return (
+    <Card>
+      <Bound form={form} name="kind">
+        {(field) => <Segmented {...field} label={t('files.editor.kind')} options={KIND_OPTIONS} />}
+      </Bound>
+      <Bound form={form} name="type">
+        {(field) => (
+          <SelectField
+            {...field}
+            label={t('files.editor.type')}
+            options={TYPE_OPTIONS}
+            onChange={(chosen) => {
+              keepSubTopicsOf(chosen);
+              field.onChange(chosen);
+            }}
+          />
+        )}
+      </Bound>
+      {type && (
+        <MultiChoiceField
+          label={t('files.editor.subTopics')}
+          options={subTopicsFor(type).map(({ key, name, shortName }) => ({
+            value: key,
+            label: shortName ?? name,
+          }))}
+          shownAtFirst={SUB_TOPICS_SHOWN_AT_FIRST}
+          value={subTopics}
+          onChange={(keys) => form.setValue('subTopics', keys)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { createElement } from 'react';
+import type { AppStateStatus } from 'react-native';
+import { createMovableClock } from '../../dev/standIns/movableClock';
+import { toDate } from '../../src/domain/day';
+import type { DatePickerProps } from '../../src/services/datePicker';
+import type { Services } from '../../src/services/services';
+import { openNodeSqlite } from './nodeSqlite';
+
+/** Every test begins on Thursday 7 January 2027 at 10:00, on a clock that stands still until it is moved. */
+export const TODAY = '2027-01-07';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** One phone. Its database and storage outlive a launch of the app. */
+export function createTestServices(sqlite = openNodeSqlite()) {
+  const clock = createMovableClock(() => toDate(TODAY, '10:00').getTime());
+  const services = {
+    openSqlite: async () => sqlite,
+    clock,
+    datePicker: { presentation: 'dialog', View: TestDatePicker },
+    haptics: { pickUp() {}, success() {}, error() {} },
+    lifecycle: createTestLifecycle(),
+    random: {
+      uuid: (): string => randomUUID(),
+      bytes: (count: number) => new Uint8Array(randomBytes(count)),
+    },
+    storage: createMemoryStorage(),
+  } satisfies Services;
+  return { ...services, sqlite };
+}
+
+function TestDatePicker(props: DatePickerProps) {
+  return createElement('DatePicker', { ...props, testID: 'datePicker' });
+}
+
+function createTestLifecycle() {
+  const listeners = new Set<(state: AppStateStatus) => void>();
+  return {
+    become: (state: AppStateStatus) => listeners.forEach((listener) => listener(state)),
+    onChange(listener: (state: AppStateStatus) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+function createMemoryStorage() {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key: string) => items.get(key) ?? null,
+    setItem: async (key: string, value: string) => void items.set(key, value),
+  };
+}
