@@ -4,6 +4,12 @@ import type { Kurus } from './money';
 export const CURRENCIES = ['TRY', 'USD', 'EUR', 'GBP'] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
+export interface Money {
+  /** In the currency's hundredths. */
+  amount: Kurus;
+  currency: Currency;
+}
+
 export interface Fraction {
   numerator: number;
   denominator: number;
@@ -39,7 +45,7 @@ export type SimpleValue =
   | { kind: 'decimal'; decimal: number }
   | { kind: 'percent'; basisPoints: number }
   | { kind: 'date'; day: Day }
-  | { kind: 'money'; amount: Kurus; currency: Currency }
+  | ({ kind: 'money' } & Money)
   | { kind: 'share'; share: Fraction }
   | { kind: 'iban'; iban: string; bank: string; holder: string }
   | { kind: 'party'; partyIds: string[] };
@@ -47,14 +53,31 @@ export type SimpleValue =
 /** One row of an item list, by column key. */
 export type Item = Partial<Record<string, SimpleValue>>;
 
-/** What the mediator puts in a placeholder. */
+export const SIGNING_METHODS = ['hand', 'electronic', 'none'] as const;
+export type SigningMethod = (typeof SIGNING_METHODS)[number];
+
+/** What the mediator puts in a placeholder, or confirms before generating. */
 export type Value =
   | SimpleValue
   | { kind: 'plan'; instalments: Instalment[]; currency: Currency }
   | { kind: 'parcel'; parcels: Parcel[] }
-  | { kind: 'items'; items: Item[] };
+  | { kind: 'items'; items: Item[] }
+  /** By the id of a party, a representative or the mediator's profile. */
+  | { kind: 'signing'; methods: Partial<Record<string, SigningMethod>> };
 
 export type ValueKind = Value['kind'];
 
 /** A document's values, by placeholder key. */
 export type Values = Partial<Record<string, Value>>;
+
+/** The value, if it is of that kind. */
+export function ofKind<K extends ValueKind>(kind: K, value: Value | undefined) {
+  return value?.kind === kind ? (value as Extract<Value, { kind: K }>) : undefined;
+}
+
+export const textValue = (text: string): SimpleValue => ({ kind: 'text', text });
+export const choiceValue = (option: string): SimpleValue => ({ kind: 'choice', option });
+export const dateValue = (day: Day): SimpleValue => ({ kind: 'date', day });
+export const partyValue = (partyIds: string[]): SimpleValue => ({ kind: 'party', partyIds });
+export const moneyValue = ({ amount, currency }: Money): SimpleValue => ({ kind: 'money', amount, currency });
+export const itemsValue = (items: Item[]): Value => ({ kind: 'items', items });
