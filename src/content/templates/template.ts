@@ -23,7 +23,9 @@ interface PlaceholderBase {
 
 export type Placeholder = PlaceholderBase &
   (
-    | { kind: 'count' | 'decimal' | 'percent' | 'date' | 'money' | 'share' | 'iban' | 'plan' }
+    | { kind: 'count' | 'decimal' | 'percent' | 'date' | 'money' | 'share' | 'iban' }
+    /** `totalFrom` is the sum that the plan's input starts from. */
+    | { kind: 'plan'; totalFrom: string }
     | { kind: 'text'; options?: readonly string[] }
     /** `initial` is for a default that the law or safe practice gives, never for a fact. */
     | { kind: 'choice'; options: readonly string[]; initial?: string }

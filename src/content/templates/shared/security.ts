@@ -1,0 +1,123 @@
+import type { Condition, SubTopic } from '../template';
+
+const bySurety: Condition = { key: 'securityKind', is: ['kefalet'] };
+const HANDWRITING_LINE = '______________________________';
+
+export const security: SubTopic = {
+  key: 'security',
+  name: 'Teminat',
+  claims: [],
+  articles: 'TBK 133, 583, 584, 586, 589, 603; TMK 851, 856, 873, 939, 940, 949; TTK 776; 6325 md. 17/B',
+  conflicts: [],
+  placeholders: {
+    securityKind: {
+      kind: 'choice',
+      label: 'Teminatın türü',
+      options: ['kefalet', 'ipotek', 'rehin', 'teminat mektubu', 'senet', 'nakit'],
+    },
+    securityGiver: { kind: 'party', label: 'Teminatı veren', capacities: ['kefil', 'teminat veren'] },
+    securityAmount: { kind: 'money', label: 'Teminat tutarı' },
+    securityDate: { kind: 'date', label: 'Teminatın verileceği son gün' },
+    suretySpouseConsent: {
+      kind: 'choice',
+      label: 'Kefilin eşinin rızası',
+      options: ['alındı', 'gerekmiyor', 'yok'],
+    },
+    suretySpouse: { kind: 'party', label: 'Kefilin eşi', capacities: ['kefilin eşi'] },
+    mortgagedParcel: { kind: 'parcel', label: 'İpotek edilecek taşınmaz' },
+    mortgageRank: { kind: 'count', label: 'İpoteğin derecesi' },
+    mortgageCostBearer: { kind: 'party', label: 'İpotek giderlerini ödeyen' },
+    securityReturnDays: { kind: 'count', label: 'Teminatın iade süresi (gün)' },
+    securityItems: {
+      kind: 'items',
+      label: 'Teminat olarak verilenler',
+      columns: [
+        { key: 'description', label: 'Teminat', kind: 'text' },
+        { key: 'number', label: 'Numarası', kind: 'text', optional: true },
+        { key: 'dueDate', label: 'Vadesi', kind: 'date', optional: true },
+        { key: 'amount', label: 'Tutarı', kind: 'money' },
+      ],
+    },
+  },
+  clauses: [
+    {
+      key: 'undertaking',
+      title: 'Teminat',
+      text:
+        '{{securityGiver}}, bu belge uyarınca {{debtor}} tarafından {{creditor}} lehine ödenecek borç için en ' +
+        'geç {{securityDate}} tarihine kadar {{securityAmount}} tutarında teminat vermeyi kabul ve taahhüt eder. ' +
+        'Teminatın türü {{securityKind}} olarak kararlaştırılmıştır. Teminat verilmesi borcun yenilenmesi ' +
+        'sayılmaz.',
+    },
+    {
+      key: 'surety',
+      title: 'Kefalet',
+      when: [bySurety],
+      asks: ['suretySpouseConsent'],
+      text:
+        '{{securityGiver}}, teminat altına alınan borca kefil olur. Kefalet, bu belgenin imzalanmasından önce ' +
+        'doğmuş olan borcu da kapsar. 6098 sayılı Türk Borçlar Kanunu’nun 583. maddesi uyarınca aşağıdaki ' +
+        'bilgileri {{securityGiver|kefil|her kefil ayrı ayrı}} kendi el yazısıyla yazar ve imzalar:\n' +
+        `Sorumlu olduğu azami miktar: ${HANDWRITING_LINE}\n` +
+        `Kefalet tarihi: ${HANDWRITING_LINE}\n` +
+        `Müteselsil kefil ise bu yöndeki beyanı: ${HANDWRITING_LINE}\n` +
+        `Adı, soyadı ve imzası: ${HANDWRITING_LINE}`,
+    },
+    {
+      key: 'spouseConsent',
+      title: 'Kefilin eşinin rızası',
+      when: [bySurety, { key: 'suretySpouseConsent', is: ['alındı'] }],
+      text:
+        '{{suretySpouse|Kefilin eşi|Kefillerin eşleri}} {{suretySpouse}}, {{securityAmount}} tutarıyla sınırlı ' +
+        'bu kefalete, 6098 sayılı Türk Borçlar Kanunu’nun 584. maddesi uyarınca, bu belgeyi imzalayarak rıza ' +
+        'gösterir.',
+      note: 'Eş, kefilden önce veya en geç kefille aynı anda imzalamalıdır.',
+    },
+    {
+      key: 'noSpouseConsentNeeded',
+      title: 'Eşin rızasının aranmaması',
+      when: [bySurety, { key: 'suretySpouseConsent', is: ['gerekmiyor'] }],
+      text:
+        '{{securityGiver|Kefil|Kefiller}}, 6098 sayılı Türk Borçlar Kanunu’nun 584. maddesine göre bu kefalet ' +
+        'için eş rızasını gerektiren bir durum bulunmadığını beyan eder.',
+    },
+    {
+      key: 'mortgage',
+      title: 'İpotek',
+      when: [{ key: 'securityKind', is: ['ipotek'] }],
+      conveysLand: true,
+      text:
+        '{{securityGiver}}, {{mortgagedParcel}} taşınmaz üzerinde {{creditor}} lehine {{mortgageRank}}. derecede ' +
+        '{{securityAmount}} tutarında ipotek kurulmasını ve tapu siciline tescilini malik sıfatıyla kabul eder. ' +
+        'Tescil harç ve giderleri {{mortgageCostBearer}} tarafından karşılanacaktır.',
+      note: 'İpotek tutarı Türk lirası olarak gösterilir (TMK 851).',
+    },
+    {
+      key: 'pledge',
+      title: 'Rehin',
+      when: [{ key: 'securityKind', is: ['rehin'] }],
+      text:
+        '{{securityGiver}}, aşağıdaki taşınırlar üzerinde en geç {{securityDate}} tarihine kadar {{creditor}} ' +
+        'lehine rehin kuracaktır. Rehin, bir sicile kayıtlı taşınırlarda o sicile yazılarak, diğerlerinde ' +
+        'taşınır teslim edilerek kurulur:\n{{securityItems}}',
+    },
+    {
+      key: 'delivery',
+      title: 'Teminatın teslimi',
+      when: [{ key: 'securityKind', is: ['teminat mektubu', 'senet', 'nakit'] }],
+      text:
+        '{{securityGiver}}, aşağıda gösterilen teminatı en geç {{securityDate}} tarihine kadar yazılı belge ' +
+        'karşılığında {{creditor|alacaklıya|alacaklılara}} teslim edecektir:\n{{securityItems}}\n' +
+        'Teminata yalnız vadesinde ödenmeyen tutar için başvurulabilir; teminattan tahsil edilen tutar borçtan ' +
+        'düşülür.',
+    },
+    {
+      key: 'return',
+      title: 'Teminatın sona ermesi',
+      text:
+        '{{creditor}}, borcun tamamen ödendiği günden itibaren {{securityReturnDays}} gün içinde teminatın sona ' +
+        'erdiğini yazılı olarak bildirmeyi, teminat olarak teslim edilenleri geri vermeyi ve varsa sicildeki ' +
+        'kaydı terkin ettirmeyi kabul ve taahhüt eder.',
+    },
+  ],
+};
