@@ -1,0 +1,62 @@
+import type { EnforceabilityFacts } from '../../content/enforceability';
+import { placeholderOf } from '../../content/templates/catalogue';
+import type { Dossier } from '../../domain/dossier';
+import type { Party } from '../../domain/party';
+import { fold } from '../../domain/turkishText';
+import type { ShownClause } from '../draft/shownClauses';
+import type { Signer } from '../signers';
+import { ofKind } from '../../domain/value';
+import type { ValueOf } from '../values/valueLookup';
+
+const LAND_WORDS =
+  /\b(tasinmaz|gayrimenkul|tapu|parsel|bagimsiz bolum|ipote[kg]|irtifak|intifa|oturma hakki|ust hakki)/;
+
+/** Whether an employee's or a commission's signature is the party's own under md. 18/4 is not settled. */
+const SIGNS_AS_THE_PARTY: readonly Signer['kind'][] = ['party', 'legalRepresentative', 'companyOfficer'];
+
+/** The parties for whom none of these signers signs. */
+export function partiesNotBound(parties: readonly Party[], signers: readonly Signer[]): Party[] {
+  const bound = new Set(signers.flatMap(({ method, partyIds }) => (method === 'none' ? [] : partyIds)));
+  return parties.filter(({ id }) => !bound.has(id));
+}
+
+/** The app cannot tell what the mediator's own words do with land, only that they speak of it. */
+function speaksOfLand({ rewritten, text, keys }: ShownClause, valueOf: ValueOf): boolean {
+  const typedTerms = keys.includes('agreedTerms') ? ofKind('text', valueOf('agreedTerms'))?.text : undefined;
+  if (typedTerms && LAND_WORDS.test(fold(typedTerms))) return true;
+  return (
+    rewritten && (LAND_WORDS.test(fold(text)) || keys.some((key) => placeholderOf(key).kind === 'parcel'))
+  );
+}
+
+function conveyance(clauses: readonly ShownClause[], valueOf: ValueOf): EnforceabilityFacts['conveysLand'] {
+  if (clauses.some(({ template }) => template?.conveysLand)) return 'yes';
+  return clauses.some((clause) => speaksOfLand(clause, valueOf)) ? 'perhaps' : 'no';
+}
+
+export function enforceabilityFacts(
+  { file, parties, profile }: Dossier,
+  clauses: readonly ShownClause[],
+  signers: readonly Signer[],
+  valueOf: ValueOf,
+): EnforceabilityFacts {
+  const allAreBoundBy = (kinds: readonly Signer['kind'][]) =>
+    parties.length > 0 &&
+    partiesNotBound(
+      parties,
+      signers.filter(({ kind }) => kinds.includes(kind)),
+    ).length === 0;
+  const hasSet = (setKey: string) => clauses.some(({ template }) => template?.setKey === setKey);
+  const conveysLand = conveyance(clauses, valueOf);
+
+  return {
+    file,
+    international: clauses.some(({ originKey }) => originKey === 'extraTerms.international'),
+    conveysLand,
+    movablesOnly: hasSet('movablesPartition') && conveysLand === 'no' && !valueOf('commonParcels'),
+    suitPending: Boolean(file.suitCourt || file.suitNo) || hasSet('pendingSuit'),
+    everyPartySigns: allAreBoundBy(SIGNS_AS_THE_PARTY),
+    everyPartysLawyerSigns: allAreBoundBy(['lawyer']),
+    mediatorCity: profile.city,
+  };
+}

@@ -1,0 +1,23 @@
+import { itemsValue, moneyValue, ofKind, textValue, type Item, type Value } from '../../domain/value';
+import type { ValueOf } from '../values/valueLookup';
+import { isBetween, type Debt } from './debts';
+
+/** An employee's release must name each claim with its amount (TBK 420), so a list of claims gives a row for each. */
+function claimsBehind({ name, amount, items }: Debt): Item[] {
+  const named = items.flatMap((row) => {
+    const claim = ofKind('text', row.item ?? row.claim)?.text;
+    const period = ofKind('text', row.period)?.text;
+    return claim ? { claim: textValue(period ? `${claim} (${period})` : claim), amount: row.amount } : [];
+  });
+  if (named.length > 0 && named.length === items.length) return named;
+  return [{ claim: textValue(name), amount: amount ? moneyValue(amount) : undefined }];
+}
+
+/** What a release starts from: the debts that the released party pays, or with no pay clause the settled claims. */
+export function releasedClaims(debts: readonly Debt[], valueOf: ValueOf): Value | undefined {
+  const stated = debts.filter(({ payment }) => payment);
+  if (stated.length === 0) return valueOf('settledClaims');
+
+  const released = stated.filter((debt) => isBetween(debt, valueOf('releasee'), valueOf('releasor')));
+  return itemsValue(released.flatMap(claimsBehind));
+}

@@ -1,0 +1,83 @@
+import {
+  annotationCourtOf,
+  enforceabilityRuleOf,
+  type EnforceabilityRule,
+} from '../../content/enforceability';
+import type { Dossier } from '../../domain/dossier';
+import { choiceValue, partyValue, textValue, type Value, type Values } from '../../domain/value';
+import { renderDraft, type DraftSource, type RenderedDraft } from '../draft/renderDraft';
+import { shownClauses } from '../draft/shownClauses';
+import { signersOf, type Signer } from '../signers';
+import { partiesById, valueLookup } from '../values/valueLookup';
+import type { Debt } from './debts';
+import { enforceabilityFacts, partiesNotBound } from './enforceabilityFacts';
+import { releasedClaims } from './releasedClaims';
+import { settlePayments } from './settlePayments';
+import { valuesFromFile } from './valuesFromFile';
+
+/** An agreement as it now reads. The editor, the checks and `agreementBody` all take it. */
+export interface Agreement extends RenderedDraft {
+  dossier: Dossier;
+  debts: Debt[];
+  signers: Signer[];
+  enforceability: EnforceabilityRule;
+}
+
+/** Nothing worked out here is stored, so it is all still right after the file has changed. */
+export function renderAgreement(source: DraftSource): Agreement {
+  const { dossier, values, known = {} } = source;
+  const fromFile = valuesFromFile(source, valueLookup(dossier.parties, [values, known]));
+  const lookUpWith = (derived: Values) => valueLookup(dossier.parties, [values, known, derived, fromFile]);
+
+  const signers = signersOf(dossier, values);
+  const facts = enforceabilityFacts(
+    dossier,
+    shownClauses(source.clauses, lookUpWith({})),
+    signers,
+    lookUpWith({}),
+  );
+  const enforceability = enforceabilityRuleOf(facts);
+  const fromSigners = {
+    enforceabilityRule: choiceValue(enforceability),
+    annotationCourt: textValue(annotationCourtOf(facts)),
+    unsignedParties: partyValue(partiesNotBound(dossier.parties, signers).map(({ id }) => id)),
+  };
+
+  // Payments cite clauses by number, which is final only once the enforceability clause shows.
+  const clauses = shownClauses(source.clauses, lookUpWith(fromSigners));
+  const {
+    debts,
+    values: fromDebts,
+    phrases,
+    inputs,
+  } = settlePayments(clauses, lookUpWith, dossier.file.agreedAmount);
+
+  const valueOf = lookUpWith({
+    ...fromSigners,
+    ...fromDebts,
+    releasedClaims: releasedClaims(debts, lookUpWith(fromDebts)),
+  });
+  const draft = renderDraft(source.clauses, {
+    valueOf,
+    parties: partiesById(dossier.parties),
+    phrases,
+    inputs,
+  });
+  return { ...draft, dossier, debts, signers, enforceability };
+}
+
+const SCHEDULE_KEYS = ['totalAmount', 'dueDate', 'plan', 'creditorIban'];
+
+/**
+ * What to store when the mediator fills a placeholder. A plan or an account is entered for the debtor and creditor
+ * then shown, so they are stored with it: a larger debt added later in the other direction must not swap them.
+ */
+export function valuesToStore(agreement: Agreement, key: string, value: Value): Record<string, Value> {
+  const fixed = SCHEDULE_KEYS.includes(key) ? ['debtor', 'creditor'] : [];
+  const stored = { [key]: value };
+  for (const partyKey of fixed) {
+    const parties = agreement.valueOf(partyKey);
+    if (parties) stored[partyKey] = parties;
+  }
+  return stored;
+}

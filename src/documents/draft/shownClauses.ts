@@ -1,0 +1,60 @@
+import { findClause, type BundledClause } from '../../content/templates/catalogue';
+import type { Condition } from '../../content/templates/template';
+import type { DraftClause } from '../../domain/draft';
+import { ofKind } from '../../domain/value';
+import { parseTokens, slotsIn, type Token } from '../notation/tokens';
+import type { ValueOf } from '../values/valueLookup';
+
+export type ClauseRow = Pick<DraftClause, 'id' | 'position' | 'title' | 'text' | 'originKey' | 'pinned'>;
+
+/** A row that is in the document as the values now stand. */
+export interface ShownClause extends ClauseRow {
+  /** From 1. */
+  number: number;
+  template: BundledClause | undefined;
+  /** The text is the mediator's, or no longer the template's. */
+  rewritten: boolean;
+  tokens: Token[];
+  /** The keys in its text and in its template's `asks`. */
+  keys: string[];
+}
+
+/** Two phones can give two rows one position, and must still print them in one order. */
+export function inOrder<T extends ClauseRow>(rows: readonly T[]): T[] {
+  return [...rows].sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
+}
+
+function holds(condition: Condition, valueOf: ValueOf): boolean {
+  const value = valueOf(condition.key);
+  if ('filled' in condition) return condition.filled === (value !== undefined);
+  return condition.is.some((option) => option === ofKind('choice', value)?.option);
+}
+
+export function unmetConditions(template: BundledClause | undefined, valueOf: ValueOf): Condition[] {
+  return template?.when?.filter((condition) => !holds(condition, valueOf)) ?? [];
+}
+
+export function shownClauses(rows: readonly ClauseRow[], valueOf: ValueOf): ShownClause[] {
+  const shown: ShownClause[] = [];
+  const subjectsSaid = new Set<string>();
+
+  for (const row of inOrder(rows)) {
+    const template = findClause(row.originKey);
+    const rewritten = row.text !== template?.text;
+    const repeats = !rewritten && template?.subject !== undefined && subjectsSaid.has(template.subject);
+    if (!row.pinned && (repeats || unmetConditions(template, valueOf).length > 0)) continue;
+
+    if (template?.subject) subjectsSaid.add(template.subject);
+    const tokens = parseTokens(row.text);
+    const keys = [...slotsIn(tokens).map(({ key }) => key), ...(template?.asks ?? [])];
+    shown.push({ ...row, number: shown.length + 1, template, rewritten, tokens, keys });
+  }
+  return shown;
+}
+
+/** Whether the document already has this clause, or another on its subject. */
+export function isSaid({ originKey, subject }: BundledClause, clauses: readonly ShownClause[]): boolean {
+  return clauses.some(
+    (clause) => clause.originKey === originKey || (subject && clause.template?.subject === subject),
+  );
+}
