@@ -1,0 +1,82 @@
+import { placeholderOf, subTopicsFor, withBases } from '../../src/content/templates/catalogue';
+import { sharedSubTopics } from '../../src/content/templates/shared';
+import type { Condition, SubTopic } from '../../src/content/templates/template';
+import { renderAgreement, type Agreement } from '../../src/documents/agreement/renderAgreement';
+import { FILE_KINDS, type DisputeType, type FileKind } from '../../src/domain/caseFile';
+import { fold } from '../../src/domain/turkishText';
+import { ofKind } from '../../src/domain/value';
+import { sampleDossier } from './sampleDossier';
+import { seededDraft, withBlanksFilled, withOptionalClauses } from './sampleDraft';
+import type { Scenario } from './scenario';
+import { SCENARIOS } from './values';
+import { sharedValues, SURETY_AND_SPOUSE } from './values/shared';
+
+export interface SampleAgreement {
+  /** `precondition-rent-agreement-eviction` */
+  name: string;
+  agreement: Agreement;
+}
+
+/** The options chosen, by key. */
+type Branch = Record<string, string>;
+
+function branchesWhere(conditions: readonly Condition[]): Branch[] {
+  const [first, ...rest] = conditions;
+  if (!first) return [{}];
+  if (!('is' in first) || placeholderOf(first.key).computed) return branchesWhere(rest);
+  return first.is.flatMap((option) =>
+    branchesWhere(rest).map((branch) => ({ [first.key]: option, ...branch })),
+  );
+}
+
+/** Enough branches to show every clause of the sub-topic, by the suffix of their file names. */
+function branchesOf(subTopic: SubTopic): Map<string, Branch> {
+  const clauses = withBases([subTopic]).flatMap((set) => set.clauses);
+  const suffixOf = (branch: Branch) => fold(['all', ...Object.values(branch)].join(' ')).replace(/\W+/g, '-');
+  return new Map(
+    clauses.flatMap(({ when = [] }) => branchesWhere(when)).map((branch) => [suffixOf(branch), branch]),
+  );
+}
+
+/** With a `branch`, the optional clauses are in as well. */
+function sampleAgreement(kind: FileKind, type: DisputeType, subTopic: SubTopic, branch?: Branch): Agreement {
+  const scenarios = SCENARIOS[type];
+  const needsDebt =
+    sharedSubTopics.includes(subTopic) && !subTopic.conflicts.includes(scenarios.debtSubTopic);
+  const mainKey = needsDebt ? scenarios.debtSubTopic : subTopic.key;
+  const own: Scenario = scenarios.bySubTopic[mainKey] ?? {};
+
+  const { parties, subject = '', claims = [] } = { ...scenarios, ...own };
+  const hasSurety = subTopic.key === 'security' && (branch?.securityKind ?? 'kefalet') === 'kefalet';
+  const file = { kind, type, subject, claims, subTopics: [...new Set([mainKey, subTopic.key])] };
+  const dossier = sampleDossier(file, hasSurety ? [...parties, ...SURETY_AND_SPOUSE] : parties);
+
+  const values = {
+    ...scenarios.values,
+    ...own.values,
+    ...(branch && { ...scenarios.withOptional, ...own.withOptional, ...branch }),
+  };
+  const { valueOf } = renderAgreement(seededDraft(dossier, values));
+  const idsOf = (key: string) => ofKind('party', valueOf(key))?.partyIds ?? null;
+  const shared = sharedValues(idsOf('debtor'), idsOf('creditor'), branch);
+  const draft = seededDraft(dossier, { ...shared, ...values });
+
+  return renderAgreement(withBlanksFilled(branch ? withOptionalClauses(draft) : draft));
+}
+
+/** One agreement for each sub-topic of the type in each kind, with every blank filled. */
+export function sampleAgreements(type: DisputeType, { everyBranch = false } = {}): SampleAgreement[] {
+  return FILE_KINDS.flatMap((kind) =>
+    subTopicsFor(type).flatMap((subTopic) => {
+      const name = `${kind}-${type}-agreement-${subTopic.key}`;
+      const branches = everyBranch ? [...branchesOf(subTopic)] : [];
+      return [
+        { name, agreement: sampleAgreement(kind, type, subTopic) },
+        ...branches.map(([suffix, branch]) => ({
+          name: `${name}-${suffix}`,
+          agreement: sampleAgreement(kind, type, subTopic, branch),
+        })),
+      ];
+    }),
+  );
+}
