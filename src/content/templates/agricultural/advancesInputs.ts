@@ -76,7 +76,7 @@ export const advancesInputs: SubTopic = {
         '{{advancesInputsPayer.titled}}, avans ve girdi hesabının bakiyesi olan {{advancesInputsTotal}} ' +
         'tutarını {{advancesInputsPayee.titled}} tarafına, {{advancesInputsTerms}} ödemeyi kabul ve ' +
         'taahhüt eder. Bu ödemeyle {{season}} üretim döneminin avans hesabı kapanır; sonraki döneme borç ' +
-        'devretmez.',
+        'aktarılmaz.',
       pay: { debt: 'avans hesabının bakiyesi', amounts: ['advanceBalance'] },
       note: 'Bakiyeyi çoğu kez üretici öder; mahsup edilen alacaklar avansı aşıyorsa ödeyen alıcıdır.',
     },

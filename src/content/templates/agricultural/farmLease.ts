@@ -4,7 +4,7 @@ export const farmLease: SubTopic = {
   key: 'farmLease',
   name: 'Tarım arazisi kirası ve ortakçılık',
   shortName: 'Arazi kirası, ortakçılık',
-  claims: ['tarım arazisi kirasından doğan talepler'],
+  claims: ['tarım arazisinde kira veya ortakçılık ilişkisinin düzenlenmesi'],
   articles: 'TBK 357, 362, 363, 367, 372, 373, 374, 375; İİK 26',
   conflicts: [],
   placeholders: {
@@ -46,10 +46,13 @@ export const farmLease: SubTopic = {
         '{{landlord|Kiraya veren|Kiraya verenler}} {{landlord}}, {{leasedLand}} tarım arazisini, ' +
         'işletilmek ve ürünleri devşirilmek üzere {{leaseStartDate}} tarihinden başlayarak ' +
         '{{tenant.titled}} tarafına bırakmıştır. Para veya ürün payı olarak kararlaştırılan kira şudur: ' +
-        '{{farmRentTerms}}.',
+        '{{farmRentTerms}}.\n' +
+        '{{tenant.titled}}, kira ilişkisi sürdükçe bu kirayı zamanında ödemeyi ve araziyi ürün vermeye ' +
+        'elverişli durumda tutmayı kabul ve taahhüt eder. Bu belgede düzenlenmeyen geçmiş dönem alacakları ' +
+        've sözleşmeyi sona erdirme hakları saklıdır.',
       note:
-        'Ortakçılık, kiranın ürünün belli bir oranı olduğu ürün kirasıdır (TBK 357). Bu madde yalnız ' +
-        'ilişkiyi saptar; icra edilecek bir borç için ödeme veya tahliye maddesini ekleyin.',
+        'Ortakçılık, kiranın ürünün belli bir oranı olduğu ürün kirasıdır (TBK 357). Birikmiş kira ' +
+        'ödenecekse veya arazi geri verilecekse ilgili maddeyi ayrıca ekleyin.',
     },
     {
       key: 'arrears',

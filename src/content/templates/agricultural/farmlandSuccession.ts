@@ -112,10 +112,12 @@ export const farmlandSuccession: SubTopic = {
       key: 'allocation',
       title: 'Devir tablosu ve tescile rıza',
       text:
-        'Mirasçıların her biri, aşağıdaki {{lots|parselin|parsellerden her birinin}} tam mülkiyetinin ' +
-        'karşısında adı yazılı kişiye devrini ve gereken intikal işlemiyle birlikte onun adına tapu ' +
-        'siciline tescilini; bu kişi de parseli devralmayı kabul eder:\n' +
-        '{{lots}}',
+        'Mirasçıların her biri, aşağıdaki {{lots|parselin|parsellerden her birinin}}, yeni malik olarak ' +
+        'gösterilen kişiye devrini ve gereken intikal işlemiyle birlikte onun adına tapu siciline ' +
+        'tescilini kabul eder:\n' +
+        '{{lots}}\n' +
+        'Yeni malik olarak gösterilen {{lots|kişi|her kişi}}, kendi satırındaki parselin tam mülkiyetini ' +
+        'devralmayı kabul eder.',
       when: [passesToParties],
       conveysLand: true,
     },
@@ -123,8 +125,8 @@ export const farmlandSuccession: SubTopic = {
       key: 'payments',
       title: 'Mirasçılara ödenecek arazi bedeli',
       text:
-        'Aşağıda borçlu olarak gösterilen devralan, arazideki miras payının karşılığı olarak ' +
-        '{{heirPayments|tablodaki|her satırdaki}} tutarı karşısında adı yazılı mirasçıya ' +
+        'Aşağıda borçlu olarak gösterilen {{heirPayments|devralan|her devralan}}, kendi satırındaki tutarı ' +
+        'o satırdaki mirasçıya, bu mirasçının arazideki payının karşılığı olarak ' +
         '{{farmlandSuccessionTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{heirPayments}}',
       when: [passesToParties],

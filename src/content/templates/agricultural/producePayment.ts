@@ -50,8 +50,8 @@ export const producePayment: SubTopic = {
       key: 'deliveries',
       title: 'Teslim edilmiş ürün',
       text:
-        'Taraflar, aşağıdaki ürünün {{buyer|alıcıya|alıcılara}} teslim edildiğinde ve bedelinde ' +
-        'anlaşmıştır:\n' +
+        'Taraflar, aşağıda dökümü yapılan ürünün {{buyer|alıcıya|alıcılara}} teslim edildiğini ve ' +
+        'bedelinin tabloda yazılı tutar olduğunu kabul eder:\n' +
         '{{deliveriesMade}}',
     },
     {

@@ -65,9 +65,9 @@ export const auctionSale: SubTopic = {
       key: 'proceeds',
       title: 'İhale bedelinin dağıtılması',
       text:
-        'İhale bedelinden önce satış giderleri ile bedelden ödenmesi gereken harç ve vergiler karşılanır; ' +
-        'gider avansı, yatıran malike geri verilir. Kalan net bedel maliklere aşağıdaki paylarla ' +
-        'dağıtılır:\n' +
+        'İhale bedelinden öncelikle satış giderleri ile bedelden ödenmesi gereken harç ve vergiler ' +
+        'karşılanır; gider avansı, yatıran malike geri verilir. Kalan net bedel maliklere aşağıdaki ' +
+        'paylarla dağıtılır:\n' +
         '{{proceedsShares}}',
       note: 'Bir pay üzerindeki intifa hakkı, TMK 700’deki koşullarla o paya düşen bedel üzerinde devam eder.',
     },

@@ -61,7 +61,8 @@ export const estatePartition: SubTopic = {
         'paylarla bunlara bırakılmıştır:\n' +
         '{{estateAssets}}\n' +
         'Her mirasçı, başkasına bırakılan mallardan elinde bulunanları en geç {{handoverDate}} tarihinde, ' +
-        'bulundukları yerde ve belgeleriyle birlikte o mirasçıya teslim etmeyi kabul ve taahhüt eder.',
+        'bulundukları yerde ve belgeleriyle birlikte o mirasçıya teslim etmeyi; bunlar arasında kendi ' +
+        'kullandığı taşınmaz varsa aynı tarihe kadar boşaltmayı kabul ve taahhüt eder.',
       note:
         'Paylaşılan her taşınmazı “Ortak taşınmazlar” listesine de yazın; tescile rıza maddesi o liste ' +
         'doluyken eklenir.',

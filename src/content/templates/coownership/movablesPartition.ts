@@ -40,8 +40,8 @@ export const movablesPartition: SubTopic = {
       key: 'allocation',
       title: 'Taşınırların paylaşılması',
       text:
-        'Malikler, aşağıdaki {{movables|taşınırın|taşınırlardan her birinin}} karşısında yeni malik olarak ' +
-        'gösterilen kişiye bırakılmasında ve değerinde anlaşmıştır:\n' +
+        'Malikler, aşağıdaki {{movables|taşınırı|taşınırlardan her birini}}, tabloda yazılı değeri ' +
+        'üzerinden, yeni malik olarak gösterilen kişiye bırakmayı oybirliğiyle kabul eder:\n' +
         '{{movables}}',
     },
     {

@@ -51,7 +51,7 @@ export const partitionInKind: SubTopic = {
       key: 'allocation',
       title: 'Taksim tablosu ve tescile rıza',
       text:
-        'Her parselin mülkiyeti, tamamıyla, karşısında adı yazılı malike bırakılmıştır:\n' +
+        'Her parselin tam mülkiyeti, karşısında adı yazılı malike bırakılmıştır:\n' +
         '{{lots}}\n' +
         'Maliklerin her biri, başkasına bırakılan parsellerdeki hakkının o malike geçmesini ve parsellerin ' +
         'tabloya göre tapu siciline tescilini kabul eder. Aynı parselin karşısında birden çok kişi ' +

@@ -38,16 +38,16 @@ export const useArrangement: SubTopic = {
         'oybirliğiyle anlaşmıştır:\n' +
         '{{useAllocation}}\n' +
         'Her malik, bu belgenin tarihinden başlayarak, başkasına ayrılan bölümde veya dönemde onun ' +
-        'kullanımına engel olmamayı kabul ve taahhüt eder. Bu düzen payları değiştirmez; taksim veya ' +
-        'paylaşma isteme hakkından vazgeçme sayılmaz.',
+        'kullanımına engel olmamayı kabul ve taahhüt eder. Bu düzen taksim değildir; payları değiştirmez ' +
+        've paylaşma isteme hakkını ortadan kaldırmaz.',
     },
     {
       key: 'management',
       title: 'Yönetim, gelir ve giderler',
       text:
         '{{propertyManager.titled}}, ortak malvarlığının olağan yönetim işlerini yürütmeyi ve her takvim ' +
-        'yılının hesabını izleyen ocak ayı içinde diğer maliklere yazılı olarak vermeyi kabul ve taahhüt ' +
-        'eder. Gelir ve giderler şöyle paylaşılır: {{incomeCostRule}}.\n' +
+        'yılının hesabını ertesi yılın ocak ayı içinde diğer maliklere yazılı olarak vermeyi kabul ve ' +
+        'taahhüt eder. Gelir ve giderler şöyle paylaşılır: {{incomeCostRule}}.\n' +
         'Her malikin, malı korumak için zorunlu veya ivedi olan işleri yapma yetkisi saklıdır.',
     },
     {

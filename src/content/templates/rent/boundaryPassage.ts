@@ -1,14 +1,12 @@
-import type { Payment, SubTopic } from '../template';
+import type { SubTopic } from '../template';
 import { neighbouring } from './neighbouring';
-
-const pay: Payment = { debt: 'sınır uyuşmazlığında bedel veya tazminat', amounts: ['boundaryPrice'] };
 
 export const boundaryPassage: SubTopic = {
   key: 'boundaryPassage',
   name: 'Sınır, taşkın yapı, geçit ve mecra',
   shortName: 'Sınır ve geçit',
   base: neighbouring,
-  claims: ['komşu taşınmazlar arasındaki sınır, geçit veya mecra talebi'],
+  claims: ['komşu taşınmazlar arasında sınırın, geçidin veya mecranın düzenlenmesi'],
   articles: 'TMK 683, 719, 720, 725, 744, 747, 780; 3194 md. 16; İİK 30, 31',
   conflicts: [],
   placeholders: {
@@ -41,7 +39,7 @@ export const boundaryPassage: SubTopic = {
   clauses: [
     {
       key: 'strip',
-      title: 'Uyuşmazlığa konu alan',
+      title: 'Alanın krokiyle belirlenmesi',
       text:
         'Uyuşmazlığa konu alan şudur: {{stripDescription}}. Alanın yeri ve ölçülerinde, bu belgenin eki ' +
         'olan şu kroki esas alınır: {{sketchRef}}.',
@@ -69,9 +67,9 @@ export const boundaryPassage: SubTopic = {
         'taşınmazın (yüklü taşınmaz) krokide gösterilen alanı üzerinde, {{affectedProperty}} taşınmaz ' +
         '(yararlanan taşınmaz) lehine irtifak hakkı kurulmasını ve tapu siciline tescilini kabul eder. ' +
         'İrtifakın içeriği şudur: {{easementContent}}.\n' +
-        'Taraflar, tescil için en geç {{boundaryDate}} tarihinde tapu müdürlüğüne başvurmayı; yüklü ' +
-        'taşınmazın {{responsibleParty|maliki|malikleri}} ayrıca alanı aynı tarihe kadar kullanıma açmayı ' +
-        've hakkın kullanılmasını engellememeyi taahhüt eder.',
+        'Taraflar, tescil için en geç {{boundaryDate}} tarihinde tapu müdürlüğüne başvurmayı üstlenir. ' +
+        '{{responsibleParty.titled}}, alanı aynı tarihe kadar kullanıma açmayı ve hakkın kullanılmasını ' +
+        'engellememeyi kabul ve taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['irtifak'] }],
       conveysLand: true,
       note:
@@ -86,8 +84,8 @@ export const boundaryPassage: SubTopic = {
         'taşınmazın krokide gösterilen kısmının ayrılarak (ifraz) {{affectedProperty}} taşınmazla ' +
         'birleştirilmesini (tevhit) ve {{affectedParty.titled}} adına tescilini kabul eder.\n' +
         'Taraflar, ifraz ve tevhit onayını alarak tescil için en geç {{boundaryDate}} tarihinde tapu ' +
-        'müdürlüğüne başvurmayı; {{responsibleParty|devreden|devredenler}} ayrıca bu kısmı aynı tarihe ' +
-        'kadar {{affectedParty|devralana|devralanlara}} teslim etmeyi taahhüt eder.',
+        'müdürlüğüne başvurmayı üstlenir. {{responsibleParty.titled}}, bu kısmı aynı tarihe kadar ' +
+        '{{affectedParty|devralana|devralanlara}} teslim etmeyi kabul ve taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['devir'] }],
       conveysLand: true,
       note:
@@ -98,11 +96,19 @@ export const boundaryPassage: SubTopic = {
       key: 'compensation',
       title: 'Alanın geçmiş kullanımının tazmini',
       text:
-        '{{boundaryPassagePayer.titled}}, krokide gösterilen alana bu belgenin tarihine kadar el atılmış ' +
-        'olmasının tazminatı olarak {{boundaryPassageTotal}} tutarını {{boundaryPassagePayee.titled}} ' +
-        'tarafına, {{boundaryPassageTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{boundaryCompensationPayer.titled}}, krokide gösterilen alana bu belgenin tarihine kadar el ' +
+        'atılmış olmasının tazminatı olarak {{boundaryCompensationTotal}} tutarını ' +
+        '{{boundaryCompensationPayee.titled}} tarafına, {{boundaryCompensationTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['kaldırma'] }],
-      pay,
+      pay: {
+        key: 'boundaryCompensation',
+        debt: 'el atma tazminatı',
+        amounts: ['boundaryPrice'],
+        payer: 'responsibleParty',
+        payee: 'affectedParty',
+      },
+      note: 'Tazminat ödenmeyecekse bu maddeyi silin.',
     },
     {
       key: 'price',
@@ -112,7 +118,12 @@ export const boundaryPassage: SubTopic = {
         'tutarını {{boundaryPassagePayee.titled}} tarafına, {{boundaryPassageTerms}} ödemeyi kabul ve ' +
         'taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['irtifak', 'devir'] }],
-      pay,
+      pay: {
+        debt: 'irtifak veya arazi bedeli',
+        amounts: ['boundaryPrice'],
+        payer: 'affectedParty',
+        payee: 'responsibleParty',
+      },
       note:
         'Şerhten sonra taraflardan biri tescili tek başına isteyebilir; bedelin vadesini bundan önceye ' +
         'koyun.',

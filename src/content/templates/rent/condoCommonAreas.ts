@@ -41,9 +41,9 @@ export const condoCommonAreas: SubTopic = {
       key: 'removal',
       title: 'Ortak yerin eski hâle getirilmesi',
       text:
-        'Ortak yerin onaylı projesine uygun hâle getirilmesi için aşağıdaki ' +
-        '{{removalWorks|işi|işlerden her birini}}, karşısında adı yazılı taraf son gününe kadar ' +
-        'tamamlamayı ve çıkan malzemeyi anataşınmazdan uzaklaştırmayı kabul ve taahhüt eder:\n' +
+        'Ortak yerin onaylı projesine uygun hâle getirilmesi için, aşağıda adı yazılı ' +
+        '{{removalWorks|taraf|her taraf}} kendi satırındaki işi son gününe kadar tamamlamayı ve çıkan ' +
+        'malzemeyi anataşınmazdan uzaklaştırmayı kabul ve taahhüt eder:\n' +
         '{{removalWorks}}\n' +
         'Söküm, taşıma ve onarım giderleri, tabloda başkası gösterilmedikçe işi yapacak tarafa aittir.',
       note:
@@ -56,7 +56,7 @@ export const condoCommonAreas: SubTopic = {
       text:
         '{{responsibleParty.titled}}, {{useStopDate}} tarihinden başlayarak kat maliklerinin bu ortak ' +
         'yerden yararlanmasına engel olmamayı ve şu kullanımdan sürekli olarak kaçınmayı ' +
-        '{{affectedParty.titled}} tarafına karşı kabul ve taahhüt eder: {{bannedUse}}.',
+        '{{affectedParty.titled}} lehine kabul ve taahhüt eder: {{bannedUse}}.',
     },
     {
       key: 'ownersConsent',

@@ -36,8 +36,8 @@ export const condoDues: SubTopic = {
       key: 'dues',
       title: 'Ortak gider borcu',
       text:
-        '{{responsibleProperty}} bağımsız bölüme düşen ve ödenmemiş olan ortak gider ve avans payları ' +
-        '(aidat), dönemleri ve dayanaklarıyla şöyledir:\n' +
+        '{{responsibleProperty}} taşınmaza düşen ve ödenmemiş olan ortak gider ve avans payları (aidat), ' +
+        'dönemleri ve dayanaklarıyla şöyledir:\n' +
         '{{duesItems}}\n' +
         'Tabloda yer almayan dönemlerin payları bu anlaşmanın dışındadır.',
     },

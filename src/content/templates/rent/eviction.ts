@@ -42,7 +42,7 @@ export const eviction: SubTopic = {
       note:
         'Bu madde doğrudan tahliye borcu kurar. Metni “tahliye taahhüdü” olarak değiştirmeyin: yalın bir ' +
         'taahhüt için bir ay içinde icraya başvurmak veya dava açmak gerekir (TBK 352/1). Alt kiracı varsa ' +
-        'onu da tahliye edecekler arasında sayın.',
+        'onu da belgeye taraf yapın ve bu maddeye yazın.',
     },
     {
       key: 'keys',
@@ -62,7 +62,8 @@ export const eviction: SubTopic = {
         '{{tenant.titled}}, bu belgenin tarihinden kiralananın fiilen teslimine kadar sürecek kullanım ' +
         'için aylık {{interimRent}} tutarını {{landlord.titled}} tarafına, her ayın en geç {{rentDay}}. ' +
         'günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt eder. Bu ödeme aynı sürenin kira bedelinin ' +
-        'yerini tutar; bir aydan kısa süre gün hesabıyla ödenir.\n' +
+        'yerini tutar ve kirası ödenmiş günler için yeniden istenemez. Bir aydan kısa süre gün hesabıyla ' +
+        'ödenir.\n' +
         'Sözleşme sona erdikten sonra ödeme alınması yeni bir kira ilişkisi kurmaz ve tahliye tarihini ' +
         'ertelemez.',
       subject: 'monthlyRent',
@@ -76,9 +77,9 @@ export const eviction: SubTopic = {
       text:
         'Bu belgeyi {{tenantSpouse|kiracının eşi|kiracıların eşleri}} sıfatıyla imzalayan ' +
         '{{tenantSpouse}}, aile konutu olarak kullanılan kiralanana ilişkin kira sözleşmesinin sona ' +
-        'erdirilmesine, 6098 sayılı Türk Borçlar Kanunu’nun 349. ve 4721 sayılı Türk Medeni Kanunu’nun ' +
-        '194. maddeleri uyarınca açıkça rıza gösterir ve kiralananı en geç {{evictionDate}} tarihinde ' +
-        'boşaltmayı kabul ve taahhüt eder.',
+        'erdirilmesine, 6098 sayılı Türk Borçlar Kanunu’nun 349. maddesi ile 4721 sayılı Türk Medeni ' +
+        'Kanunu’nun 194. maddesi uyarınca açıkça rıza gösterir ve kiralananı en geç {{evictionDate}} ' +
+        'tarihinde boşaltmayı kabul ve taahhüt eder.',
       optional: true,
       note: 'Eşi, belgeyi imzalayabilmesi için “kiracının eşi” sıfatıyla dosyaya ekleyin.',
     },

@@ -41,9 +41,9 @@ export const neighbourNuisance: SubTopic = {
       title: 'Uyulacak sınırlamalar',
       text:
         '{{responsibleParty.titled}}, taşınmazı kullanırken aşağıdaki ' +
-        '{{restrictions|sınırlamaya|sınırlamalara}} karşısında yazılı günden başlayarak uymayı ve ' +
-        'taşınmazdan {{responsibleParty|kendi izniyle|kendi izinleriyle}} yararlananların da uymasını ' +
-        'sağlamayı {{affectedParty.titled}} tarafına karşı kabul ve taahhüt eder:\n' +
+        '{{restrictions|sınırlamaya|sınırlamalardan her birine}} karşısında yazılı günden başlayarak ' +
+        'uymayı ve taşınmazdan {{responsibleParty|kendi izniyle|kendi izinleriyle}} yararlananların da ' +
+        'uymasını sağlamayı {{affectedParty.titled}} lehine kabul ve taahhüt eder:\n' +
         '{{restrictions}}',
       note:
         'Sınırı gün, saat, uzaklık veya ölçülebilir bir değerle yazın. “Rahatsız etmeyecektir” gibi bir ' +

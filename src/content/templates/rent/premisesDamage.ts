@@ -34,7 +34,8 @@ export const premisesDamage: SubTopic = {
       title: 'Kiralanandaki hasarlar',
       text:
         'Taraflar, sözleşmeye uygun kullanımdan doğan eskime ve bozulmalar dışında, kiralananda aşağıdaki ' +
-        'hasarların bulunduğunda ve bunların giderilme bedellerinde anlaşmıştır:\n' +
+        '{{damageItems|hasarın|hasarların}} bulunduğunu ve giderilme bedelinin tabloda yazılı tutar ' +
+        'olduğunu kabul eder:\n' +
         '{{damageItems}}',
       asks: ['hiddenDamage'],
       note:
@@ -54,7 +55,7 @@ export const premisesDamage: SubTopic = {
       key: 'restoration',
       title: 'Kiralananın eski hâline getirilmesi',
       text:
-        '{{tenant.titled}}, aşağıdaki {{restorationWorks|işi|işleri}} gideri ' +
+        '{{tenant.titled}}, aşağıdaki {{restorationWorks|işi|işlerden her birini}}, gideri ' +
         '{{tenant|kendisine|kendilerine}} ait olmak üzere, karşısında yazılı güne kadar kiralananda ' +
         'tamamlamayı kabul ve taahhüt eder:\n' +
         '{{restorationWorks}}\n' +
@@ -76,8 +77,8 @@ export const premisesDamage: SubTopic = {
       title: 'Gizli hasarların saklı tutulması',
       text:
         'Olağan incelemeyle belirlenemeyen hasarlar bu anlaşmanın dışındadır. ' +
-        '{{landlord|Kiraya verenin|Kiraya verenlerin}}, böyle bir hasarı belirlendiğinde hemen yazılı ' +
-        'olarak bildirip giderilmesini isteme hakkı saklıdır.',
+        '{{landlord|Kiraya verenin|Kiraya verenlerin}}, böyle bir hasarı belirler belirlemez yazılı olarak ' +
+        'bildirmek koşuluyla, giderilmesini isteme hakkı saklıdır.',
       when: [{ key: 'hiddenDamage', is: ['saklı'] }],
     },
   ],

@@ -75,9 +75,7 @@ export const premisesRepairs: SubTopic = {
         payer: 'landlord',
         payee: 'tenant',
       },
-      note:
-        'Masraf kiradan düşülecekse bunun yerine mahsup maddesini kullanın; ikisi birlikte aynı borcu iki ' +
-        'kez ödetir.',
+      note: 'Masraf kiradan düşülecekse bunun yerine mahsup maddesini kullanın.',
     },
     {
       key: 'outlaySetOff',
@@ -85,7 +83,7 @@ export const premisesRepairs: SubTopic = {
       text:
         '{{tenant.titled}} tarafından kiralananın onarımı ve iyileştirilmesi için yapılan {{tenantOutlay}} ' +
         'tutarındaki masraf, tükeninceye kadar sırasıyla şu ayların kirasından düşülür: {{setOffMonths}}. ' +
-        'Bu ayların kirası, düşülen tutar kadar ödenmiş sayılır.',
+        'Bu ayların kirası, düşülen tutar kadar ödenmiş sayılır; kiradan düşülen masraf ayrıca istenemez.',
       optional: true,
       note: 'Masraf nakden ödenecekse bunun yerine ödeme maddesini kullanın.',
     },

@@ -26,8 +26,8 @@ export const rentArrears: SubTopic = {
       key: 'arrears',
       title: 'Birikmiş kira borcu',
       text:
-        'Taraflar, kira ilişkisinden doğan ve bu belgenin tarihinde ödenmemiş olan borcun aylara göre ' +
-        'dökümünde anlaşmıştır:\n' +
+        'Taraflar, kira ilişkisinden doğan ve aylara göre dökümü aşağıda yapılan borcun bu belgenin ' +
+        'tarihinde ödenmemiş olduğunu kabul eder:\n' +
         '{{arrearsItems}}',
     },
     {

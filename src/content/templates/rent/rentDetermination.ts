@@ -49,7 +49,8 @@ export const rentDetermination: SubTopic = {
       title: 'Kira bedelinde vergi kesintisi',
       text:
         'Yeni kira bedeli, vergi kesintisi (stopaj) yönünden {{rentBasis}} tutardır. Kanunen yapılması ' +
-        'gereken kesinti {{tenant|kiracı|kiracılar}} tarafından beyan edilir ve vergi dairesine ödenir.',
+        'gereken kesinti {{tenant|kiracı|kiracılar}} tarafından beyan edilip vergi dairesine ödenir ve ' +
+        'yalnız brüt olarak kararlaştırılan bedelden düşülebilir.',
       when: [{ key: 'leaseKind', is: ['çatılı işyeri', 'diğer'] }],
       note: 'Kira stopaja değil KDV’ye tabiyse bu maddede bedele KDV’nin dahil olup olmadığını yazın.',
     },
@@ -57,9 +58,9 @@ export const rentDetermination: SubTopic = {
       key: 'monthlyPayment',
       title: 'Yeni kira bedelinin ödenmesi',
       text:
-        '{{tenant.titled}}, yeni bedelin uygulandığı ve vadesi bu belgenin tarihinden sonra gelen her ay ' +
-        'için {{newRent}} tutarındaki kirayı {{landlord.titled}} tarafına, o ayın en geç {{rentDay}}. günü ' +
-        '{{rentIban}} hesabına ödemeyi kabul ve taahhüt eder.',
+        '{{tenant.titled}}, kira ilişkisi sürdükçe, yeni bedelin uygulandığı ve vadesi bu belgenin ' +
+        'tarihinden sonra gelen her ay için {{newRent}} tutarındaki kirayı {{landlord.titled}} tarafına, o ' +
+        'ayın en geç {{rentDay}}. günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt eder.',
       subject: 'monthlyRent',
       note:
         'Bu maddeyi silmeyin: bedelin yalnızca belirlenmesi bir tespittir, icraya konulan ise ödeme ' +
