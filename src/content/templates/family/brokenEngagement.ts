@@ -15,7 +15,8 @@ export const brokenEngagement: SubTopic = {
   shortName: 'Nişanın bozulması',
   voluntaryOnly: true,
   base: familyRelationship,
-  claims: ['nişan hediyelerinin geri verilmesi', 'nişanın bozulmasından doğan tazminat'],
+  // Not the damages: their clause is optional, and a claim named as settled can no longer be sued on.
+  claims: ['nişan hediyelerinin geri verilmesi'],
   articles: 'TMK md. 120, 121, 122, 123; İİK md. 24',
   conflicts: ['propertyRegime', 'contributionClaim', 'familyHome', 'spousalMaintenance', 'divorceDamages'],
   placeholders: {
@@ -46,10 +47,10 @@ export const brokenEngagement: SubTopic = {
       key: 'gifts',
       title: 'Hediyelerin geri verilmesi',
       text:
-        'Aşağıda teslim edecek olarak gösterilen taraf, nişan dolayısıyla aldığı ve o satırda yazılı alışılmışın ' +
-        'dışındaki hediyeyi, {{giftReturnDate}} günü {{giftReturnPlace}} adresinde teslim alacak tarafa geri ' +
-        'vermeyi kabul ve taahhüt eder. Aynen veya mislen geri verilmeyen hediyenin tabloda yazılı değeri tahsil ' +
-        'edilir.\n' +
+        'Aşağıdaki tablonun “Teslim edecek” sütununda adı yazılı taraf, nişan dolayısıyla aldığı ve aynı ' +
+        'satırda gösterilen alışılmışın dışındaki hediyeyi, “Teslim alacak” sütununda adı yazılı tarafa ' +
+        '{{giftReturnDate}} günü {{giftReturnPlace}} adresinde geri vermeyi kabul ve taahhüt eder. İcra ' +
+        'sırasında kendisi veya misli bulunamayan hediyenin tabloda yazılı değeri tahsil edilir.\n' +
         '{{gifts}}',
     },
     {
@@ -58,8 +59,8 @@ export const brokenEngagement: SubTopic = {
       optional: true,
       pay: { debt: 'nişanın bozulmasından doğan alacak', amounts: ['engagementItems'] },
       text:
-        'Aşağıda borçlu olarak gösterilen taraf, nişanın bozulması nedeniyle kendi satırında yazılı tutarı o ' +
-        'satırdaki alacaklıya {{brokenEngagementTerms}} ödemeyi kabul ve taahhüt eder:\n' +
+        'Aşağıdaki tabloda borçlu olarak gösterilen taraf, nişanın bozulması nedeniyle aynı satırda yazılı ' +
+        'tutarı o satırdaki alacaklıya {{brokenEngagementTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{engagementItems}}',
     },
   ],

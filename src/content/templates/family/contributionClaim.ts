@@ -30,9 +30,9 @@ export const contributionClaim: SubTopic = {
       key: 'contribution',
       title: 'Mala yapılan katkı',
       text:
-        '{{contributionClaimPayee.titled}}, maliki {{contributionClaimPayer.titled}} olan şu mala, uygun bir ' +
-        'karşılık almaksızın katkıda bulunmuştur: {{contributedAsset}}. Katkının türü ve zamanı şöyledir: ' +
-        '{{contributionDescription}}.',
+        '{{contributionClaimPayer.titled}}, şu malın {{contributionClaimPayer|malikidir|malikleridir}}: ' +
+        '{{contributedAsset}}. {{contributionClaimPayee.titled}}, bu mala uygun bir karşılık almaksızın şu ' +
+        'katkıda bulunmuştur: {{contributionDescription}}.',
     },
     {
       key: 'valuation',
@@ -49,16 +49,16 @@ export const contributionClaim: SubTopic = {
       text:
         '{{contributionClaimPayer.titled}}, katkının ve ona düşen değer artışının karşılığı olan ' +
         '{{contributionAmount}} tutarını, {{contributionClaimPayee}} adlı ' +
-        '{{contributionClaimPayee|alacaklıya|alacaklılara}} {{contributionClaimTerms}} ödemeyi kabul ve taahhüt ' +
-        'eder.',
+        '{{contributionClaimPayee|alacaklıya|alacaklılara}} {{contributionClaimTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder.',
     },
     {
       key: 'ownership',
       title: 'Malın malikinde kalması',
       text:
-        'Katkıda bulunulan mal {{contributionClaimPayer|malikinde|maliklerinde}} kalır. ' +
-        '{{contributionClaimPayee.titled}}, bu katkıya dayanarak mal üzerinde mülkiyet, pay veya başka bir ayni ' +
-        'hak istemeyeceğini kabul eder.',
+        'Katkıda bulunulan mal, bu belgede devri ayrıca kararlaştırılmadıkça ' +
+        '{{contributionClaimPayer|malikinde|maliklerinde}} kalır. {{contributionClaimPayee.titled}}, ' +
+        'katkıya dayanarak bu mal üzerinde mülkiyet, pay veya başka bir ayni hak istememeyi kabul eder.',
     },
   ],
 };

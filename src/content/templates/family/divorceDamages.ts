@@ -25,20 +25,20 @@ export const divorceDamages: SubTopic = {
       title: 'Hükmedilmiş tazminat',
       when: [{ key: 'damagesStatus', is: ['hükmedildi'] }],
       text:
-        'Boşanma kararında tazminata hükmedilmiştir. Taraflar, o alacağın bugüne kadar işlemiş faiziyle birlikte ' +
-        'tutarını ve ödenmesini bu belgeyle belirlemiştir. Yapılan ödemeler karardaki alacağa sayılır; aynı ' +
-        'tazminat iki kez tahsil edilemez.',
+        'Boşanma kararında tazminata hükmedilmiştir. Taraflar, o alacağın bugüne kadar işlemiş faiziyle ' +
+        'birlikte tutarını ve ödenmesini bu belgeyle belirlemiştir. Yapılan ödemeler karardaki alacağa ' +
+        'sayılır; aynı tazminat iki kez tahsil edilemez.',
     },
     {
       key: 'leftOpen',
       title: 'Karara bağlanmamış tazminat',
       when: [{ key: 'damagesStatus', is: ['karara bağlanmadı'] }],
       text:
-        'Boşanma kararında maddi ve manevi tazminat hakkında hüküm kurulmamıştır. Taraflar, boşanmadan doğan bu ' +
-        'talepleri anlaşarak sonuçlandırmıştır.',
+        'Boşanma kararında maddi ve manevi tazminat hakkında hüküm kurulmamıştır. Taraflar, boşanmadan ' +
+        'doğan bu talepleri anlaşarak sonuçlandırmıştır.',
       note:
-        'Henüz dava edilmemiş tazminat talepleri, boşanmanın kesinleşmesinden bir yıl sonra zamanaşımına uğrar ' +
-        '(TMK md. 178).',
+        'Henüz dava edilmemiş tazminat talepleri, boşanmanın kesinleşmesinden bir yıl sonra zamanaşımına ' +
+        'uğrar (TMK md. 178).',
     },
     {
       key: 'payment',
@@ -46,10 +46,13 @@ export const divorceDamages: SubTopic = {
       asks: ['damagesStatus'],
       pay: { debt: 'boşanma tazminatı', amounts: ['materialDamages', 'moralDamages'] },
       text:
-        'Boşanma nedeniyle {{divorceDamagesPayee.titled}} lehine maddi tazminat {{materialDamages}}, manevi ' +
-        'tazminat {{moralDamages}} olarak belirlenmiştir. {{divorceDamagesPayer.titled}}, bunların toplamı olan ' +
-        '{{divorceDamagesTotal}} tutarını alacaklıya {{divorceDamagesTerms}} ödemeyi kabul ve taahhüt eder.',
-      note: 'Manevi tazminatın irat biçiminde ödenmesine karar verilemez (TMK md. 176/2); sabit bir tutar yazın.',
+        'Boşanma nedeniyle {{divorceDamagesPayee.titled}} lehine maddi tazminat {{materialDamages}}, ' +
+        'manevi tazminat {{moralDamages}} olarak belirlenmiştir. {{divorceDamagesPayer.titled}}, bunların ' +
+        'toplamı olan {{divorceDamagesTotal}} tutarını alacaklıya {{divorceDamagesTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder.',
+      note:
+        'Manevi tazminatın irat biçiminde ödenmesine karar verilemez (TMK md. 176/2); sabit bir tutar ' +
+        'yazın.',
     },
     {
       key: 'judgmentStands',

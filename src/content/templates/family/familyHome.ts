@@ -21,6 +21,7 @@ export const familyHome: SubTopic = {
     homeOccupier: { kind: 'party', label: 'Konutta oturan' },
     homeRecipient: { kind: 'party', label: 'Konutu veya oturma hakkını alan' },
     homeCostBearer: { kind: 'party', label: 'Konutun giderlerini ödeyen' },
+    homeNoteHolder: { kind: 'party', label: 'Lehine aile konutu şerhi konulan' },
     homeVacateDate: { kind: 'date', label: 'Konutun boşaltılacağı tarih' },
     homeAmount: { kind: 'money', label: 'Konut için ödenecek bedel' },
   },
@@ -30,18 +31,20 @@ export const familyHome: SubTopic = {
       title: 'Konut',
       asks: ['homeOutcome'],
       text:
-        '{{homeOwner.titled}}, {{home}} konutun {{homeOwner|malikidir|malikleridir}}. Bu belgenin tarihinde ' +
-        'konutta {{homeOccupier.titled}} oturmaktadır.',
+        '{{homeOwner.titled}}, {{home}} konutun {{homeOwner|malikidir|malikleridir}}. Bu belgenin ' +
+        'tarihinde konutta {{homeOccupier.titled}} oturmaktadır.',
     },
     {
       key: 'use',
       title: 'Konutun kullanımı',
       when: [{ key: 'homeOutcome', is: ['kullanım'] }],
       text:
-        '{{homeOccupier.titled}}, {{homeVacateDate}} tarihine kadar konutta oturmayı sürdürebilir; konutu kiraya ' +
-        'veremez ve başkasına bırakamaz. {{homeOwner.titled}}, o tarihe kadar bu kullanımı engellememeyi kabul ' +
-        've taahhüt eder.',
-      note: 'Tapuya tescil edilmeyen kullanım, konutu sonradan edineni bağlamaz; bunun için oturma hakkı kurulur.',
+        '{{homeOccupier.titled}}, {{homeVacateDate}} tarihine kadar konutta oturmayı sürdürebilir; konutu ' +
+        'kiraya veremez ve başkasına bırakamaz. {{homeOwner.titled}}, o tarihe kadar bu kullanımı ' +
+        'engellememeyi kabul ve taahhüt eder.',
+      note:
+        'Tapuya tescil edilmeyen kullanım, konutu sonradan edineni bağlamaz; bunun için oturma hakkı ' +
+        'kurulur.',
     },
     {
       key: 'vacate',
@@ -49,8 +52,8 @@ export const familyHome: SubTopic = {
       when: [{ key: 'homeOutcome', is: ['kullanım', 'boşaltma'] }],
       text:
         '{{homeOccupier.titled}}, konutu en geç {{homeVacateDate}} tarihinde boşaltmayı ve anahtarlarıyla ' +
-        'birlikte {{homeOwner}} adlı {{homeOwner|malike|maliklere}} teslim etmeyi kayıtsız şartsız kabul ve ' +
-        'taahhüt eder.',
+        'birlikte {{homeOwner}} adlı {{homeOwner|malike|maliklere}} teslim etmeyi kayıtsız şartsız kabul ' +
+        've taahhüt eder.',
     },
     {
       key: 'costs',
@@ -59,7 +62,9 @@ export const familyHome: SubTopic = {
       text:
         '{{homeCostBearer.titled}}, konut boşaltılıncaya kadar işleyecek aidatı, elektrik, su ve ısınma ' +
         'giderlerini ve varsa konut kredisi taksitlerini vadesinde ödemeyi kabul ve taahhüt eder.',
-      note: 'Kredi taksitlerinin üstlenilmesi, banka kabul etmedikçe kredi borçlusunu borçtan kurtarmaz (TBK md. 196).',
+      note:
+        'Kredi taksitlerinin üstlenilmesi, banka kabul etmedikçe kredi borçlusunu borçtan kurtarmaz (TBK ' +
+        'md. 196).',
     },
     {
       key: 'transfer',
@@ -69,11 +74,11 @@ export const familyHome: SubTopic = {
       text:
         '{{homeOwner.titled}}, tapu kaydı bu belgede yazılı konutun mülkiyetini {{homeRecipient}} adlı ' +
         '{{homeRecipient|tarafa|taraflara eşit paylarla}} devretmeyi kabul ve taahhüt eder; konutun ' +
-        '{{homeRecipient}} adına tesciline rıza gösterir. {{homeRecipient.titled}}, devri kabul eder ve en geç ' +
-        '{{registrationDate}} tarihine kadar tescil için tapu müdürlüğüne başvurmayı üstlenir.',
+        '{{homeRecipient}} adına tesciline rıza gösterir. {{homeRecipient.titled}}, devri kabul eder ve en ' +
+        'geç {{registrationDate}} tarihine kadar tescil için tapu müdürlüğüne başvurmayı üstlenir.',
       note:
-        'Devir, konut üzerindeki ipoteği kaldırmaz. Krediyi devralan üstlense de banka kabul etmedikçe kredi ' +
-        'borçlusu borçtan kurtulmaz (TBK md. 196).',
+        'Devir, konut üzerindeki ipoteği kaldırmaz. Krediyi devralan üstlense de banka kabul etmedikçe ' +
+        'kredi borçlusu borçtan kurtulmaz (TBK md. 196).',
     },
     {
       key: 'residenceRight',
@@ -81,12 +86,22 @@ export const familyHome: SubTopic = {
       when: [{ key: 'homeOutcome', is: ['oturma hakkı'] }],
       conveysLand: true,
       text:
-        '{{homeOwner.titled}}, tapu kaydı bu belgede yazılı konutun tamamı üzerinde {{homeRecipient.titled}} ' +
-        'lehine [[{{homeVacateDate}} tarihine kadar sürecek bir ]]oturma hakkı kurulmasını kabul eder ve bu ' +
-        'hakkın tesciline rıza gösterir. Oturma hakkı başkasına devredilemez, sahibinin ölümüyle sona erer ve ' +
-        'mirasçılara geçmez. {{homeRecipient|Hak sahibi|Hak sahipleri}}, en geç {{registrationDate}} tarihine ' +
-        'kadar tescil için tapu müdürlüğüne başvurmayı üstlenir.',
+        '{{homeOwner.titled}}, tapu kaydı bu belgede yazılı konutun tamamı üzerinde ' +
+        '{{homeRecipient.titled}} lehine [[{{homeVacateDate}} tarihine kadar sürecek bir ]]oturma hakkı ' +
+        'kurulmasını kabul eder ve bu hakkın tesciline rıza gösterir. Oturma hakkı başkasına devredilemez, ' +
+        'sahibinin ölümüyle sona erer ve mirasçılara geçmez. {{homeRecipient|Hak sahibi|Hak sahipleri}}, ' +
+        'en geç {{registrationDate}} tarihine kadar tescil için tapu müdürlüğüne başvurmayı üstlenir.',
       note: 'Boşaltma tarihi boş bırakılırsa oturma hakkı ömür boyu sürer (TMK md. 797, 823).',
+    },
+    {
+      key: 'handover',
+      title: 'Konutun yeni hak sahibine teslimi',
+      optional: true,
+      when: [{ key: 'homeOutcome', is: ['devir', 'oturma hakkı'] }],
+      text:
+        '{{homeOwner.titled}}, konutu en geç {{handoverDate}} tarihinde boşaltmayı ve bütün anahtarlarıyla ' +
+        '{{homeRecipient}} adlı {{homeRecipient|tarafa|taraflara}} teslim etmeyi kayıtsız şartsız kabul ve ' +
+        'taahhüt eder.',
     },
     {
       key: 'payment',
@@ -95,17 +110,17 @@ export const familyHome: SubTopic = {
       pay: { debt: 'konutun devir veya kullanım bedeli', amounts: ['homeAmount'], payee: 'homeOwner' },
       text:
         '{{familyHomePayer.titled}}, konuta ilişkin bu düzenlemenin karşılığı olarak toplam {{homeAmount}} ' +
-        'tutarını, {{familyHomePayee}} adlı {{familyHomePayee|alacaklıya|alacaklılara}} {{familyHomeTerms}} ' +
-        'ödemeyi kabul ve taahhüt eder.',
+        'tutarını, {{familyHomePayee}} adlı {{familyHomePayee|alacaklıya|alacaklılara}} ' +
+        '{{familyHomeTerms}} ödemeyi kabul ve taahhüt eder.',
     },
     {
-      key: 'annotationLifted',
+      key: 'noteLifted',
       title: 'Aile konutu şerhinin kaldırılması',
       optional: true,
       text:
-        'Lehine aile konutu şerhi konulmuş olan taraf, konutun tapu kaydındaki bu şerhin terkinine açıkça rıza ' +
-        'gösterir ve en geç {{registrationDate}} tarihine kadar tapu müdürlüğünden terkini istemeyi kabul ve ' +
-        'taahhüt eder.',
+        '{{homeNoteHolder.titled}}, konutun tapu kaydına kendi lehine konulmuş aile konutu şerhinin ' +
+        'terkinine açıkça rıza gösterir ve en geç {{registrationDate}} tarihine kadar tapu müdürlüğünden ' +
+        'terkini istemeyi kabul ve taahhüt eder.',
     },
   ],
 };

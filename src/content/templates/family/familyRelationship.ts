@@ -9,6 +9,7 @@ export const familyRelationship: ClauseSet = {
       hint: 'Evlilik iptal edilmişse “boşanmış”, sağ kalan eş ile mirasçılar arasında “hısım” seçin.',
       options: ['evli', 'boşanmış', 'eski nişanlı', 'hısım'],
     },
+    couple: { kind: 'party', label: 'Eşler veya nişanlılar', capacities: ['eski eş', 'eş', 'eski nişanlı'] },
     marriageDate: { kind: 'date', label: 'Evlenme tarihi' },
     divorceJudgment: {
       kind: 'text',
@@ -23,21 +24,21 @@ export const familyRelationship: ClauseSet = {
       key: 'married',
       title: 'Süren evlilik',
       when: [{ key: 'relationship', is: ['evli'] }],
-      text: 'Eşler {{marriageDate}} tarihinde evlenmiştir. Evlilik, bu belgenin tarihinde sürmektedir.',
+      text: '{{couple}}, {{marriageDate}} tarihinde evlenmiştir. Evlilik, bu belgenin tarihinde sürmektedir.',
     },
     {
       key: 'divorced',
       title: 'Sona eren evlilik',
       when: [{ key: 'relationship', is: ['boşanmış'] }],
       text:
-        'Eski eşler {{marriageDate}} tarihinde evlenmiştir. Evliliği sona erdiren karar ({{divorceJudgment}}) ' +
-        '{{divorceFinalDate}} tarihinde kesinleşmiştir.',
+        '{{couple}}, {{marriageDate}} tarihinde evlenmiştir. Evliliği sona erdiren karar ' +
+        '({{divorceJudgment}}) {{divorceFinalDate}} tarihinde kesinleşmiştir.',
     },
     {
       key: 'engaged',
       title: 'Nişanlılık',
       when: [{ key: 'relationship', is: ['eski nişanlı'] }],
-      text: 'Uyuşmazlık, evlenmeyle sonuçlanmayan bir nişanlılıktan doğmaktadır.',
+      text: 'Uyuşmazlık, {{couple}} arasındaki, evlenmeyle sonuçlanmayan nişanlılıktan doğmaktadır.',
     },
     {
       key: 'related',
@@ -50,9 +51,9 @@ export const familyRelationship: ClauseSet = {
       title: 'Anlaşmanın sınırı',
       asks: ['relationship', 'violenceAlleged'],
       text:
-        'Bu anlaşma, yalnız tarafların üzerinde serbestçe tasarruf edebileceği para ve malvarlığı konularını ' +
-        'düzenler. Tarafların kişisel durumu, soybağı ve ergin olmayan çocukların velayeti, nafakası veya ' +
-        'onlarla kişisel ilişki hakkında hüküm içermez.',
+        'Bu anlaşma, yalnız tarafların üzerinde serbestçe tasarruf edebileceği para ve malvarlığı ' +
+        'konularını düzenler. Kişisel durum ve soybağı ile ergin olmayan çocukların velayeti, nafakası ve ' +
+        'onlarla kişisel ilişki kurulması hakkında hüküm içermez.',
     },
   ],
 };

@@ -26,19 +26,20 @@ export const householdGoods: SubTopic = {
   clauses: [
     {
       key: 'items',
-      title: 'Eşyanın teslimi',
+      title: 'Ev eşyası, çeyiz ve kişisel eşyanın teslimi',
       text:
-        'Aşağıda teslim edecek olarak gösterilen taraf, elinde bulunan ve o satırda yazılı eşyayı, teslim alacak ' +
-        'tarafa bugünkü durumuyla teslim etmeyi kabul ve taahhüt eder. İcra sırasında bulunamayan eşyanın ' +
-        'tabloda yazılı değeri tahsil edilir.\n' +
+        'Aşağıdaki tablonun “Teslim edecek” sütununda adı yazılı taraf, elinde bulunan ve aynı satırda ' +
+        'gösterilen eşyayı, “Teslim alacak” sütununda adı yazılı tarafa bugünkü durumuyla teslim etmeyi ' +
+        'kabul ve taahhüt eder. İcra sırasında bulunamayan eşyanın tabloda yazılı değeri tahsil edilir.\n' +
         '{{householdItems}}',
     },
     {
       key: 'collection',
       title: 'Eşyanın teslim yeri, günü ve taşınması',
       text:
-        'Eşya, {{collectionDate}} günü {{collectionPlace}} adresinde hazır edilir ve tutanakla teslim alınır. ' +
-        '{{transportBearer.titled}}, söküm, yükleme ve taşıma giderlerini karşılamayı kabul ve taahhüt eder.',
+        'Teslim edilecek ev eşyası, çeyiz ve kişisel eşya, {{collectionDate}} günü {{collectionPlace}} ' +
+        'adresinde hazır edilir ve tutanakla teslim alınır. {{transportBearer.titled}}, söküm, yükleme ve ' +
+        'taşıma giderlerini karşılamayı kabul ve taahhüt eder.',
     },
     {
       key: 'payment',
@@ -47,16 +48,17 @@ export const householdGoods: SubTopic = {
       pay: { debt: 'ev eşyası bedeli', amounts: ['householdAmount'] },
       text:
         '{{householdGoodsPayer.titled}}, teslim listesinde yer almayıp ' +
-        '{{householdGoodsPayer|kendisinde|kendilerinde}} kalan veya artık mevcut olmayan eşyanın karşılığı olarak ' +
-        '{{householdAmount}} tutarını, {{householdGoodsPayee}} adlı ' +
-        '{{householdGoodsPayee|alacaklıya|alacaklılara}} {{householdGoodsTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{householdGoodsPayer|kendisinde|kendilerinde}} kalan veya artık mevcut olmayan eşyanın karşılığı ' +
+        'olarak {{householdAmount}} tutarını, {{householdGoodsPayee}} adlı ' +
+        '{{householdGoodsPayee|alacaklıya|alacaklılara}} {{householdGoodsTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder.',
     },
     {
       key: 'unlisted',
       title: 'Listede olmayan eşya',
       text:
-        'Bu belgede sayılmayan ev eşyası, çeyiz ve kişisel eşya, belgenin tarihinde hangi tarafın elindeyse onda ' +
-        'kalır. Ziynet eşyası bu hükmün dışındadır.',
+        'Bu belgede sayılmayan ev eşyası, çeyiz ve kişisel eşya, belgenin tarihinde hangi tarafın ' +
+        'elindeyse onda kalır. Ziynet eşyası bu hükmün dışındadır.',
     },
   ],
 };

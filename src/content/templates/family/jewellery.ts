@@ -61,10 +61,12 @@ export const jewellery: SubTopic = {
       when: [{ key: 'jewelleryMode', is: ['aynen'] }],
       text:
         '{{jewelleryHolder.titled}}, dökümü yapılan ziynet eşyasının tamamını {{jewelleryDate}} günü ' +
-        '{{jewelleryPlace}} adresinde, {{jewelleryOwner}} adlı {{jewelleryOwner|sahibine|sahiplerine}} tutanak ' +
-        'karşılığında aynen teslim etmeyi kabul ve taahhüt eder. İcra sırasında kendisi veya misli bulunamayan ' +
-        'ziynetin dökümde yazılı değeri, eksik adet oranında tahsil edilir.',
-      note: 'Bulunamayan ziynet için belgede yazılı değer alınır; altının sonraki fiyatı gözetilmez (İİK md. 24).',
+        '{{jewelleryPlace}} adresinde, {{jewelleryOwner}} adlı {{jewelleryOwner|sahibine|sahiplerine}} ' +
+        'tutanak karşılığında aynen teslim etmeyi kabul ve taahhüt eder. İcra sırasında kendisi veya misli ' +
+        'bulunamayan ziynetin dökümde yazılı değeri, eksik adet oranında tahsil edilir.',
+      note:
+        'Bulunamayan ziynet için belgede yazılı değer alınır; altının sonraki fiyatı gözetilmez (İİK md. ' +
+        '24).',
     },
     {
       key: 'payment',
@@ -78,9 +80,9 @@ export const jewellery: SubTopic = {
       },
       text:
         '{{jewelleryPayer.titled}}, ziynet eşyasının aynen iadesi yerine {{jewelleryAmount}} tutarını, ' +
-        '{{jewelleryPayee}} adlı {{jewelleryPayee|alacaklıya|alacaklılara}} {{jewelleryTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder. Bu bedel sabittir; altın fiyatındaki değişiklik nedeniyle artırılması veya indirilmesi ' +
-        'istenemez.',
+        '{{jewelleryPayee}} adlı {{jewelleryPayee|alacaklıya|alacaklılara}} {{jewelleryTerms}} ödemeyi ' +
+        'kabul ve taahhüt eder. Bu bedel sabittir; altın fiyatındaki değişiklik nedeniyle artırılması veya ' +
+        'indirilmesi istenemez.',
     },
   ],
 };

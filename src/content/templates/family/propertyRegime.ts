@@ -42,7 +42,7 @@ export const propertyRegime: SubTopic = {
     assetInLieu: {
       kind: 'text',
       label: 'Para yerine verilen araç',
-      hint: 'Plakayı, markayı, model yılını ve şasi numarasını yazın.',
+      hint: 'Plakayı, markayı, model yılını, şasi numarasını ve aracın değerini yazın.',
     },
     inLieuDate: { kind: 'date', label: 'Para yerine verilen malın devir tarihi' },
     unlistedAssets: {
@@ -66,8 +66,9 @@ export const propertyRegime: SubTopic = {
       title: 'Tasfiyeye giren mallar ve borçlar',
       asks: ['unlistedAssets'],
       text:
-        'Tasfiyede aşağıdaki değerler esas alınmıştır. Her mal, karşısında adı yazılı tarafta kalır; her borcu, ' +
-        'taraflar arasındaki ilişkide, karşısında adı yazılı taraf üstlenir.\n' +
+        'Tasfiyede aşağıdaki değerler esas alınmıştır. Her mal, bu belgede devri ayrıca ' +
+        'kararlaştırılmadıkça, karşısında adı yazılı tarafta kalır; her borcu, taraflar arasındaki ' +
+        'ilişkide, karşısında adı yazılı taraf üstlenir.\n' +
         '{{maritalAssets}}',
       note:
         'Bu tablo mülkiyeti geçirmez. Bir taşınmaz veya araç el değiştirecekse devir maddesini de ekleyin. ' +
@@ -78,9 +79,10 @@ export const propertyRegime: SubTopic = {
       title: 'Katılma alacağı',
       pay: { debt: 'katılma alacağı', amounts: ['participationAmount'] },
       text:
-        'Karşılıklı alacaklar takas edildikten sonra {{propertyRegimePayee.titled}} lehine para olarak ödenecek ' +
-        'katılma alacağı {{participationAmount}} tutarındadır. {{propertyRegimePayer.titled}}, bu tutarı ' +
-        '{{propertyRegimePayee|alacaklıya|alacaklılara}} {{propertyRegimeTerms}} ödemeyi kabul ve taahhüt eder.',
+        'Karşılıklı alacaklar takas edildikten sonra {{propertyRegimePayee.titled}} lehine para olarak ' +
+        'ödenecek katılma alacağı {{participationAmount}} tutarındadır. {{propertyRegimePayer.titled}}, bu ' +
+        'tutarı {{propertyRegimePayee|alacaklıya|alacaklılara}} {{propertyRegimeTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder.',
     },
     {
       key: 'landInLieu',
@@ -88,8 +90,8 @@ export const propertyRegime: SubTopic = {
       optional: true,
       conveysLand: true,
       text:
-        '{{propertyRegimePayer.titled}}, katılma alacağının ayni ödemesi olarak, {{parcelInLieu}} taşınmazın ' +
-        'mülkiyetini en geç {{inLieuDate}} tarihine kadar {{propertyRegimePayee}} adlı ' +
+        '{{propertyRegimePayer.titled}}, katılma alacağının ayni ödemesi olarak, {{parcelInLieu}} ' +
+        'taşınmazın mülkiyetini en geç {{inLieuDate}} tarihine kadar {{propertyRegimePayee}} adlı ' +
         '{{propertyRegimePayee|alacaklıya|alacaklılara eşit paylarla}} devretmeyi kabul ve taahhüt eder; ' +
         'taşınmazın {{propertyRegimePayee}} adına tesciline rıza gösterir. Bu devir, para olarak ödeneceği ' +
         'yazılı tutarları azaltmaz.',
@@ -100,10 +102,10 @@ export const propertyRegime: SubTopic = {
       title: 'Katılma alacağına karşılık araç devri',
       optional: true,
       text:
-        '{{propertyRegimePayer.titled}}, katılma alacağına karşılık şu aracı en geç {{inLieuDate}} tarihine kadar ' +
-        '{{propertyRegimePayee}} adlı {{propertyRegimePayee|alacaklıya|alacaklılara}} noterde devretmeyi ve aynı ' +
-        'gün anahtarlarıyla teslim etmeyi kabul ve taahhüt eder: {{assetInLieu}}. Aracın değeri, para olarak ' +
-        'ödeneceği yazılı tutarlardan düşülmez.',
+        '{{propertyRegimePayer.titled}}, katılma alacağına karşılık şu aracı en geç {{inLieuDate}} ' +
+        'tarihine kadar {{propertyRegimePayee}} adlı {{propertyRegimePayee|alacaklıya|alacaklılara}} ' +
+        'noterde devretmeyi ve aynı gün orada anahtarlarıyla teslim etmeyi kabul ve taahhüt eder: ' +
+        '{{assetInLieu}}. Aracın devri, para olarak ödeneceği yazılı tutarları azaltmaz.',
       note: PAID_IN_KIND_NOTE,
     },
     {
@@ -111,8 +113,8 @@ export const propertyRegime: SubTopic = {
       title: 'Tasfiyenin bütün malları kapsaması',
       when: [{ key: 'unlistedAssets', is: ['dahil'] }],
       text:
-        'Tasfiye, bu belgede sayılmayan malları da kapsar; bunlar malikinde kalır. Taraflar, bu belgede yazılı ' +
-        'olanlar dışında birbirinden katılma alacağı, değer artış payı veya katkı alacağı istemeyecektir.',
+        'Tasfiye, bu belgede sayılmayan malları da kapsar. Taraflar, bu belgede yazılı olanlar dışında ' +
+        'birbirinden katılma alacağı, değer artış payı veya katkı alacağı istememeyi kabul eder.',
     },
     {
       key: 'unlistedReserved',

@@ -59,8 +59,8 @@ export const relativeSupport: SubTopic = {
       title: 'Yardım nafakasının dayanağı',
       text:
         '{{supportRecipient|Nafaka alacaklısı|Nafaka alacaklıları}} {{supportRecipient}} ergindir ve bu ' +
-        'anlaşmaya kendi {{supportRecipient|adına|adlarına}} taraftır. Nafakanın dayandığı hısımlık ve ihtiyaç ' +
-        'şöyledir: {{supportGround}}.',
+        'anlaşmaya kendi {{supportRecipient|adına|adlarına}} taraftır. Nafakanın dayandığı hısımlık ve ' +
+        'ihtiyaç şöyledir: {{supportGround}}.',
       note: 'Ergin çocuk dosyada taraf olmalı ve kendisi imzalamalıdır; ana veya babası onun yerine anlaşamaz.',
     },
     {
@@ -68,18 +68,18 @@ export const relativeSupport: SubTopic = {
       title: 'Aylık yardım nafakası',
       text:
         'Aşağıda adı yazılı {{supportShares|nafaka yükümlüsü|nafaka yükümlülerinden her biri}}, ' +
-        '{{supportStartDate}} tarihinden başlayarak, karşısında gösterilen aylık nafakayı {{supportRecipient}} ' +
-        'adlı {{supportRecipient|alacaklıya|alacaklılara eşit paylarla}} her ayın en geç {{supportDay}}. günü ' +
-        '{{supportIban}} hesabına ödemeyi kabul ve taahhüt eder:\n' +
+        '{{supportStartDate}} tarihinden başlayarak, karşısında gösterilen aylık nafakayı ' +
+        '{{supportRecipient}} adlı {{supportRecipient|alacaklıya|alacaklılara eşit paylarla}} her ayın en ' +
+        'geç {{supportDay}}. günü {{supportIban}} hesabına ödemeyi kabul ve taahhüt eder:\n' +
         '{{supportShares}}',
     },
     {
       key: 'increase',
       title: 'Yardım nafakasının süresi ve artışı',
       text:
-        'Yardım nafakası {{supportEnd}} ödenir. Aylık tutar, nafakanın başlangıcından itibaren her on iki ayın ' +
-        'sonunda, ihtar gerekmeksizin {{supportIndex}} oranında artar; hesapta Türkiye İstatistik Kurumunun o ' +
-        'güne kadar açıkladığı son veri kullanılır.',
+        'Yardım nafakası {{supportEnd}} ödenir. Aylık tutar, nafakanın başlangıcından itibaren her on iki ' +
+        'ayın sonunda, ihtar gerekmeksizin {{supportIndex}} oranında artar; hesapta Türkiye İstatistik ' +
+        'Kurumunun o güne kadar açıkladığı son veri kullanılır.',
     },
     {
       key: 'payment',
@@ -89,8 +89,8 @@ export const relativeSupport: SubTopic = {
       text:
         '{{relativeSupportPayer.titled}}, aylık nafakadan ayrı olarak, aşağıda dökümü yapılan toplam ' +
         '{{relativeSupportTotal}} tutarını, {{relativeSupportPayee}} adlı ' +
-        '{{relativeSupportPayee|alacaklıya|alacaklılara}} {{relativeSupportTerms}} ödemeyi kabul ve taahhüt ' +
-        'eder:\n' +
+        '{{relativeSupportPayee|alacaklıya|alacaklılara}} {{relativeSupportTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder:\n' +
         '{{supportItems}}',
     },
     {

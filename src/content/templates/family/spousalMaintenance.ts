@@ -52,27 +52,29 @@ export const spousalMaintenance: SubTopic = {
       title: 'Mevcut nafaka',
       asks: ['maintenanceMode'],
       text:
-        'Yoksulluk nafakasının alacaklısı {{spousalMaintenancePayee}}, yükümlüsü {{spousalMaintenancePayer}} ' +
-        'olup nafakanın bu belgenin tarihindeki durumu şöyledir: {{maintenanceOrder}}.',
+        'Yoksulluk nafakasının alacaklısı {{spousalMaintenancePayee}}, yükümlüsü ' +
+        '{{spousalMaintenancePayer}} olup nafakanın bu belgenin tarihindeki durumu şöyledir: ' +
+        '{{maintenanceOrder}}.',
     },
     {
       key: 'monthly',
       title: 'Aylık yoksulluk nafakası',
       when: [{ key: 'maintenanceMode', is: ['aylık'] }],
       text:
-        'Nafaka yükümlüsü {{spousalMaintenancePayer}}, {{maintenanceStartDate}} tarihinden başlayarak aylık ' +
-        '{{monthlyMaintenance}} yoksulluk nafakasını, {{spousalMaintenancePayee}} adlı nafaka alacaklısına her ' +
-        'ayın en geç {{maintenanceDay}}. günü {{maintenanceIban}} hesabına ödemeyi kabul ve taahhüt eder. ' +
-        'Bu tutar, varsa önceki nafakanın yerine geçer; aynı ay için iki kez nafaka istenemez.',
+        'Nafaka yükümlüsü {{spousalMaintenancePayer}}, {{maintenanceStartDate}} tarihinden başlayarak ' +
+        'aylık {{monthlyMaintenance}} yoksulluk nafakasını, {{spousalMaintenancePayee}} adlı nafaka ' +
+        'alacaklısına her ayın en geç {{maintenanceDay}}. günü {{maintenanceIban}} hesabına ödemeyi kabul ' +
+        've taahhüt eder. Bu tutar, varsa önceki nafakanın yerine geçer; aynı ay için iki kez nafaka ' +
+        'istenemez.',
     },
     {
       key: 'increase',
       title: 'Yoksulluk nafakasının yıllık artışı',
       when: [{ key: 'maintenanceMode', is: ['aylık'] }],
       text:
-        'Aylık yoksulluk nafakası, {{maintenanceStartDate}} tarihinin her yıl dönümünde, Türkiye İstatistik ' +
-        'Kurumunun o güne kadar açıkladığı son veri esas alınarak {{maintenanceIndex}} oranında kendiliğinden ' +
-        'artar.',
+        'Aylık yoksulluk nafakası, {{maintenanceStartDate}} tarihinin her yıl dönümünde, Türkiye ' +
+        'İstatistik Kurumunun o güne kadar açıkladığı son veri esas alınarak {{maintenanceIndex}} oranında ' +
+        'kendiliğinden artar.',
     },
     {
       key: 'duration',
@@ -80,11 +82,11 @@ export const spousalMaintenance: SubTopic = {
       when: [{ key: 'maintenanceMode', is: ['aylık'] }],
       text:
         'Aylık yoksulluk nafakası {{maintenanceEnd}} ödenir. Nafaka, alacaklının yeniden evlenmesi veya ' +
-        'taraflardan birinin ölümü hâlinde kendiliğinden kalkar. Kanunda sayılan diğer nedenlerle nafakanın ' +
-        'kaldırılmasını, artırılmasını veya azaltılmasını mahkemeden isteme hakkı saklıdır.',
+        'taraflardan birinin ölümü hâlinde kendiliğinden kalkar. Kanunda sayılan diğer nedenlerle ' +
+        'nafakanın kaldırılmasını, artırılmasını veya azaltılmasını mahkemeden isteme hakkı saklıdır.',
       note:
-        'Süreyi açıkça kararlaştırın. TMK md. 175’teki “süresiz olarak” ibaresi, 30.06.2027 tarihinden geçerli ' +
-        'olmak üzere iptal edildi (AYM E. 2025/156, K. 2026/131).',
+        'Süreyi açıkça kararlaştırın. TMK md. 175’teki “süresiz olarak” ibaresi, 30.06.2027 tarihinden ' +
+        'geçerli olmak üzere iptal edildi (AYM E. 2025/156, K. 2026/131).',
     },
     {
       key: 'capital',
@@ -92,10 +94,10 @@ export const spousalMaintenance: SubTopic = {
       when: [{ key: 'maintenanceMode', is: ['toptan'] }],
       pay: { debt: 'yoksulluk nafakası', amounts: ['maintenanceCapital'] },
       text:
-        'Nafaka yükümlüsü {{spousalMaintenancePayer}}, {{maintenanceStartDate}} tarihinden itibaren işleyecek ' +
-        'aylık yoksulluk nafakasının yerine toptan {{maintenanceCapital}} tutarını, {{spousalMaintenancePayee}} ' +
-        'adlı nafaka alacaklısına {{spousalMaintenanceTerms}} ödemeyi kabul ve taahhüt eder. Toptan ödemenin ' +
-        'karşıladığı dönem için ayrıca aylık nafaka istenemez.',
+        'Nafaka yükümlüsü {{spousalMaintenancePayer}}, {{maintenanceStartDate}} tarihinden itibaren ' +
+        'işleyecek aylık yoksulluk nafakasının yerine toptan {{maintenanceCapital}} tutarını, ' +
+        '{{spousalMaintenancePayee}} adlı nafaka alacaklısına {{spousalMaintenanceTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder. Toptan ödemenin karşıladığı dönem için ayrıca aylık nafaka istenemez.',
     },
     {
       key: 'ending',
@@ -103,8 +105,8 @@ export const spousalMaintenance: SubTopic = {
       when: [{ key: 'maintenanceMode', is: ['sona erme'] }],
       text:
         'Yoksulluk nafakası {{maintenanceStartDate}} tarihinden itibaren işlemez. Nafaka alacaklısı ' +
-        '{{spousalMaintenancePayee}}, bu tarihle başlayan dönem için yoksulluk nafakası istememeyi ve icra takibi ' +
-        'yapmamayı kabul ve taahhüt eder. Bu hüküm, daha önce işlemiş nafakayı etkilemez.',
+        '{{spousalMaintenancePayee}}, bu tarihle başlayan dönem için yoksulluk nafakası istememeyi ve icra ' +
+        'takibi yapmamayı kabul ve taahhüt eder. Bu hüküm, daha önce işlemiş nafakayı etkilemez.',
     },
     {
       key: 'arrears',
@@ -118,9 +120,9 @@ export const spousalMaintenance: SubTopic = {
         payee: 'spousalMaintenancePayee',
       },
       text:
-        'Nafaka yükümlüsü {{maintenanceArrearsPayer}}, aşağıdaki {{maintenanceArrears|aya|aylara}} ait toplam ' +
-        '{{maintenanceArrearsTotal}} tutarındaki birikmiş nafakayı, {{maintenanceArrearsPayee}} adlı nafaka ' +
-        'alacaklısına {{maintenanceArrearsTerms}} ödemeyi kabul ve taahhüt eder:\n' +
+        'Nafaka yükümlüsü {{maintenanceArrearsPayer}}, aşağıdaki {{maintenanceArrears|aya|aylara}} ait ' +
+        'toplam {{maintenanceArrearsTotal}} tutarındaki birikmiş nafakayı, {{maintenanceArrearsPayee}} ' +
+        'adlı nafaka alacaklısına {{maintenanceArrearsTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{maintenanceArrears}}',
     },
   ],

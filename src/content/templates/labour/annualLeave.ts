@@ -17,11 +17,11 @@ export const annualLeave: SubTopic = {
       key: 'days',
       title: 'Kullanılmayan yıllık izin',
       text:
-        'İş sözleşmesinin son günü olan {{employmentEndDate}} itibarıyla {{employee|işçinin|işçilerin}} hak ' +
-        'kazanıp kullanmadığı yıllık ücretli izin toplam {{unusedLeaveDays}} gündür.',
+        'İş sözleşmesinin son günü olan {{employmentEndDate}} itibarıyla hak kazanılıp kullanılmayan ' +
+        'yıllık ücretli izin toplam {{unusedLeaveDays}} gündür.',
       note:
-        'Yıllık izin hakkından vazgeçilemez; izin ancak sözleşme sona erince ücrete dönüşür (İş K. md. 53, 59). ' +
-        'Çalışma sürerken izin yerine para kararlaştırmayın.',
+        'Yıllık izin hakkından vazgeçilemez; izin ancak sözleşme sona erince ücrete dönüşür (İş K. md. 53, ' +
+        '59). Çalışma sürerken izin yerine para kararlaştırmayın.',
     },
     {
       key: 'value',
@@ -35,9 +35,8 @@ export const annualLeave: SubTopic = {
       title: 'Yıllık izin ücretinin ödenmesi',
       pay: { debt: 'yıllık izin ücreti', amounts: ['leavePay'], payer: 'employer', payee: 'employee' },
       text:
-        '{{annualLeavePayer.titled}}, {{annualLeaveTotal}} tutarındaki yıllık ' +
-        'izin ücretini, {{annualLeavePayee}} adlı {{annualLeavePayee|işçiye|işçilere}} {{annualLeaveTerms}} ' +
-        'ödemeyi kabul ve taahhüt eder.',
+        '{{annualLeavePayer.titled}}, {{annualLeaveTotal}} tutarındaki yıllık izin ücretini, ' +
+        '{{annualLeavePayee.titled}} tarafına {{annualLeaveTerms}} ödemeyi kabul ve taahhüt eder.',
     },
   ],
 };

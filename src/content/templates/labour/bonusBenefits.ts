@@ -43,8 +43,8 @@ export const bonusBenefits: SubTopic = {
       key: 'items',
       title: 'Ek ödemeler ve sosyal haklar',
       text:
-        '{{employee|İşçinin|İşçilerin}} asıl ücret dışında hak kazanıp henüz almadığı ödemeler, dayanağı ve ' +
-        'dönemiyle birlikte aşağıda gösterilmiştir:\n' +
+        'Asıl ücret dışında hak kazanılıp henüz ödenmeyen tutarlar, dayanağı ve dönemiyle birlikte aşağıda ' +
+        'gösterilmiştir:\n' +
         '{{benefitItems}}',
     },
     {
@@ -57,9 +57,9 @@ export const bonusBenefits: SubTopic = {
         payee: 'employee',
       },
       text:
-        '{{bonusBenefitsPayer.titled}}, birikmiş ek ödeme ve sosyal hakların ' +
-        'toplamı olan {{bonusBenefitsTotal}} tutarını, {{bonusBenefitsPayee}} adlı ' +
-        '{{bonusBenefitsPayee|işçiye|işçilere}} {{bonusBenefitsTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{bonusBenefitsPayer.titled}}, birikmiş ek ödeme ve sosyal hakların toplamı olan ' +
+        '{{bonusBenefitsTotal}} tutarını, {{bonusBenefitsPayee.titled}} tarafına {{bonusBenefitsTerms}} ' +
+        'ödemeyi kabul ve taahhüt eder.',
     },
     {
       key: 'future',

@@ -44,8 +44,8 @@ export const employerClaims: SubTopic = {
       key: 'items',
       title: 'İşverenin alacakları',
       text:
-        '{{employee.titled}}, iş ilişkisi nedeniyle {{employer|işverene|işverenlere}} karşı ' +
-        'doğan aşağıdaki {{employerItems|borcu|borçları}} kabul eder:\n' +
+        '{{employee.titled}}, iş ilişkisi nedeniyle {{employer|işverene|işverenlere}} karşı doğan ' +
+        'aşağıdaki {{employerItems|borcu|borçları}} kabul eder:\n' +
         '{{employerItems}}',
     },
     {
@@ -53,17 +53,17 @@ export const employerClaims: SubTopic = {
       title: 'İşveren alacağının ödenmesi',
       pay: { debt: 'işveren alacağı', amounts: ['employerBalance'], payer: 'employee', payee: 'employer' },
       text:
-        '{{employerClaimsPayer.titled}}, işveren alacağının ödenecek bakiyesi olan ' +
-        '{{employerBalance}} tutarını, {{employerClaimsPayee}} adlı {{employerClaimsPayee|işverene|işverenlere}} ' +
-        '{{employerClaimsTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{employerClaimsPayer.titled}}, işveren alacağının ödenecek bakiyesi olan {{employerBalance}} ' +
+        'tutarını, {{employerClaimsPayee.titled}} tarafına {{employerClaimsTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder.',
     },
     {
       key: 'setOff',
       title: 'Ücretle takasa rıza',
       optional: true,
       text:
-        '{{employee.titled}}, işveren alacağının {{wageSetOff}} tutarındaki kısmının doğmuş ' +
-        'ücret alacağıyla takas edilmesine açıkça rıza gösterir. Her iki alacak bu tutar kadar sona ermiştir. Bu ' +
+        '{{employee.titled}}, işveren alacağının {{wageSetOff}} tutarındaki kısmının doğmuş ücret ' +
+        'alacağıyla takas edilmesine açıkça rıza gösterir. Her iki alacak bu tutar kadar sona ermiştir. Bu ' +
         'belgede ödeneceği yazılı tutarlar takastan sonra kalandır; bunlardan yeniden indirim yapılamaz.',
       note:
         'Ücret, kural olarak ancak işçinin takas hakkı doğduktan sonra verdiği rızayla takas edilebilir ' +
@@ -75,8 +75,8 @@ export const employerClaims: SubTopic = {
       optional: true,
       text:
         '{{employee.titled}}, aşağıdaki eşyayı karşısında yazılı son güne kadar işyerinde ' +
-        '{{employer|işverene|işverenlere}} geri vermeyi kabul ve taahhüt eder. İcra sırasında bulunamayan eşyanın ' +
-        'tabloda yazılı değeri tahsil edilir.\n' +
+        '{{employer|işverene|işverenlere}} geri vermeyi kabul ve taahhüt eder. İcra sırasında bulunamayan ' +
+        'eşyanın tabloda yazılı değeri tahsil edilir.\n' +
         '{{employerProperty}}',
     },
   ],

@@ -1,14 +1,31 @@
 import type { ClauseSet } from '../template';
 import { AMOUNT_BASES } from './claimColumns';
 
+const EMPLOYMENT_FACTS =
+  '{{workplace}} adresindeki işyerinde {{jobTitle}} olarak {{employmentStartDate}} tarihinde çalışmaya ' +
+  'başlamıştır; son aylık brüt ücret {{grossWage}} tutarındadır.' +
+  '[[ İş sözleşmesinin sona erme tarihi {{employmentEndDate}} olarak kabul edilmiştir.]]' +
+  '[[ Sona erme şekli: {{terminationReason}}.]]\n' +
+  'Bu tarih ve ücret bilgileri yalnız taraflar arasında hüküm doğurur; sosyal güvenlik mevzuatından doğan ' +
+  'hak ve yükümlülükleri etkilemez.' +
+  '{{employer|| İşverenler, bu belgede aksi yazılı olmadıkça, birlikte üstlendikleri para borçlarından ' +
+  'müteselsilen sorumludur.}}';
+
 export const employment: ClauseSet = {
   key: 'employment',
   placeholders: {
     employee: {
       kind: 'party',
       label: 'İşçi',
-      hint: 'İşçi ölmüşse hak sahiplerini seçin ve “Ölen işçinin hak sahipleri” maddesini ekleyin.',
+      hint: 'Tarihleri veya alacakları farklı olan işçiler için ayrı belge düzenleyin.',
       capacities: ['işçi'],
+      defaultFrom: 'employeeHeirs',
+    },
+    employeeHeirs: {
+      kind: 'party',
+      label: 'Ölen işçinin mirasçıları',
+      hint: 'İşçi hayattaysa boş bırakın.',
+      capacities: ['mirasçı'],
     },
     employer: {
       kind: 'party',
@@ -49,37 +66,33 @@ export const employment: ClauseSet = {
     {
       key: 'relationship',
       title: 'İş ilişkisi',
+      when: [{ key: 'employeeHeirs', filled: false }],
       text:
-        'Uyuşmazlık, {{employee|işçi|işçiler}} {{employee}} ile {{employer|işveren|işverenler}} {{employer}} ' +
-        'arasındaki iş ilişkisinden doğmaktadır. {{employee|İşçi|İşçiler}}, {{workplace}} adresindeki işyerinde ' +
-        '{{jobTitle}} olarak {{employmentStartDate}} tarihinde çalışmaya başlamıştır; son aylık brüt ücret ' +
-        '{{grossWage}} tutarındadır.' +
-        '[[ İş sözleşmesinin sona erme tarihi {{employmentEndDate}} olarak kabul edilmiştir.]]' +
-        '[[ Sona erme şekli: {{terminationReason}}.]]\n' +
-        'Bu tarihler ve ücret yalnız taraflar arasında hüküm doğurur; sosyal güvenlik mevzuatından doğan hak ve ' +
-        'yükümlülükleri etkilemez.' +
-        '{{employer|| İşverenler, bu belgede aksi yazılı olmadıkça, birlikte üstlendikleri para borçlarından ' +
-        'müteselsilen sorumludur.}}',
+        'Uyuşmazlık, {{employee|işçi|işçiler}} {{employee}} ile {{employer|işveren|işverenler}} ' +
+        '{{employer}} arasındaki iş ilişkisinden doğmaktadır. {{employee|İşçi|İşçiler}}, ' +
+        EMPLOYMENT_FACTS,
     },
     {
-      key: 'survivors',
-      title: 'Ölen işçinin hak sahipleri',
-      optional: true,
+      key: 'deceasedEmployee',
+      title: 'Ölen işçinin iş ilişkisi',
+      when: [{ key: 'employeeHeirs', filled: true }],
       text:
-        'İş sözleşmesinin işçi tarafı olan {{deceasedName}}, {{deathDate}} tarihinde ölmüştür. Bu belgede işçi ' +
-        'olarak anılan {{employee}}, onun {{employee|mirasçısı veya hak sahibi|mirasçıları veya hak sahipleri}} ' +
-        'sıfatıyla taraftır; çalışmaya ve ücrete ilişkin bilgiler ölen işçiye aittir.',
+        'Uyuşmazlık, {{deathDate}} tarihinde ölen işçi {{deceasedName}} ile ' +
+        '{{employer|işveren|işverenler}} {{employer}} arasındaki iş ilişkisinden doğmaktadır. ' +
+        '{{employeeHeirs}}, onun {{employeeHeirs|mirasçısı|mirasçıları}} sıfatıyla taraftır ve bu belgede ' +
+        'hak ve borçlar bakımından işçi olarak anılır. Ölen işçi, ' +
+        EMPLOYMENT_FACTS,
       note: 'Mirasçılık belgesini görün. Anlaşma, imzalamayan mirasçıyı ve hak sahibini bağlamaz.',
     },
     {
       key: 'netOrGross',
       title: 'Net ve brüt tutarlar',
       text:
-        'Bu belgedeki işçi alacakları, ilgili tutarın yanında aksi yazılı olmadıkça {{amountBasis}} tutarlardır. ' +
-        'Net tutarlar kesintisiz ödenir; bunlara düşen vergi ve sigorta primlerini ' +
+        'Bu belgedeki işçi alacakları, ilgili tutarın yanında aksi yazılı olmadıkça {{amountBasis}} ' +
+        'tutarlardır. Net tutarlar kesintisiz ödenir; bunlara düşen vergi ve sigorta primlerini ' +
         '{{employer|işveren|işverenler}} ayrıca karşılar. Brüt tutarlardan yalnız kanunun zorunlu kıldığı ' +
-        'kesintiler yapılır; {{employer|işverenin|işverenlerin}} kesip ilgili kuruma yatırdığı kısım ödenmiş ' +
-        'sayılır.',
+        'kesintiler yapılır; {{employer|işverenin|işverenlerin}} kesip ilgili kuruma yatırdığı kısım ' +
+        'ödenmiş sayılır.',
     },
   ],
 };

@@ -41,31 +41,30 @@ export const mutualTermination: SubTopic = {
       key: 'lastDay',
       title: 'Sözleşmenin anlaşmayla sona ermesi',
       text:
-        '{{employee.titled}} ile {{employer.titled}}, iş sözleşmesini ' +
-        'karşılıklı ve serbest iradeleriyle {{employmentEndDate}} günü mesai bitimi itibarıyla sona erdirir. O ' +
-        'güne kadar işleyen ücret ve sosyal haklar ayrıca ödenir.',
+        '{{employee.titled}} ile {{employer.titled}}, iş sözleşmesini karşılıklı ve serbest iradeleriyle ' +
+        '{{employmentEndDate}} günü mesai bitimi itibarıyla sona erdirir. O güne kadar işleyen ücret ve ' +
+        'sosyal haklar ayrıca ödenir.',
       note:
-        'İşsizlik ödeneği veya belirli bir SGK çıkış kodu vaat etmeyin: ikale, ödeneğe hak kazandıran sona erme ' +
-        'hâlleri arasında sayılmamıştır (4447 md. 51).',
+        'İşsizlik ödeneği veya belirli bir SGK çıkış kodu vaat etmeyin: ikale, ödeneğe hak kazandıran sona ' +
+        'erme hâlleri arasında sayılmamıştır (4447 md. 51).',
     },
     {
       key: 'payment',
       title: 'Ek menfaat',
       pay: { debt: 'ikale ek menfaati', amounts: ['extraBenefit'], payer: 'employer', payee: 'employee' },
       text:
-        '{{mutualTerminationPayer.titled}}, sözleşmenin anlaşmayla sona ' +
-        'ermesi karşılığında {{amountBasis}} {{extraBenefit}} tutarındaki ek menfaati, ' +
-        '{{mutualTerminationPayee}} adlı {{mutualTerminationPayee|işçiye|işçilere}} {{mutualTerminationTerms}} ' +
-        'ödemeyi kabul ve taahhüt eder. Ek menfaat, kanundan doğan işçilik alacaklarından ayrıdır ve onlara ' +
-        'mahsup edilemez.',
+        '{{mutualTerminationPayer.titled}}, sözleşmenin anlaşmayla sona ermesi karşılığında ' +
+        '{{amountBasis}} {{extraBenefit}} tutarındaki ek menfaati, {{mutualTerminationPayee.titled}} ' +
+        'tarafına {{mutualTerminationTerms}} ödemeyi kabul ve taahhüt eder. Ek menfaat, kanundan doğan ' +
+        'işçilik alacaklarından ayrıdır ve onlara mahsup edilemez.',
     },
     {
       key: 'handovers',
       title: 'Eşya ve belgelerin teslimi',
       optional: true,
       text:
-        'Aşağıda adı yazılı {{exitHandovers|taraf|her taraf}}, karşısında gösterilen eşya veya belgeyi son güne ' +
-        'kadar işyerinde, tutanak karşılığında diğer tarafa teslim etmeyi kabul ve taahhüt eder:\n' +
+        'Aşağıda adı yazılı {{exitHandovers|taraf|her taraf}}, karşısında gösterilen eşya veya belgeyi son ' +
+        'güne kadar işyerinde, tutanak karşılığında diğer tarafa teslim etmeyi kabul ve taahhüt eder:\n' +
         '{{exitHandovers}}',
     },
   ],

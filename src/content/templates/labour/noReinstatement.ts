@@ -28,23 +28,23 @@ export const noReinstatement: SubTopic = {
         payee: 'employee',
       },
       text:
-        'Boşta geçen süreye ait ücret ve diğer haklar {{idlePeriodPay}}, işe başlatmama tazminatı ise ' +
-        '{{nonRestartCompensation}} olarak belirlenmiştir. ' +
+        'Boşta geçen süreye ait ücret ve diğer haklar {{amountBasis}} {{idlePeriodPay}}, işe başlatmama ' +
+        'tazminatı ise {{amountBasis}} {{nonRestartCompensation}} olarak belirlenmiştir. ' +
         '{{noReinstatementPayer.titled}}, bu iki kalemin toplamı olan {{noReinstatementTotal}} tutarını, ' +
-        '{{noReinstatementPayee}} adlı {{noReinstatementPayee|işçiye|işçilere}} {{noReinstatementTerms}} ödemeyi ' +
-        'kabul ve taahhüt eder.',
+        '{{noReinstatementPayee.titled}} tarafına {{noReinstatementTerms}} ödemeyi kabul ve taahhüt eder.',
       note:
         'İki tutarı ayrı yazın; ödenmeyecek olana sıfır girin. Arabuluculuk ücreti ikisinin toplamından ' +
-        'hesaplanır (7036 md. 3/13), gelir vergisi istisnası ise yalnız tazminat için sayılmıştır (GVK md. 25). ' +
-        'İş K. md. 21/7’deki üç zorunlu unsur, sözü gereği, yalnız işçinin işe başlatıldığı anlaşmada aranır.',
+        'hesaplanır (7036 md. 3/13), gelir vergisi istisnası ise yalnız tazminat için sayılmıştır (GVK md. ' +
+        '25). İş K. md. 21/7’deki üç zorunlu unsur, sözü gereği, yalnız işçinin işe başlatıldığı anlaşmada ' +
+        'aranır.',
     },
     {
       key: 'claimSettled',
       title: 'İşe iade talebinin sonuçlanması',
       text:
         'Feshin geçersizliği ve işe iade talebi ile buna bağlı boşta geçen süre ücreti ve işe başlatmama ' +
-        'tazminatı talepleri bu anlaşmayla sonuçlanmıştır. Kıdem tazminatı, ihbar tazminatı ve diğer işçilik ' +
-        'alacaklarından yalnız bu belgede adıyla yazılı olanlar anlaşmanın kapsamındadır.',
+        'tazminatı talepleri bu anlaşmayla sonuçlanmıştır. Kıdem tazminatı, ihbar tazminatı ve diğer ' +
+        'işçilik alacaklarından yalnız bu belgede adıyla yazılı olanlar anlaşmanın kapsamındadır.',
     },
   ],
 };

@@ -29,16 +29,17 @@ export const nonCompete: SubTopic = {
       title: 'Rekabet yasağı',
       text:
         '{{employee|İşçinin|İşçilerin}}, iş sözleşmesinin sona ermesinden sonrası için ' +
-        '{{employer|işverene|işverenlere}} karşı üstlendiği rekabet yasağı bu anlaşmayla {{restraintOutcome}}.',
+        '{{employer|işverene|işverenlere}} karşı üstlendiği rekabet yasağı bu anlaşmayla ' +
+        '{{restraintOutcome}}.',
     },
     {
       key: 'lifted',
       title: 'Çalışma serbestliği',
       when: [{ key: 'restraintOutcome', is: ['kaldırıldı'] }],
       text:
-        '{{employee.titled}}, bu belgenin imzalanmasından itibaren rakip bir işletmede çalışmakta, böyle bir ' +
-        'işletme kurmakta veya ona ortak olmakta serbesttir; bu nedenle ceza koşulu veya tazminat istenemez. ' +
-        'Kanundan doğan sır saklama yükümlülüğü sürer.',
+        '{{employee.titled}}, bu belgenin imzalanmasından itibaren rakip bir işletmede çalışmakta, böyle ' +
+        'bir işletme kurmakta veya ona ortak olmakta serbesttir; imzadan sonraki bu faaliyetler için ceza ' +
+        'koşulu veya tazminat istenemez. Kanundan doğan sır saklama yükümlülüğü sürer.',
     },
     {
       key: 'narrowed',
@@ -46,12 +47,12 @@ export const nonCompete: SubTopic = {
       when: [{ key: 'restraintOutcome', is: ['daraltıldı'] }],
       text:
         'Rekabet yasağı, yer bakımından {{restraintArea}}, iş türü bakımından {{restraintWork}} ile ' +
-        'sınırlandırılmıştır. {{employee.titled}}, {{employmentEndDate}} tarihinden ' +
-        '{{restraintEndDate}} gününün sonuna kadar bu sınırlar içinde rakip bir işletme kurmamayı, böyle bir ' +
-        'işletmede çalışmamayı ve ona ortak olmamayı kabul ve taahhüt eder. Yasağın bunu aşan kısmı kalkmıştır.',
+        'sınırlandırılmıştır. {{employee.titled}}, {{employmentEndDate}} tarihinden {{restraintEndDate}} ' +
+        'gününün sonuna kadar bu sınırlar içinde rakip bir işletme kurmamayı, böyle bir işletmede ' +
+        'çalışmamayı ve ona ortak olmamayı kabul ve taahhüt eder. Yasağın bunu aşan kısmı kalkmıştır.',
       note:
-        'Sözleşmeyi işveren haklı bir sebep olmadan ya da işçi işverene yüklenebilen bir nedenle feshetmişse ' +
-        'yasak zaten sona ermiştir (TBK md. 447/2).',
+        'Sözleşmeyi işveren haklı bir sebep olmadan ya da işçi işverene yüklenebilen bir nedenle ' +
+        'feshetmişse yasak zaten sona ermiştir (TBK md. 447/2).',
     },
     {
       key: 'payment',
@@ -59,12 +60,12 @@ export const nonCompete: SubTopic = {
       optional: true,
       pay: { debt: 'rekabet yasağı ödemesi', amounts: ['restraintAmount'] },
       text:
-        '{{nonCompetePayer.titled}}, rekabet yasağından doğan para talebinin ' +
-        'karşılığı olarak {{restraintAmount}} tutarını, {{nonCompetePayee}} adlı ' +
-        '{{nonCompetePayee|alacaklıya|alacaklılara}} {{nonCompeteTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{nonCompetePayer.titled}}, rekabet yasağından doğan para talebinin karşılığı olarak ' +
+        '{{restraintAmount}} tutarını, {{nonCompetePayee.titled}} tarafına {{nonCompeteTerms}} ödemeyi ' +
+        'kabul ve taahhüt eder.',
       note:
-        'Geçmiş bir ihlalin karşılığını işçi, yasağa uymanın karşılığını işveren öder (TBK md. 445/2, 446); ' +
-        'borçluyu buna göre seçin.',
+        'Geçmiş bir ihlalin karşılığını işçi, yasağa uymanın karşılığını işveren öder (TBK md. 445/2, ' +
+        '446); borçluyu buna göre seçin.',
     },
   ],
 };

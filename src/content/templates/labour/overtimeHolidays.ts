@@ -47,18 +47,18 @@ export const overtimeHolidays: SubTopic = {
         payee: 'employee',
       },
       text:
-        '{{overtimeHolidaysPayer.titled}}, fazla çalışma ve tatil ' +
-        'kalemlerinin toplamı olan {{overtimeHolidaysTotal}} tutarını, {{overtimeHolidaysPayee}} adlı ' +
-        '{{overtimeHolidaysPayee|işçiye|işçilere}} {{overtimeHolidaysTerms}} ödemeyi kabul ve taahhüt eder. Bu ' +
-        'borç, serbest zaman veya izin kullandırılarak ifa edilemez.',
+        '{{overtimeHolidaysPayer.titled}}, fazla çalışma ve tatil kalemlerinin toplamı olan ' +
+        '{{overtimeHolidaysTotal}} tutarını, {{overtimeHolidaysPayee.titled}} tarafına ' +
+        '{{overtimeHolidaysTerms}} ödemeyi kabul ve taahhüt eder. Bu borç, serbest zaman veya izin ' +
+        'kullandırılarak ifa edilemez.',
     },
     {
       key: 'notOwed',
       title: 'Alacak bulunmayan kalemler',
       optional: true,
       text:
-        'Taraflar, {{employee|işçinin|işçilerin}} bu belgenin tarihine kadarki çalışmasından dolayı aşağıdaki ' +
-        '{{overtimeNotOwed|kalemde|kalemlerde}} alacağı bulunmadığı konusunda anlaşmıştır:\n' +
+        'Taraflar, bu belgenin tarihine kadarki çalışmadan dolayı aşağıdaki ' +
+        '{{overtimeNotOwed|kalemde|kalemlerde}} işçi alacağı bulunmadığı konusunda anlaşmıştır:\n' +
         '{{overtimeNotOwed}}',
       note: 'Buraya yazılan kalem için de dava açılamaz (6325 md. 18/5). Yalnız gerçekten görüşülenleri yazın.',
     },

@@ -33,17 +33,36 @@ export const reinstatement: SubTopic = {
       key: 'restart',
       title: 'İşe başlatma',
       text:
-        '{{employer.titled}}, {{employee}} adlı {{employee|işçiyi|işçileri}} ' +
-        '{{restartDate}} tarihinde işe başlatmayı kabul ve taahhüt eder. Görev, çalışma yeri ve ücret şöyledir: ' +
-        '{{restartTerms}}. İşe başlamayla fesih geçersiz sayılır ve iş ilişkisi, önceki kıdem korunarak sürer.',
+        '{{employer.titled}}, {{employee}} adlı {{employee|işçiyi|işçileri}} {{restartDate}} tarihinde işe ' +
+        'başlatmayı kabul ve taahhüt eder. Görev, çalışma yeri ve ücret şöyledir: {{restartTerms}}. İşe ' +
+        'başlamayla fesih geçersiz sayılır ve iş ilişkisi, önceki kıdem korunarak sürer.',
       note:
-        'Asıl işveren ile alt işverenin görüşmelere birlikte katılmasını ve birlikte anlaşmasını arayan kural ' +
-        '(7036 md. 3/15) 03.06.2025 tarihli kararla iptal edildi (AYM E. 2024/157, K. 2025/121). Birden çok ' +
-        'işveren varsa işçinin hangisinin işyerinde başlayacağını yazın.',
+        'Asıl işveren ile alt işverenin görüşmelere birlikte katılmasını ve birlikte anlaşmasını arayan ' +
+        'kural (7036 md. 3/15) 03.06.2025 tarihli kararla iptal edildi (AYM E. 2024/157, K. 2025/121). ' +
+        'Birden çok işveren varsa işçinin hangisinin işyerinde başlayacağını yazın.',
     },
     {
       key: 'idlePay',
       title: 'Boşta geçen süre ücreti',
+      text:
+        'Çalıştırılmayan süreye ait ücret ve diğer hakların parasal miktarı {{amountBasis}} ' +
+        '{{idlePeriodPay}} olarak belirlenmiştir.',
+    },
+    {
+      key: 'setOff',
+      title: 'Ödenmiş kıdem ve ihbar tazminatının mahsubu',
+      optional: true,
+      text:
+        'Fesih nedeniyle {{employee|işçiye|işçilere}} daha önce ödenen kıdem ve ihbar tazminatından ' +
+        '{{severanceSetOff}}, boşta geçen süre ücretinden mahsup edilmiştir. Mahsup edilen tutar ayrıca ' +
+        'geri istenemez.',
+      note:
+        'Ödenmiş tazminat boşta geçen süre ücretini aşıyorsa yalnız o ücret kadarını yazın ve ödeme ' +
+        'maddesini silin. Kalanın iadesi için “İşveren alacakları” alt konusunu ekleyin.',
+    },
+    {
+      key: 'payment',
+      title: 'Boşta geçen süre ücretinin ödenmesi',
       pay: {
         debt: 'boşta geçen süre ücreti',
         amounts: ['idlePeriodPay'],
@@ -52,36 +71,26 @@ export const reinstatement: SubTopic = {
         payee: 'employee',
       },
       text:
-        'Çalıştırılmayan süreye ait ücret ve diğer hakların parasal miktarı {{idlePeriodPay}} olarak ' +
-        'belirlenmiştir. {{reinstatementPayer.titled}}, bu alacak için ' +
-        '{{reinstatementTotal}} tutarını, {{reinstatementPayee}} adlı {{reinstatementPayee|işçiye|işçilere}} ' +
-        '{{reinstatementTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{reinstatementPayer.titled}}, boşta geçen süre için ödenecek {{reinstatementTotal}} tutarını, ' +
+        '{{reinstatementPayee.titled}} tarafına {{reinstatementTerms}} ödemeyi kabul ve taahhüt eder.',
     },
     {
       key: 'compensation',
       title: 'İşe başlatmama tazminatı',
       text:
-        'İşe başlatmama tazminatının parasal miktarı {{nonRestartCompensation}} olarak belirlenmiştir. ' +
-        '{{employer.titled}}, {{employee|işçinin|işçilerin}} {{restartDate}} tarihinde ' +
-        'işe başlatılmaması hâlinde bu tazminatı, {{employee}} adlı {{employee|işçiye|işçilere}} en geç ' +
-        '{{nonRestartDueDate}} tarihine kadar {{reinstatementIban}} hesabına ödemeyi kabul ve taahhüt eder.',
+        'İşe başlatmama tazminatının parasal miktarı {{amountBasis}} {{nonRestartCompensation}} olarak ' +
+        'belirlenmiştir. {{employer.titled}}, {{employee|işçinin|işçilerin}} {{restartDate}} tarihinde işe ' +
+        'başlatılmaması hâlinde bu tazminatı, {{employee.titled}} tarafına en geç {{nonRestartDueDate}} ' +
+        'tarihine kadar {{reinstatementIban}} hesabına ödemeyi kabul ve taahhüt eder. Kıdem ve ihbar ' +
+        'tazminatı bu tutarın dışındadır.',
     },
     {
       key: 'failureToStart',
       title: 'İşçinin işe başlamaması',
       text:
         '{{employee|İşçi|İşçilerden biri}} kararlaştırılan tarihte işe başlamazsa fesih ' +
-        '{{employee||o işçi yönünden }}geçerli hâle gelir ve {{employer|işveren|işverenler}} yalnız geçerli ' +
-        'feshin hukuki sonuçlarından sorumlu olur.',
-    },
-    {
-      key: 'setOff',
-      title: 'Ödenmiş kıdem ve ihbar tazminatının mahsubu',
-      optional: true,
-      text:
-        'Fesih nedeniyle {{employee|işçiye|işçilere}} daha önce ödenen kıdem ve ihbar tazminatından ' +
-        '{{severanceSetOff}}, boşta geçen süre ücretinden mahsup edilmiştir. Bu belgede boşta geçen süre için ' +
-        'ödeneceği yazılı tutar, mahsuptan sonra kalandır; mahsup edilen kısım ayrıca geri istenemez.',
+        '{{employee||o işçi yönünden }}geçerli hâle gelir ve {{employer|işveren|işverenler}} yalnız ' +
+        'geçerli feshin hukuki sonuçlarından sorumlu olur.',
     },
   ],
 };

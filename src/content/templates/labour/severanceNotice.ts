@@ -28,19 +28,20 @@ export const severanceNotice: SubTopic = {
       key: 'service',
       title: 'Kıdem süresi ve hesaba esas ücret',
       text:
-        'Taraflar, {{employmentEndDate}} tarihi itibarıyla kıdem süresini {{serviceLength}}, giydirilmiş aylık ' +
-        'brüt ücreti ise {{wageWithBenefits}} olarak hesaba esas almıştır.',
+        'Taraflar, {{employmentEndDate}} tarihi itibarıyla kıdem süresini {{serviceLength}}, giydirilmiş ' +
+        'aylık brüt ücreti ise {{wageWithBenefits}} olarak hesaba esas almıştır.',
     },
     {
       key: 'items',
       title: 'Kıdem ve ihbar kalemleri',
       text:
-        'İş sözleşmesinin sona ermesi nedeniyle {{employee|işçiye|işçilere}} aşağıdaki kalemlerin ödenmesi ' +
+        'İş sözleşmesinin sona ermesi nedeniyle aşağıdaki {{severanceItems|kalemin|kalemlerin}} ödenmesi ' +
         'kararlaştırılmıştır:\n' +
         '{{severanceItems}}',
       note:
-        'Kıdem tazminatı tavanı dönem dönem değiştiği için belgeye yazılmaz; sözleşmenin sona erdiği tarihteki ' +
-        'tavanı kontrol edin. Tavanı aşan kısım gelir vergisi istisnasına girmez (1475 md. 14; GVK md. 25).',
+        'Kıdem tazminatı tavanı dönem dönem değiştiği için belgeye yazılmaz; sözleşmenin sona erdiği ' +
+        'tarihteki tavanı kontrol edin. Tavanı aşan kısım gelir vergisi istisnasına girmez (1475 md. 14; ' +
+        'GVK md. 25).',
     },
     {
       key: 'payment',
@@ -52,21 +53,21 @@ export const severanceNotice: SubTopic = {
         payee: 'employee',
       },
       text:
-        '{{severanceNoticePayer.titled}}, kıdem ve ihbar kalemlerinin ' +
-        'toplamı olan {{severanceNoticeTotal}} tutarını, {{severanceNoticePayee}} adlı ' +
-        '{{severanceNoticePayee|işçiye|işçilere}} {{severanceNoticeTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{severanceNoticePayer.titled}}, kıdem ve ihbar kalemlerinin toplamı olan ' +
+        '{{severanceNoticeTotal}} tutarını, {{severanceNoticePayee.titled}} tarafına ' +
+        '{{severanceNoticeTerms}} ödemeyi kabul ve taahhüt eder.',
       note:
-        'Geç ödenen kıdem tazminatına mevduata uygulanan en yüksek faiz işler (1475 md. 14). Temerrüt maddesi ' +
-        'eklerseniz bu faiz türünü önerin.',
+        'Geç ödenen kıdem tazminatına mevduata uygulanan en yüksek faiz işler (1475 md. 14). Temerrüt ' +
+        'maddesi eklerseniz bu faiz türünü önerin.',
     },
     {
       key: 'certificate',
       title: 'Çalışma belgesi',
       optional: true,
       text:
-        '{{employer.titled}}, işin çeşidini ve süresini gösteren imzalı çalışma ' +
-        'belgesini en geç {{certificateDate}} tarihine kadar {{employee|işçiye|işçilere}} işyerinde teslim ' +
-        'etmeyi kabul ve taahhüt eder.',
+        '{{employer.titled}}, işin çeşidini ve süresini gösteren imzalı çalışma belgesini en geç ' +
+        '{{certificateDate}} tarihine kadar {{employee|işçiye|işçilere}} işyerinde teslim etmeyi kabul ve ' +
+        'taahhüt eder.',
     },
   ],
 };

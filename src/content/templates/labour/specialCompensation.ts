@@ -54,25 +54,26 @@ export const specialCompensation: SubTopic = {
         payee: 'employee',
       },
       text:
-        '{{specialCompensationPayer.titled}}, özel tazminat ' +
-        'kalemlerinin toplamı olan {{specialCompensationTotal}} tutarını, {{specialCompensationPayee}} adlı ' +
-        '{{specialCompensationPayee|işçiye|işçilere}} {{specialCompensationTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{specialCompensationPayer.titled}}, özel tazminat kalemlerinin toplamı olan ' +
+        '{{specialCompensationTotal}} tutarını, {{specialCompensationPayee.titled}} tarafına ' +
+        '{{specialCompensationTerms}} ödemeyi kabul ve taahhüt eder.',
     },
     {
       key: 'noAdmission',
       title: 'Ödemenin ikrar sayılmaması',
       optional: true,
       text:
-        'Özel tazminat kalemleri, uyuşmazlığı sona erdirmek amacıyla kararlaştırılmıştır. Bunların ödenmesi, ' +
-        'talebe dayanak yapılan olayların veya bir kusurun ikrarı sayılmaz. Bu kayıt ödeme borcunu etkilemez.',
+        'Özel tazminat kalemleri, uyuşmazlığı sona erdirmek amacıyla kararlaştırılmıştır. Bunların ' +
+        'ödenmesi, talebe dayanak yapılan olayların veya bir kusurun ikrarı sayılmaz. Bu kayıt ödeme ' +
+        'borcunu etkilemez.',
     },
     {
       key: 'measures',
       title: 'Para dışındaki edimler',
       optional: true,
       text:
-        '{{employer.titled}}, aşağıdaki {{workplaceMeasures|işlemi|işlemleri}} ' +
-        'karşısında yazılı son güne kadar yapmayı kabul ve taahhüt eder:\n' +
+        '{{employer.titled}}, aşağıdaki {{workplaceMeasures|işlemi|işlemleri}} karşısında yazılı son güne ' +
+        'kadar yapmayı kabul ve taahhüt eder:\n' +
         '{{workplaceMeasures}}',
     },
   ],

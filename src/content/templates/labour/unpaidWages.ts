@@ -23,8 +23,8 @@ export const unpaidWages: SubTopic = {
       key: 'items',
       title: 'Ödenmemiş ücretler',
       text:
-        'Alınan avanslar ve yapılan kısmi ödemeler düşüldükten sonra {{employee|işçinin|işçilerin}} kalan ücret ' +
-        'alacağı, dönemlerine göre şöyledir:\n' +
+        'Alınan avanslar ve yapılan kısmi ödemeler düşüldükten sonra kalan ücret alacağı, dönemlerine göre ' +
+        'şöyledir:\n' +
         '{{wageItems}}',
       note:
         'Asgari geçim indirimi 22.12.2021 tarihli kanunla kaldırıldı (GVK md. 32); yalnız 2022’den önceki ' +
@@ -35,19 +35,19 @@ export const unpaidWages: SubTopic = {
       title: 'Ücret alacağının ödenmesi',
       pay: { debt: 'ücret alacağı', amounts: ['wageItems'], payer: 'employer', payee: 'employee' },
       text:
-        '{{unpaidWagesPayer.titled}}, toplam {{unpaidWagesTotal}} tutarındaki ' +
-        'ücret alacağını, {{unpaidWagesPayee}} adlı {{unpaidWagesPayee|işçiye|işçilere}} {{unpaidWagesTerms}} ' +
-        'ödemeyi kabul ve taahhüt eder. Ücret banka yoluyla ödenir; yerine senet veya kupon verilemez.',
+        '{{unpaidWagesPayer.titled}}, toplam {{unpaidWagesTotal}} tutarındaki ücret alacağını, ' +
+        '{{unpaidWagesPayee.titled}} tarafına {{unpaidWagesTerms}} ödemeyi kabul ve taahhüt eder. Ücret ' +
+        'banka yoluyla ödenir; yerine senet veya kupon verilemez.',
       note:
-        'Ücret bono ile ödenemez (İş K. md. 32). Gününde ödenmeyen ücrete mevduata uygulanan en yüksek faiz ' +
-        'işler (İş K. md. 34).',
+        'Ücret bono ile ödenemez (İş K. md. 32). Gününde ödenmeyen ücrete mevduata uygulanan en yüksek ' +
+        'faiz işler (İş K. md. 34).',
     },
     {
       key: 'payslips',
       title: 'Ücret hesap pusulaları',
       text:
-        '{{employer.titled}}, bu belgede yazılı ücretlerin dönemini, eklerini ve ' +
-        'kesintilerini ayrı ayrı gösteren imzalı hesap pusulalarını en geç {{payslipDate}} tarihine kadar ' +
+        '{{employer.titled}}, bu belgede yazılı ücretlerin dönemini, eklerini ve kesintilerini ayrı ayrı ' +
+        'gösteren imzalı hesap pusulalarını en geç {{payslipDate}} tarihine kadar ' +
         '{{employee|işçiye|işçilere}} işyerinde teslim etmeyi kabul ve taahhüt eder.',
     },
   ],

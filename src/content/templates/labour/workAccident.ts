@@ -2,6 +2,7 @@ import type { SubTopic } from '../template';
 import { employment } from './employment';
 
 const HEADS_OF_LOSS = [
+  'maddi tazminat',
   'maddi tazminat (sürekli iş göremezlik)',
   'maddi tazminat (geçici iş göremezlik)',
   'maddi tazminat (tedavi ve bakım gideri)',
@@ -66,45 +67,46 @@ export const workAccident: SubTopic = {
       title: 'Zarar doğuran olay',
       asks: ['laterWorsening'],
       text:
-        'Tazminatın konusu, {{accidentDate}} tarihli şu olaydır: {{accidentDescription}}. Taraflar, yalnız bu ' +
-        'anlaşmadaki hesap bakımından, [[sürekli iş göremezlik oranını {{disabilityRate}}, ]]' +
-        '{{employer|işverenin|işverenlerin toplam}} kusur oranını {{employerFaultRate}} olarak esas almıştır.',
+        'Tazminatın konusu, {{accidentDate}} tarihli şu olaydır: {{accidentDescription}}. Taraflar, yalnız ' +
+        'bu anlaşmadaki hesap bakımından, [[sürekli iş göremezlik oranını {{disabilityRate}}, ' +
+        ']]{{employer|işverenin|işverenlerin toplam}} kusur oranını {{employerFaultRate}} olarak esas ' +
+        'almıştır.',
     },
     {
       key: 'payment',
       title: 'Maddi ve manevi tazminatın ödenmesi',
       pay: { debt: 'iş kazası veya meslek hastalığı tazminatı', amounts: ['accidentItems'] },
       text:
-        'Aşağıda borçlu olarak gösterilen taraf, kendi satırında yazılı tazminatı o satırdaki alacaklıya ' +
-        '{{workAccidentTerms}} ödemeyi kabul ve taahhüt eder:\n' +
+        'Aşağıdaki tabloda borçlu olarak gösterilen taraf, aynı satırda yazılı tazminatı o satırdaki ' +
+        'alacaklıya {{workAccidentTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{accidentItems}}',
     },
     {
       key: 'otherPayments',
       title: 'Sosyal güvenlik ve sigorta ödemeleri',
       text:
-        'Sosyal Güvenlik Kurumunun ve sigorta şirketlerinin aynı olay nedeniyle yaptığı ödemeler hakkında şu ' +
-        'esas kararlaştırılmıştır: {{otherPayments}}. Bu anlaşma, Kurumdan istenebilecek gelir ve ödenekleri ve ' +
-        'Kurumun rücu hakkını etkilemez.',
+        'Sosyal Güvenlik Kurumunun ve sigorta şirketlerinin aynı olay nedeniyle yaptığı ödemeler hakkında ' +
+        'şu esas kararlaştırılmıştır: {{otherPayments}}. Bu anlaşma, Kurumdan istenebilecek gelir ve ' +
+        'ödenekleri ve Kurumun rücu hakkını etkilemez.',
     },
     {
       key: 'worseningReserved',
       title: 'Sonradan artan zararın saklı tutulması',
       when: [{ key: 'laterWorsening', is: ['saklı'] }],
       text:
-        'Aynı olaydan doğan zarar, iş göremezlik oranının yükselmesi nedeniyle sonradan artarsa, artan kısım ' +
-        'için maddi ve manevi tazminat isteme hakkı saklıdır.',
+        'Aynı olaydan doğan zarar, iş göremezlik oranının yükselmesi nedeniyle sonradan artarsa, artan ' +
+        'kısım için maddi ve manevi tazminat isteme hakkı saklıdır.',
     },
     {
       key: 'worseningIncluded',
       title: 'Sonradan artan zararın kapsama alınması',
       when: [{ key: 'laterWorsening', is: ['dahil'] }],
       text:
-        'Tazminat, iş göremezlik oranının sonradan yükselebileceği gözetilerek belirlenmiştir ve bu artıştan ' +
-        'doğacak zararı da karşılar.',
+        'Tazminat, iş göremezlik oranının sonradan yükselebileceği gözetilerek belirlenmiştir ve bu ' +
+        'artıştan doğacak zararı da karşılar.',
       note:
-        'Henüz doğmamış bir zarardan vazgeçme geçersiz sayılabilir: gerçek tutarı karşılamayan ödeme yalnız ' +
-        'makbuz hükmünde kalabilir (TBK md. 420/3, 420/4).',
+        'Henüz doğmamış bir zarardan vazgeçme geçersiz sayılabilir: gerçek tutarı karşılamayan ödeme ' +
+        'yalnız makbuz hükmünde kalabilir (TBK md. 420/3, 420/4).',
     },
   ],
 };
