@@ -52,13 +52,23 @@ export const agencyDistribution: SubTopic = {
     {
       key: 'end',
       title: 'Sözleşme ilişkisinin sona ermesi',
-      text: '{{principal.titled}} ile {{agent.titled}} arasındaki sözleşme ilişkisi {{agencyEndDate}} tarihinde sona ermiştir.',
-      note: 'Denkleştirme isteminden önceden vazgeçilemez (TTK 122/4). İlişki henüz sona ermemişse bu istemi anlaşmanın ve ibranın dışında tutun.',
+      text:
+        '{{principal.titled}} ile {{agent.titled}} arasındaki sözleşme ilişkisi {{agencyEndDate}} ' +
+        'tarihinde sona ermiştir.',
+      note:
+        'Denkleştirme isteminden önceden vazgeçilemez (TTK 122/4). İlişki henüz sona ermemişse bu istemi ' +
+        'anlaşmanın ve ibranın dışında tutun.',
     },
     {
       key: 'payment',
       title: 'Sona ermeye bağlı alacakların ödenmesi',
-      text: 'Taraflar, sona eren ilişkiden doğan aşağıdaki {{agencyItems|alacak|alacaklar}} üzerinde anlaşmıştır:\n{{agencyItems}}\n{{agencyDistributionPayer.titled}}, {{agencyItems.total}} tutarındaki bu borcu {{agencyDistributionPayee.titled}} tarafına {{agencyDistributionTerms}} ödemeyi kabul ve taahhüt {{agencyDistributionPayer|eder|ederler}}.',
+      text:
+        'Taraflar, sona eren ilişkiden doğan aşağıdaki {{agencyItems|alacak|alacaklar}} üzerinde ' +
+        'anlaşmıştır:\n' +
+        '{{agencyItems}}\n' +
+        '{{agencyDistributionPayer.titled}}, {{agencyItems.total}} tutarındaki bu borcu ' +
+        '{{agencyDistributionPayee.titled}} tarafına {{agencyDistributionTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder.',
       pay: {
         debt: 'acentelik veya bayilik alacağı',
         amounts: ['agencyItems'],
@@ -70,14 +80,28 @@ export const agencyDistribution: SubTopic = {
       key: 'returns',
       title: 'Stok, tabela ve kayıtların geri verilmesi',
       optional: true,
-      text: '{{agent.titled}}, aşağıdaki eşyayı karşısında yazılı son güne kadar, bu belgede yazılı kendi {{agent|adresinde|adreslerinde}} teslim etmeyi; {{principal.titled}} ise aynı yerde ve sürede teslim almayı kabul ve taahhüt {{principal|eder|ederler}}:\n{{agencyReturns}}\nTeslim edilmeyen ve icra sırasında bulunamayan eşyanın tabloda yazılı değeri teslim borçlusundan tahsil edilir.',
-      note: 'Stok bedeli karşılığında geri alınıyorsa bu bedeli ödeme maddesindeki tabloya ayrı satır olarak ekleyin.',
+      text:
+        '{{agent.titled}}, aşağıdaki eşyayı karşısında yazılı son güne kadar, bu belgede yazılı kendi ' +
+        '{{agent|adresinde|adreslerinde}} teslim etmeyi; {{principal.titled}} ise aynı yerde ve sürede ' +
+        'teslim almayı kabul ve taahhüt eder:\n' +
+        '{{agencyReturns}}\n' +
+        'Teslim edilmeyen ve icra sırasında bulunamayan eşyanın tabloda yazılı değeri teslim borçlusundan ' +
+        'tahsil edilir.',
+      note:
+        'Stok bedeli karşılığında geri alınıyorsa bu bedeli ödeme maddesindeki tabloya ayrı satır olarak ' +
+        'ekleyin.',
     },
     {
       key: 'restraint',
       title: 'Rekabet sınırlaması ve karşılığı',
       optional: true,
-      text: '{{agent.titled}}, anlaşma tarihinden {{agentRestraintEndDate}} tarihine kadar şu bölge ve konuda {{principal.titled}} ile rekabet etmemeyi kabul ve taahhüt {{agent|eder|ederler}}: {{agentRestraintTerms}}.\n{{restraintCompensationPayer.titled}}, bu sınırlamanın karşılığı olan {{agentRestraintCompensation}} tutarındaki tazminatı, diğer alacaklardan ayrı olarak {{restraintCompensationPayee.titled}} tarafına {{restraintCompensationTerms}} ödemeyi kabul ve taahhüt {{restraintCompensationPayer|eder|ederler}}.',
+      text:
+        '{{agent.titled}}, anlaşma tarihinden {{agentRestraintEndDate}} tarihine kadar şu bölge ve konuda ' +
+        '{{principal.titled}} ile rekabet etmemeyi kabul ve taahhüt eder: {{agentRestraintTerms}}.\n' +
+        '{{restraintCompensationPayer.titled}}, bu sınırlamanın karşılığı olan ' +
+        '{{agentRestraintCompensation}} tutarındaki tazminatı, diğer alacaklardan ayrı olarak ' +
+        '{{restraintCompensationPayee.titled}} tarafına {{restraintCompensationTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder.',
       pay: {
         key: 'restraintCompensation',
         debt: 'rekabet sınırlaması tazminatı',
@@ -85,7 +109,10 @@ export const agencyDistribution: SubTopic = {
         payer: 'principal',
         payee: 'agent',
       },
-      note: 'Sınırlama yalnız acenteye bırakılmış bölge veya müşteri çevresi ile aracılık ettiği konular için kararlaştırılabilir. Uygun bir tazminat ödenmesi ve müvekkilin imzaladığı belgenin acenteye verilmesi şarttır (TTK 123).',
+      note:
+        'Sınırlama yalnız acenteye bırakılmış bölge veya müşteri çevresi ile aracılık ettiği konular için ' +
+        'kararlaştırılabilir. Uygun bir tazminat ödenmesi ve müvekkilin imzaladığı belgenin acenteye ' +
+        'verilmesi şarttır (TTK 123).',
     },
   ],
 };

@@ -40,7 +40,11 @@ export const carriage: SubTopic = {
     {
       key: 'consignment',
       title: 'Taşıma ve taşımadan doğan alacaklar',
-      text: '{{sender.titled}} ile {{carrier.titled}} arasında uyuşmazlığa konu olan taşıma ve olay şudur: {{consignment}}.[[ Bu olay nedeniyle {{carrier|taşıyıcıya|taşıyıcılara}} düşen tazminat {{cargoCompensation}} olarak belirlenmiştir.]][[ {{carrier|Taşıyıcının|Taşıyıcıların}} ödenmemiş taşıma ücreti alacağı {{freightOwed}} tutarındadır.]]',
+      text:
+        '{{sender.titled}} ile {{carrier.titled}} arasında uyuşmazlığa konu olan taşıma ve olay şudur: ' +
+        '{{consignment}}.[[ Bu olay nedeniyle {{carrier|taşıyıcıya|taşıyıcılara}} düşen tazminat ' +
+        '{{cargoCompensation}} olarak belirlenmiştir.]][[ {{carrier|Taşıyıcının|Taşıyıcıların}} ödenmemiş ' +
+        'taşıma ücreti alacağı {{freightOwed}} tutarındadır.]]',
     },
     {
       key: 'setOff',
@@ -49,12 +53,16 @@ export const carriage: SubTopic = {
         { key: 'cargoCompensation', filled: true },
         { key: 'freightOwed', filled: true },
       ],
-      text: 'Taraflar, tazminat alacağı ile taşıma ücreti alacağını takas etmiştir. Her iki alacak, daha az olanın tutarı kadar sona ermiştir.',
+      text:
+        'Taraflar, tazminat alacağı ile taşıma ücreti alacağını takas etmiştir. Her iki alacak, daha az ' +
+        'olanın tutarı kadar sona ermiştir.',
     },
     {
       key: 'payment',
       title: 'Taşıma bakiyesinin ödenmesi',
-      text: '{{carriagePayer.titled}}, bu taşımanın hesabından kalan {{carriageBalance}} tutarındaki borcu {{carriagePayee.titled}} tarafına {{carriageTerms}} ödemeyi kabul ve taahhüt {{carriagePayer|eder|ederler}}.',
+      text:
+        '{{carriagePayer.titled}}, bu taşımanın hesabından kalan {{carriageBalance}} tutarındaki borcu ' +
+        '{{carriagePayee.titled}} tarafına {{carriageTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'taşıma bakiyesi', amounts: ['carriageBalance'] },
     },
     salvageClause,
@@ -62,8 +70,13 @@ export const carriage: SubTopic = {
       key: 'insurerPayment',
       title: 'Yük sigortasından alınan ödeme',
       optional: true,
-      text: 'Yük sigortacısı aynı olay için daha önce {{cargoInsurerPaid}} ödemiştir. Taşıma için kararlaştırılan tazminat, zararın bu ödemeyle karşılanmayan kısmına ilişkindir ve sigortacıya geçmiş olan hakları etkilemez.',
-      note: 'Sigortacının ödediği kısım için talep hakkı sigortacıya geçmiştir (TTK 1472). Gönderen bu kısım üzerinde anlaşamaz ve taşıyıcıyı ibra edemez.',
+      text:
+        'Yük sigortacısı aynı olay için daha önce {{cargoInsurerPaid}} ödemiştir. Taşıma için ' +
+        'kararlaştırılan tazminat, zararın bu ödemeyle karşılanmayan kısmına ilişkindir ve sigortacıya ' +
+        'geçmiş olan hakları etkilemez.',
+      note:
+        'Sigortacının ödediği kısım için talep hakkı sigortacıya geçmiştir (TTK 1472). Gönderen bu kısım ' +
+        'üzerinde anlaşamaz ve taşıyıcıyı ibra edemez.',
     },
   ],
 };

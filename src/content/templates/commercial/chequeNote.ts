@@ -6,7 +6,7 @@ export const chequeNote: SubTopic = {
   name: 'Çek ve bono alacağı',
   base: commercialBase,
   claims: ['kambiyo senedinden doğan alacak'],
-  articles: 'TTK 646, 724, 776, 783, 810; TBK 103, 104, 133; 5941 md.5, 6',
+  articles: 'TTK 646, 724, 776, 783, 810; TBK 103, 104, 133; 5941 md. 5, 6',
   conflicts: ['noDebtRestitution'],
   placeholders: {
     instrumentHolder: { kind: 'party', label: 'Senedin hamili', capacities: ['hamil', 'alacaklı'] },
@@ -47,12 +47,19 @@ export const chequeNote: SubTopic = {
     {
       key: 'instruments',
       title: 'Senet dökümü',
-      text: '{{instrumentHolder.titled}}, bu anlaşmaya konu olan aşağıdaki kambiyo {{instruments|senedini|senetlerini}} {{instrumentHolder|elinde bulundurmaktadır|ellerinde bulundurmaktadırlar}}:\n{{instruments}}',
+      text:
+        '{{instrumentHolder.titled}}, bu anlaşmaya konu olan aşağıdaki kambiyo ' +
+        '{{instruments|senedini|senetlerini}} elinde bulundurmaktadır:\n' +
+        '{{instruments}}',
     },
     {
       key: 'payment',
       title: 'Senet borcunun ödenmesi',
-      text: 'Taraflar, dökümü verilen {{instruments|senet|senetler}} için ödenecek tutarı {{instrumentSettlement}} olarak belirlemiştir. {{chequeNotePayer.titled}}, bu tutarı {{chequeNotePayee.titled}} tarafına {{chequeNoteTerms}} {{chequeNotePayer|ödemeyi|müteselsilen ödemeyi}} kabul ve taahhüt {{chequeNotePayer|eder|ederler}}.',
+      text:
+        'Taraflar, dökümü verilen {{instruments|senet|senetler}} için ödenecek tutarı ' +
+        '{{instrumentSettlement}} olarak belirlemiştir. {{chequeNotePayer.titled}}, bu tutarı ' +
+        '{{chequeNotePayee.titled}} tarafına {{chequeNoteTerms}} ' +
+        '{{chequeNotePayer|ödemeyi|müteselsilen ödemeyi}} kabul ve taahhüt eder.',
       pay: {
         debt: 'senet borcu',
         amounts: ['instrumentSettlement'],
@@ -60,32 +67,56 @@ export const chequeNote: SubTopic = {
         payee: 'instrumentHolder',
       },
       asks: ['instrumentExtras'],
-      note: 'Senet, bu belgede ayrıca yazılan bir borç için verilmişse aynı tutarı iki ödeme maddesine birden yazmayın; her biri ayrı borç olarak icraya konabilir.',
+      note:
+        'Senet, bu belgede ayrıca yazılan bir borç için verilmişse aynı tutarı iki ödeme maddesine birden ' +
+        'yazmayın; her biri ayrı borç olarak icraya konabilir.',
     },
     {
       key: 'extrasIncluded',
       title: 'Senede bağlı faiz ve tazminat',
       when: [{ key: 'instrumentExtras', is: ['dahil'] }],
-      text: 'Anlaşma tarihine kadar işlemiş faiz ile varsa çek tazminatı, komisyon ve protesto giderleri, {{instruments|senet|senetler}} için kararlaştırılan tutara dahildir. Bunlar için ayrıca ödeme istenemez.',
+      text:
+        'Anlaşma tarihine kadar işlemiş faiz ile varsa çek tazminatı, komisyon ve protesto giderleri, ' +
+        '{{instruments|senet|senetler}} için kararlaştırılan tutara dahildir. Bunlar için ayrıca ödeme ' +
+        'istenemez.',
     },
     {
       key: 'extrasReserved',
       title: 'Saklı tutulan senet faizi ve tazminatı',
       when: [{ key: 'instrumentExtras', is: ['saklı'] }],
-      text: '{{instruments|Senet|Senetler}} için kararlaştırılan tutar yalnız asıl alacağı karşılar. Anlaşma tarihine kadar işlemiş faiz ile varsa çek tazminatı, komisyon ve protesto giderleri bu anlaşmanın dışındadır; bunları isteme hakkı, asıl alacak ödendikten sonra da saklıdır.',
+      text:
+        '{{instruments|Senet|Senetler}} için kararlaştırılan tutar yalnız asıl alacağı karşılar. Anlaşma ' +
+        'tarihine kadar işlemiş faiz ile varsa çek tazminatı, komisyon ve protesto giderleri bu anlaşmanın ' +
+        'dışındadır; bunları isteme hakkı, asıl alacak ödendikten sonra da saklıdır.',
+      note: 'Anlaşmada ibra da varsa, iki madde çelişmesin diye orada da işlemiş faizi saklı tutun.',
     },
     {
       key: 'return',
       title: 'Senet asıllarının geri verilmesi',
-      text: '{{instrumentHolder.titled}}, dökümü verilen {{instruments|senedin aslını|senetlerin asıllarını}} en geç {{instrumentReturnDate}} tarihine kadar, bu belgede yazılı kendi {{instrumentHolder|adresinde|adreslerinde}}, {{instrumentRecipient.titled}} tarafına tutanakla geri vermeyi; geri verinceye kadar da {{instruments|senedi|senetleri}} ciro etmemeyi, başka yolla devretmemeyi ve yeni bir icra takibine konu etmemeyi kabul ve taahhüt {{instrumentHolder|eder|ederler}}. Bu belgeye dayanarak takip yapma hakkı saklıdır.',
-      note: 'Senet borçluya geri verilince borç sona ermiş sayılır (TBK 104). İade tarihini son ödeme gününden sonraya koyun. İbraz süresi ile belgeyi imzalamayan senet borçlularına karşı zamanaşımı bu arada işlemeye devam eder.',
+      text:
+        '{{instrumentHolder.titled}}, dökümü verilen {{instruments|senedin aslını|senetlerin asıllarını}} ' +
+        'en geç {{instrumentReturnDate}} tarihine kadar, bu belgede yazılı kendi ' +
+        '{{instrumentHolder|adresinde|adreslerinde}}, {{instrumentRecipient.titled}} tarafına tutanakla ' +
+        'geri vermeyi; geri verinceye kadar da {{instruments|senedi|senetleri}} ciro etmemeyi, başka yolla ' +
+        'devretmemeyi ve yeni bir icra takibine konu etmemeyi kabul ve taahhüt eder. Bu belgeye dayanarak ' +
+        'takip yapma hakkı saklıdır.',
+      note:
+        'Senet borçluya geri verilince borç sona ermiş sayılır (TBK 104). İade tarihini son ödeme gününden ' +
+        'sonraya koyun. İbraz süresi ile belgeyi imzalamayan senet borçlularına karşı zamanaşımı bu arada ' +
+        'işlemeye devam eder.',
     },
     {
       key: 'chequeCase',
       title: 'Karşılıksız çek dosyasına bildirim',
       optional: true,
-      text: '{{instrumentHolder.titled}}, bu anlaşma uyarınca bildirim gününe kadar yapılan ödemeleri, karşılıksız çeke ilişkin {{chequeCase}} sayılı dosyaya en geç {{chequeNoticeDate}} tarihine kadar dilekçeyle bildirmeyi kabul ve taahhüt {{instrumentHolder|eder|ederler}}. Ceza yargılaması bu anlaşmanın konusu değildir.',
-      note: 'Ceza davası anlaşmayla sona ermez. Çek bedeli faiziyle birlikte tamamen ödenirse veya şikâyetten vazgeçilirse davayı o mahkeme düşürür (5941 md.6). Bildirim tarihini son ödeme gününden sonraya koyun.',
+      text:
+        '{{instrumentHolder.titled}}, bu anlaşma uyarınca bildirim gününe kadar yapılan ödemeleri, ' +
+        'karşılıksız çeke ilişkin {{chequeCase}} sayılı dosyaya en geç {{chequeNoticeDate}} tarihine kadar ' +
+        'dilekçeyle bildirmeyi kabul ve taahhüt eder. Ceza yargılaması bu anlaşmanın konusu değildir.',
+      note:
+        'Ceza davası anlaşmayla sona ermez. Çek bedeli faiziyle birlikte tamamen ödenirse veya şikâyetten ' +
+        'vazgeçilirse davayı o mahkeme düşürür (5941 md. 6). Bildirim tarihini son ödeme gününden sonraya ' +
+        'koyun.',
     },
   ],
 };

@@ -3,7 +3,11 @@ import type { ClauseSet } from '../template';
 export const commercialBase: ClauseSet = {
   key: 'commercialBase',
   placeholders: {
-    contractDescription: { kind: 'text', label: 'Ticari ilişki', hint: 'Örnek: ambalaj malzemesi tedariki' },
+    contractDescription: {
+      kind: 'text',
+      label: 'Ticari ilişkinin konusu',
+      hint: 'Örnek: ambalaj malzemesi tedariki',
+    },
     contractDate: { kind: 'date', label: 'Sözleşme tarihi' },
     vatBasis: { kind: 'choice', label: 'Tutarlarda KDV', options: ['KDV dahil', 'KDV hariç'] },
     signatories: {
@@ -20,14 +24,27 @@ export const commercialBase: ClauseSet = {
     {
       key: 'relationship',
       title: 'Ticari ilişki',
-      text: 'Bu anlaşmaya konu olan ticari ilişki şudur: {{contractDescription}}.[[ Bu ilişkinin dayandığı sözleşme {{contractDate}} tarihlidir.]]\nTarafların birbirine ödeyeceği tutarlardan katma değer vergisine tabi olanlar, bu belgede {{vatBasis}} olarak yazılmıştır.',
-      note: 'Tutarlar KDV hariç yazılırsa belgede görünmeyen vergi bu belgeyle tahsil edilemez. Vergi de tahsil edilecekse tutarları KDV dahil yazın.',
+      text:
+        'Uyuşmazlık, konusu {{contractDescription}} olan ticari ilişkiden doğmuştur.[[ Bu ilişkinin ' +
+        'dayandığı sözleşme {{contractDate}} tarihlidir.]]\n' +
+        'Tarafların birbirine ödeyeceği tutarlardan katma değer vergisine tabi olanlar, bu belgede ' +
+        '{{vatBasis}} olarak yazılmıştır.',
+      note:
+        'Tutarlar KDV hariç yazılırsa belgede görünmeyen vergi bu belgeyle tahsil edilemez. Vergi de ' +
+        'tahsil edilecekse tutarları KDV dahil yazın.',
     },
     {
       key: 'signatories',
       title: 'Temsil ve imza yetkisi',
-      text: 'Bu belgeyi tüzel kişi adına imzalayan {{signatories|kişi ve yetkisinin|kişiler ve yetkilerinin}} dayanağı aşağıda gösterilmiştir:\n{{signatories}}\nAdı {{signatories|geçen|geçenler}}, bu anlaşmayı yapma yetkisinin imza tarihinde sürdüğünü beyan {{signatories|eder|ederler}}.',
-      note: 'İmza sirkülerinde birlikte imza veya tutar sınırı olup olmadığına bakın; birlikte imzada her yetkiliyi ayrı satıra yazın. Tarafların hepsi gerçek kişiyse bu maddeyi silin.',
+      text:
+        'Bu belgeyi tüzel kişi adına imzalayan {{signatories|kişi ve yetkisinin|kişiler ve yetkilerinin}} ' +
+        'dayanağı aşağıda gösterilmiştir:\n' +
+        '{{signatories}}\n' +
+        'Adı {{signatories|geçen|geçenler}}, bu anlaşmayı yapma yetkisinin imza tarihinde sürdüğünü beyan ' +
+        'eder.',
+      note:
+        'İmza sirkülerinde birlikte imza veya tutar sınırı olup olmadığına bakın; birlikte imzada her ' +
+        'yetkiliyi ayrı satıra yazın. Tarafların hepsi gerçek kişiyse bu maddeyi silin.',
     },
   ],
 };

@@ -59,12 +59,19 @@ export const commercialLoan: SubTopic = {
     {
       key: 'debt',
       title: 'Kredi ve borcun dökümü',
-      text: '{{lender.titled}} ile {{borrower.titled}} arasında bu anlaşmaya konu olan kredi şudur: {{loanRef}}. Bu krediden doğan borç, {{loanBalanceDate}} tarihi itibarıyla aşağıdaki gibidir:\n{{loanItems}}',
+      text:
+        '{{lender.titled}} ile {{borrower.titled}} arasında bu anlaşmaya konu olan kredi şudur: ' +
+        '{{loanRef}}. Bu krediden doğan borç, {{loanBalanceDate}} tarihi itibarıyla aşağıdaki gibidir:\n' +
+        '{{loanItems}}',
     },
     {
       key: 'payment',
       title: 'Yapılandırılan borcun ödenmesi',
-      text: 'Taraflar kredi borcunu[[ yıllık {{restructuringRate}} faiz oranı üzerinden]] yapılandırmış ve ödenecek toplam tutarı, vade sonuna kadarki faiz, vergi ve masraflar dahil {{restructuredAmount}} olarak belirlemiştir. {{commercialLoanPayer.titled}}, bu tutarı {{commercialLoanPayee.titled}} tarafına {{commercialLoanTerms}} ödemeyi kabul ve taahhüt {{commercialLoanPayer|eder|ederler}}.',
+      text:
+        'Taraflar kredi borcunu[[ yıllık {{restructuringRate}} faiz oranı üzerinden]] yapılandırmış ve ' +
+        'ödenecek toplam tutarı, vade sonuna kadarki faiz, vergi ve masraflar dahil {{restructuredAmount}} ' +
+        'olarak belirlemiştir. {{commercialLoanPayer.titled}}, bu tutarı {{commercialLoanPayee.titled}} ' +
+        'tarafına {{commercialLoanTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'yapılandırılan kredi borcu',
         amounts: ['restructuredAmount'],
@@ -75,15 +82,27 @@ export const commercialLoan: SubTopic = {
     {
       key: 'securities',
       title: 'Kredi borcunun ve teminatlarının devamı',
-      text: 'Yapılandırma, kredi borcunun yenilenmesi anlamına gelmez.[[ Kredi için daha önce verilmiş aşağıdaki {{existingSecurities|teminat, verildiği|teminatlar, verildikleri}} kapsam ve sınırlar içinde devam eder:\n{{existingSecurities}}]]',
-      note: 'Kefilin sorumluluğunu artıran değişiklik, kefalet için öngörülen şekle yeniden uyulmadıkça kefili bağlamaz (TBK 583/3). Bunun için kefili dosyaya ekleyip “Teminat” alt konusunu seçin.',
+      text:
+        'Yapılandırma, kredi borcunun yenilenmesi anlamına gelmez.[[ Kredi için daha önce verilmiş ' +
+        'aşağıdaki {{existingSecurities|teminat, verildiği|teminatlar, verildikleri}} kapsam ve sınırlar ' +
+        'içinde devam eder:\n' +
+        '{{existingSecurities}}]]',
+      note:
+        'Kefilin sorumluluğunu artıran değişiklik, kefalet için öngörülen şekle yeniden uyulmadıkça kefili ' +
+        'bağlamaz (TBK 583/3). Bunun için kefili dosyaya ekleyip “Teminat” alt konusunu seçin.',
     },
     {
       key: 'writeOff',
       title: 'Ödeme sonunda silinecek alacak',
       optional: true,
-      text: 'Kredi alacağının {{writeOffAmount}} tutarındaki kısmı yapılandırmanın dışında bırakılmıştır. {{lender.titled}}, ödemeler vadesinde yapıldığı sürece bu kısmı istememeyi kabul ve taahhüt {{lender|eder|ederler}}. Yapılandırılan borcun tamamı ödendiğinde bu kısım kendiliğinden sona erer; o zamana kadar bu kısma ilişkin dava ve takip hakkından vazgeçilmiş sayılmaz.',
-      note: 'Bu kısım için ödeme taahhüdü yoktur; ödemeler aksarsa bu belgeyle icraya konamaz, ayrıca istenmesi gerekir.',
+      text:
+        'Kredi alacağının {{writeOffAmount}} tutarındaki kısmı yapılandırmanın dışında bırakılmıştır. ' +
+        '{{lender.titled}}, ödemeler vadesinde yapıldığı sürece bu kısmı istememeyi kabul ve taahhüt eder. ' +
+        'Yapılandırılan borcun tamamı ödendiğinde bu kısım kendiliğinden sona erer; o zamana kadar bu ' +
+        'kısma ilişkin dava ve takip hakkından vazgeçilmiş sayılmaz.',
+      note:
+        'Bu kısım için ödeme taahhüdü yoktur; ödemeler aksarsa bu belgeyle icraya konamaz, ayrıca ' +
+        'istenmesi gerekir.',
     },
   ],
 };

@@ -13,7 +13,7 @@ export const commercialSale: SubTopic = {
   name: 'Ticari satışta ayıp ve teslim',
   shortName: 'Satışta ayıp ve teslim',
   base: commercialBase,
-  claims: ['ticari satışta ayıp veya teslimden doğan talepler'],
+  claims: ['satılan maldaki ayıbın veya teslim eksikliğinin giderilmesi'],
   articles: 'TTK 23; TBK 207, 219, 227, 229; İİK 24',
   conflicts: [],
   placeholders: {
@@ -22,7 +22,9 @@ export const commercialSale: SubTopic = {
     saleProblem: {
       kind: 'text',
       label: 'Satılan mal ve sorun',
-      hint: 'Malı ve ayıbı, eksikliği veya gecikmeyi yazın. Örnek: iki adet vidalı kompresörün kararlaştırılan basınca ulaşmaması',
+      hint:
+        'Malı ve ayıbı, eksikliği veya gecikmeyi yazın. Örnek: iki adet vidalı kompresörün kararlaştırılan ' +
+        'basınca ulaşmaması',
     },
     saleRemedy: {
       kind: 'choice',
@@ -51,53 +53,92 @@ export const commercialSale: SubTopic = {
     {
       key: 'problem',
       title: 'Satılan mal ve çözüm yolu',
-      text: '{{saleSeller.titled}} ile {{saleBuyer.titled}} arasındaki satışta uyuşmazlık konusu şudur: {{saleProblem}}. Taraflar bu uyuşmazlığın {{saleRemedy}} yoluyla çözülmesinde anlaşmıştır.',
+      text:
+        '{{saleSeller.titled}} ile {{saleBuyer.titled}} arasındaki satışta uyuşmazlık konusu şudur: ' +
+        '{{saleProblem}}. Taraflar bu uyuşmazlığın {{saleRemedy}} yoluyla çözülmesinde anlaşmıştır.',
     },
     {
       key: 'rescission',
       title: 'Satıştan dönme',
       when: [{ key: 'saleRemedy', is: ['dönme'] }],
-      text: 'Satış, uyuşmazlık konusu mal bakımından anlaşma tarihinde ortadan kalkmıştır. Bu malın henüz ödenmemiş bedeli ve henüz yapılmamış teslimi istenemez.',
+      text:
+        'Satış, uyuşmazlık konusu mal bakımından anlaşma tarihinde ortadan kalkmıştır. Bu malın henüz ' +
+        'ödenmemiş bedeli ve henüz yapılmamış teslimi istenemez.',
     },
     {
       key: 'reduction',
       title: 'Satış bedelinden indirim',
       when: [{ key: 'saleRemedy', is: ['indirim'] }],
-      text: 'Uyuşmazlık konusu mal, bedelinden yapılan indirim karşılığında mevcut durumuyla {{saleBuyer|alıcıda|alıcılarda}} kalır. Aynı nedenle satıştan dönülemez; onarım veya değişim istenemez.',
+      text:
+        'Uyuşmazlık konusu mal, bedelinden yapılan indirim karşılığında mevcut durumuyla ' +
+        '{{saleBuyer|alıcıda|alıcılarda}} kalır. Aynı nedenle satıştan dönülemez; onarım veya değişim ' +
+        'istenemez.',
     },
     {
       key: 'repair',
       title: 'Satılan malın onarımı',
       when: [{ key: 'saleRemedy', is: ['onarım'] }],
-      text: '{{saleSeller.titled}}, uyuşmazlık konusu maldaki ayıbı, parça ve nakliye dahil bütün giderlerini karşılayarak gidermeyi ve malı en geç {{saleRepairDate}} tarihine kadar {{saleRepairPlace}} adresinde {{saleBuyer.titled}} tarafına onarılmış olarak teslim etmeyi kabul ve taahhüt {{saleSeller|eder|ederler}}.',
+      text:
+        '{{saleSeller.titled}}, uyuşmazlık konusu maldaki ayıbı, parça ve nakliye dahil bütün giderlerini ' +
+        'karşılayarak gidermeyi ve malı en geç {{saleRepairDate}} tarihine kadar {{saleRepairPlace}} ' +
+        'adresinde {{saleBuyer.titled}} tarafına onarılmış olarak teslim etmeyi kabul ve taahhüt eder.',
     },
     {
       key: 'replacement',
       title: 'Satılan malın değiştirilmesi',
       when: [{ key: 'saleRemedy', is: ['değişim'] }],
-      text: '{{saleSeller.titled}}, uyuşmazlık konusu malı, ek bedel istemeksizin ve bu belgedeki teslim tablosuna uygun olarak ayıpsız benzeriyle değiştirmeyi kabul ve taahhüt {{saleSeller|eder|ederler}}. Yeni malda çıkacak ayıplardan doğan haklar saklıdır.',
+      text:
+        '{{saleSeller.titled}}, uyuşmazlık konusu malı, ek bedel istemeksizin ve bu belgedeki teslim ' +
+        'tablosuna uygun olarak ayıpsız benzeriyle değiştirmeyi kabul ve taahhüt eder. Yeni malda çıkacak ' +
+        'ayıplardan doğan haklar saklıdır.',
+    },
+    {
+      key: 'delivery',
+      title: 'Eksik veya geciken teslimin tamamlanması',
+      when: [{ key: 'saleRemedy', is: ['teslim'] }],
+      text:
+        '{{saleSeller.titled}}, henüz teslim edilmemiş malı, sözleşmedeki nitelikte ve fiyat farkı ' +
+        'istemeksizin, bu belgedeki teslim tablosuna göre {{saleBuyer.titled}} tarafına teslim etmeyi ' +
+        'kabul ve taahhüt eder. Teslim edilecek malda çıkacak ayıplardan doğan haklar saklıdır.',
     },
     {
       key: 'handover',
-      title: 'Malın teslimi',
+      title: 'Teslim tablosu',
       when: [{ key: 'saleRemedy', is: ['dönme', 'değişim', 'teslim'] }],
-      text: 'Aşağıdaki tabloda teslim eden olarak gösterilen {{saleGoods|taraf|her taraf}}, kendi satırındaki malı yazılı miktarda, yazılı yerde ve son güne kadar satışın diğer tarafına teslim etmeyi; diğer taraf da teslim almayı kabul ve taahhüt eder:\n{{saleGoods}}\nMal teslim edilmez ve icra sırasında teslim borçlusunun elinde bulunamazsa tabloda yazılı değeri ondan tahsil edilir. Yükleme ve nakliye giderlerini {{carriageBearer.titled}} {{carriageBearer|karşılar|karşılarlar}}.',
-      note: 'Malı, icra memurunun tanıyabileceği biçimde marka, model veya seri numarasıyla yazın. Hiç teslim edilmemiş malın satışından dönülüyorsa bu maddeyi silin.',
+      text:
+        'Aşağıdaki tabloda teslim eden olarak gösterilen ' +
+        '{{saleGoods|taraf, tablodaki|her taraf, kendi satırındaki}} malı belirtilen miktarda ve yerde, ' +
+        'son güne kadar satışın diğer tarafına teslim etmeyi; diğer taraf da teslim almayı kabul ve ' +
+        'taahhüt eder:\n' +
+        '{{saleGoods}}\n' +
+        'Mal teslim edilmez ve icra sırasında teslim borçlusunun elinde bulunamazsa tabloda yazılı değeri ' +
+        'ondan tahsil edilir. Yükleme ve nakliye giderlerini {{carriageBearer.titled}} karşılar.',
+      note:
+        'Malı, icra memurunun tanıyabileceği biçimde marka, model veya seri numarasıyla yazın. Hiç teslim ' +
+        'edilmemiş malın satışından dönülüyorsa bu maddeyi silin.',
     },
     {
       key: 'refund',
       title: 'Satış bedelinin iadesi',
       when: [{ key: 'saleRemedy', is: ['dönme', 'indirim'] }],
-      text: 'Taraflar, {{saleRemedy}} nedeniyle geri ödenecek tutarı {{saleAmount}} olarak belirlemiştir. {{commercialSalePayer.titled}}, bu tutarı {{commercialSalePayee.titled}} tarafına {{commercialSaleTerms}} ödemeyi kabul ve taahhüt {{commercialSalePayer|eder|ederler}}.',
+      text:
+        'Taraflar, {{saleRemedy}} nedeniyle geri ödenecek tutarı {{saleAmount}} olarak belirlemiştir. ' +
+        '{{commercialSalePayer.titled}}, bu tutarı {{commercialSalePayee.titled}} tarafına ' +
+        '{{commercialSaleTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
-      note: 'Satış bedeli henüz ödenmemişse bu maddeyi silin; kalan borcu “Fatura ve cari hesap alacağı” alt konusuyla yazın.',
+      note:
+        'Satış bedeli henüz ödenmemişse bu maddeyi silin; kalan borcu “Fatura ve cari hesap alacağı” alt ' +
+        'konusuyla yazın.',
     },
     {
       key: 'damages',
       title: 'Satıştan doğan zararın ödenmesi',
       optional: true,
       when: [{ key: 'saleRemedy', is: ['onarım', 'değişim', 'teslim'] }],
-      text: '{{commercialSalePayer.titled}}, {{saleRemedy}} borcuna ek olarak, satışın gereği gibi yerine getirilmemesinden doğan zarar için kararlaştırılan {{saleAmount}} tutarındaki tazminatı {{commercialSalePayee.titled}} tarafına {{commercialSaleTerms}} ödemeyi kabul ve taahhüt {{commercialSalePayer|eder|ederler}}.',
+      text:
+        '{{commercialSalePayer.titled}}, {{saleRemedy}} borcuna ek olarak, satışın gereği gibi yerine ' +
+        'getirilmemesinden doğan zarar için kararlaştırılan {{saleAmount}} tutarındaki tazminatı ' +
+        '{{commercialSalePayee.titled}} tarafına {{commercialSaleTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
   ],

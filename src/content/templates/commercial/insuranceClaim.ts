@@ -11,7 +11,7 @@ export const insuranceClaim: SubTopic = {
   articles: 'TTK 1401, 1427, 1472, 1473; KTK 111',
   conflicts: [],
   placeholders: {
-    insurer: { kind: 'party', label: 'Sigortacı', capacities: ['sigortacı'] },
+    insurer: { kind: 'party', label: 'Poliçeyi düzenleyen sigortacı', capacities: ['sigortacı'] },
     insuranceDemand: {
       kind: 'choice',
       label: 'Sigorta talebinin türü',
@@ -46,25 +46,40 @@ export const insuranceClaim: SubTopic = {
     {
       key: 'loss',
       title: 'Poliçe ve hasar',
-      text: 'Bu anlaşmaya konu olan {{insuranceDemand}}, {{lossDate}} tarihinde meydana gelen şu olaydan doğmuştur: {{lossEvent}}. {{insurer.titled}} nezdinde bu olay için {{policyNo}} numaralı poliçe kapsamında {{claimFileNo}} numaralı hasar dosyası açılmıştır.',
+      text:
+        'Bu anlaşmaya konu olan {{insuranceDemand}}, {{lossDate}} tarihinde meydana gelen şu olaydan ' +
+        'doğmuştur: {{lossEvent}}. {{insurer.titled}} nezdinde bu olay için {{policyNo}} numaralı poliçe ' +
+        'kapsamında {{claimFileNo}} numaralı hasar dosyası açılmıştır.',
     },
     {
       key: 'payment',
       title: 'Hasar dosyasına ilişkin ödeme',
-      text: 'Taraflar, daha önce yapılan ödemeler düşüldükten sonra {{insuranceDemand}} olarak ödenecek {{insuranceItems|kalemi|kalemleri}} şöyle belirlemiştir:\n{{insuranceItems}}\n{{insuranceClaimPayer.titled}}, {{insuranceItems.total}} tutarındaki bu borcu {{insuranceClaimPayee.titled}} tarafına {{insuranceClaimTerms}} ödemeyi kabul ve taahhüt {{insuranceClaimPayer|eder|ederler}}.',
+      text:
+        'Taraflar, daha önce yapılan ödemeler düşüldükten sonra {{insuranceDemand}} kapsamında ödenecek ' +
+        '{{insuranceItems|kalemi|kalemleri}} şöyle belirlemiştir:\n' +
+        '{{insuranceItems}}\n' +
+        '{{insuranceClaimPayer.titled}}, {{insuranceItems.total}} tutarındaki bu borcu ' +
+        '{{insuranceClaimPayee.titled}} tarafına {{insuranceClaimTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'hasar dosyası alacağı', amounts: ['insuranceItems'] },
     },
     {
       key: 'subrogation',
       title: 'Sigortacıya geçen ve saklı kalan haklar',
       when: [{ key: 'insuranceDemand', is: ['sigorta tazminatı'] }],
-      text: 'Zarardan sorumlu olanlara karşı dava ve takip hakları, kanunun halefiyet tanıdığı ölçüde, ödemeyle birlikte ve ödenen tazminat kadar {{insurer|sigortacıya|sigortacılara}} geçer. {{insuranceClaimPayee.titled}}, zararın bu anlaşmayla karşılanmayan kısmı için diğer sorumlulara başvurma hakkını saklı {{insuranceClaimPayee|tutar|tutarlar}}.[[ Bu hak özellikle şunları kapsar: {{uncoveredRights}}.]]',
+      text:
+        'Zarardan sorumlu olanlara karşı dava ve takip hakları, kanunun halefiyet tanıdığı ölçüde, ' +
+        'ödemeyle birlikte ve ödenen tazminat kadar {{insurer|sigortacıya|sigortacılara}} geçer. ' +
+        '{{insuranceClaimPayee.titled}}, zararın bu anlaşmayla karşılanmayan kısmı için diğer sorumlulara ' +
+        'başvurma hakkını saklı tutar.[[ Bu hak özellikle şunları kapsar: {{uncoveredRights}}.]]',
     },
     {
       key: 'recourse',
       title: 'Rücu ödemesinin kapsamı',
       when: [{ key: 'insuranceDemand', is: ['rücu alacağı'] }],
-      text: 'Rücu ödemesi, yalnız {{insurer|sigortacının|sigortacıların}} bu hasar dosyasından anlaşma tarihine kadar ödediği tazminata ilişkindir. Zarar görenin sigortayla karşılanmayan zararına ilişkin hakları bu ödemeden etkilenmez.',
+      text:
+        'Rücu ödemesi, yalnız {{insurer|sigortacının|sigortacıların}} bu hasar dosyasından anlaşma ' +
+        'tarihine kadar ödediği tazminata ilişkindir. Zarar görenin sigortayla karşılanmayan zararına ' +
+        'ilişkin hakları bu ödemeden etkilenmez.',
     },
     salvageClause,
   ],

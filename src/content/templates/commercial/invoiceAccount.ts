@@ -57,24 +57,37 @@ export const invoiceAccount: SubTopic = {
       key: 'invoices',
       title: 'Fatura dökümü',
       when: [{ key: 'accountBasis', is: ['fatura'] }],
-      text: '{{accountCreditor.titled}} tarafından {{accountDebtor.titled}} adına düzenlenen ve bu anlaşmaya konu olan {{invoices|fatura|faturalar}} aşağıda gösterilmiştir:\n{{invoices}}',
+      text:
+        '{{accountCreditor.titled}} tarafından {{accountDebtor.titled}} adına düzenlenen ve bu anlaşmaya ' +
+        'konu olan {{invoices|fatura|faturalar}} aşağıda gösterilmiştir:\n' +
+        '{{invoices}}',
     },
     {
       key: 'currentAccount',
       title: 'Cari hesap',
       when: [{ key: 'accountBasis', is: ['cari hesap'] }],
-      text: '{{accountCreditor.titled}} ile {{accountDebtor.titled}} arasındaki cari hesap {{cutOffDate}} tarihi itibarıyla kesilmiş ve {{cutOffBalance}} bakiye vermiştir. Bu tarihten sonra doğan alacaklar hesabın dışındadır.',
+      text:
+        '{{accountCreditor.titled}} ile {{accountDebtor.titled}} arasındaki cari hesap {{cutOffDate}} ' +
+        'tarihi itibarıyla kesilmiş ve {{cutOffBalance}} bakiye vermiştir. Bu tarihten sonra doğan ' +
+        'alacaklar hesabın dışındadır.',
     },
     {
       key: 'deductions',
       title: 'Hesaptan düşülenler',
       optional: true,
-      text: 'Aşağıdaki {{accountDeductions|kalem|kalemler}}, {{accountBasis}} alacağından düşülmüştür:\n{{accountDeductions}}\nBu belgede ödeneceği yazılı bakiyeden aynı {{accountDeductions|nedenle|nedenlerle}} yeniden indirim yapılamaz.',
+      text:
+        'Aşağıdaki {{accountDeductions|kalem|kalemler}}, {{accountBasis}} alacağından düşülmüştür:\n' +
+        '{{accountDeductions}}\n' +
+        'Bu belgede ödeneceği yazılı bakiyeden aynı {{accountDeductions|nedenle|nedenlerle}} yeniden ' +
+        'indirim yapılamaz.',
     },
     {
       key: 'payment',
       title: 'Hesap bakiyesinin ödenmesi',
-      text: 'Taraflar, {{accountBasis}} alacağının ödenecek bakiyesini {{accountBalance}} olarak belirlemiştir. {{invoiceAccountPayer.titled}}, bu tutarı {{invoiceAccountPayee.titled}} tarafına {{invoiceAccountTerms}} ödemeyi kabul ve taahhüt {{invoiceAccountPayer|eder|ederler}}.',
+      text:
+        'Taraflar, {{accountBasis}} alacağının ödenecek bakiyesini {{accountBalance}} olarak ' +
+        'belirlemiştir. {{invoiceAccountPayer.titled}}, bu tutarı {{invoiceAccountPayee.titled}} tarafına ' +
+        '{{invoiceAccountTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'hesap bakiyesi',
         amounts: ['accountBalance'],
@@ -87,13 +100,17 @@ export const invoiceAccount: SubTopic = {
       key: 'differencesIncluded',
       title: 'Vade farkı ve kur farkı',
       when: [{ key: 'priceDifferences', is: ['dahil'] }],
-      text: 'Anlaşma tarihine kadar doğmuş vade farkı ve kur farkı, kararlaştırılan hesap bakiyesine dahildir. Taraflar bu farklar için birbirinden ayrıca ödeme isteyemez.',
+      text:
+        'Anlaşma tarihine kadar doğmuş vade farkı ve kur farkı, kararlaştırılan hesap bakiyesine dahildir. ' +
+        'Taraflar bu farklar için birbirinden ayrıca ödeme isteyemez.',
     },
     {
       key: 'differencesReserved',
       title: 'Saklı tutulan vade farkı ve kur farkı',
       when: [{ key: 'priceDifferences', is: ['saklı'] }],
-      text: 'Vade farkı ve kur farkı bu anlaşmanın dışındadır. Tarafların bu farklara ilişkin talep ve savunma hakları, hesap bakiyesi ödendikten sonra da saklıdır.',
+      text:
+        'Vade farkı ve kur farkı bu anlaşmanın dışındadır. Tarafların bu farklara ilişkin talep ve savunma ' +
+        'hakları, hesap bakiyesi ödendikten sonra da saklıdır.',
     },
   ],
 };

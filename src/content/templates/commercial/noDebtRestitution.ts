@@ -40,19 +40,31 @@ export const noDebtRestitution: SubTopic = {
     {
       key: 'noDebt',
       title: 'Borcun bulunmadığı',
-      text: '{{allegedCreditor}} tarafından ileri sürülen alacak şudur: {{allegedDebt}}. Borçlu gösterilen {{allegedDebtor}}, bu alacağın {{notOwedAmount}} tutarı bakımından borçlu {{allegedDebtor|değildir|değildirler}}. Taraflar bu tespitte anlaşmıştır.',
+      text:
+        '{{allegedCreditor}} tarafından ileri sürülen alacak şudur: {{allegedDebt}}. Taraflar, borçlu ' +
+        'gösterilen {{allegedDebtor}} yönünden bu alacağın {{notOwedAmount}} kadarının mevcut olmadığını ' +
+        'birlikte tespit ve kabul eder.',
     },
     {
       key: 'noClaim',
       title: 'Talep ve devir yasağı',
-      text: 'Alacağı ileri süren {{allegedCreditor}}, borçlu olunmadığı tespit edilen tutarı ve ona bağlı faiz ve giderleri borçlu {{allegedDebtor|gösterilenden|gösterilenlerden}} istememeyi, bunlar için {{allegedDebtor|ona|onlara}} karşı dava açmamayı, icra takibi yapmamayı ve bunları başkasına devretmemeyi kabul ve taahhüt {{allegedCreditor|eder|ederler}}.',
-      note: 'Alacak için başlatılmış bir takip varsa dosyanın kapatılması ve hacizlerin kaldırılması için “İcra takibi” alt konusunu da seçin.',
+      text:
+        'Alacağı ileri süren {{allegedCreditor}}, borçlu olunmadığı tespit edilen tutarı ve ona bağlı faiz ' +
+        've giderleri borçlu {{allegedDebtor|gösterilenden|gösterilenlerden}} istememeyi, bunlar için ' +
+        '{{allegedDebtor|ona|onlara}} karşı dava açmamayı, icra takibi yapmamayı ve bunları başkasına ' +
+        'devretmemeyi kabul ve taahhüt eder.',
+      note:
+        'Alacak için başlatılmış bir takip varsa dosyanın kapatılması ve hacizlerin kaldırılması için ' +
+        '“İcra takibi” alt konusunu da seçin.',
     },
     {
       key: 'restitution',
       title: 'Tahsil edilen paranın geri ödenmesi',
       optional: true,
-      text: 'Tahsilatı yapan {{noDebtRestitutionPayer}}, borç bulunmadığı hâlde tahsil edilen para karşılığında kararlaştırılan {{restitutionAmount}} tutarındaki iade borcunu, borçlu gösterilen {{noDebtRestitutionPayee}} tarafına {{noDebtRestitutionTerms}} ödemeyi kabul ve taahhüt {{noDebtRestitutionPayer|eder|ederler}}.',
+      text:
+        'Tahsilatı yapan {{noDebtRestitutionPayer}}, borç bulunmadığı hâlde tahsil edilen paranın iadesi ' +
+        'olarak {{restitutionAmount}} tutarını, borçlu gösterilen {{noDebtRestitutionPayee}} tarafına ' +
+        '{{noDebtRestitutionTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'istirdat alacağı',
         amounts: ['restitutionAmount'],
@@ -64,8 +76,15 @@ export const noDebtRestitution: SubTopic = {
       key: 'papers',
       title: 'Borç belgelerinin geri verilmesi',
       optional: true,
-      text: 'Alacağı ileri süren {{allegedCreditor}}, aşağıdaki {{returnedPapers|belgenin aslını|belgelerin asıllarını}} tabloda yazılı son güne kadar, bu belgede yazılı kendi {{allegedCreditor|adresinde|adreslerinde}}, borçlu gösterilen {{allegedDebtor}} tarafına tutanakla geri vermeyi kabul ve taahhüt {{allegedCreditor|eder|ederler}}:\n{{returnedPapers}}',
-      note: 'Borcun bir kısmı sürüyorsa senedi geri verdirmeyin, borçlu olunmayan tutarı üzerine işletin; geri verilen senetteki borç sona ermiş sayılır (TBK 103, 104).',
+      text:
+        'Alacağı ileri süren {{allegedCreditor}}, aşağıdaki ' +
+        '{{returnedPapers|belgenin aslını|belgelerin asıllarını}} tabloda yazılı son güne kadar, bu ' +
+        'belgede yazılı kendi {{allegedCreditor|adresinde|adreslerinde}}, borçlu gösterilen ' +
+        '{{allegedDebtor}} tarafına tutanakla geri vermeyi kabul ve taahhüt eder:\n' +
+        '{{returnedPapers}}',
+      note:
+        'Borcun bir kısmı sürüyorsa senedi geri verdirmeyin, borçlu olunmayan tutarı üzerine işletin; geri ' +
+        'verilen senetteki borç sona ermiş sayılır (TBK 103, 104).',
     },
   ],
 };

@@ -39,25 +39,41 @@ export const unfairCompetition: SubTopic = {
     {
       key: 'right',
       title: 'Korunan hak',
-      text: '{{rightHolder.titled}} ile {{infringer.titled}} arasında uyuşmazlığa konu olan hak ve eylem şudur: {{protectedRight}}. Bu anlaşma, hakkın devri veya kullanılmasına izin verilmesi anlamına gelmez.',
+      text:
+        '{{rightHolder.titled}} ile {{infringer.titled}} arasında uyuşmazlığa konu olan hak ve eylem ' +
+        'şudur: {{protectedRight}}. Bu anlaşma, hakkın devri veya kullanılmasına izin verilmesi anlamına ' +
+        'gelmez.',
     },
     {
       key: 'cessation',
       title: 'Eyleme son verilmesi',
-      text: '{{infringer.titled}}, aşağıdaki {{stoppedActs|eylemi|eylemlerin hiçbirini}}, karşısında yazılı günden başlayarak doğrudan veya başkası aracılığıyla yapmamayı kabul ve taahhüt {{infringer|eder|ederler}}:\n{{stoppedActs}}',
-      note: '“Haksız rekabet yapmamak” gibi genel bir söz icra edilemez. Hangi işaretin veya beyanın, hangi mal ve ortamda kullanılmayacağını; yasak süreliyse son gününü de yazın (İİK 30).',
+      text:
+        '{{infringer.titled}}, aşağıdaki {{stoppedActs|eylemi|eylemlerin hiçbirini}}, karşısında yazılı ' +
+        'günden başlayarak doğrudan veya başkası aracılığıyla yapmamayı kabul ve taahhüt eder:\n' +
+        '{{stoppedActs}}',
+      note:
+        '“Haksız rekabet yapmamak” gibi genel bir söz icra edilemez. Hangi işaretin veya beyanın, hangi ' +
+        'mal ve ortamda kullanılmayacağını; yasak süreliyse son gününü de yazın (İİK 30).',
     },
     {
       key: 'correction',
       title: 'Sonuçların ortadan kaldırılması',
       optional: true,
-      text: '{{infringer.titled}}, aşağıdaki {{correctiveSteps|işlemi|işlemlerin her birini}}, giderini karşılayarak karşısında yazılı son güne kadar yapmayı ve yapıldığını gösteren belgeyi aynı süre içinde {{rightHolder.titled}} tarafına vermeyi kabul ve taahhüt {{infringer|eder|ederler}}:\n{{correctiveSteps}}',
+      text:
+        '{{infringer.titled}}, aşağıdaki {{correctiveSteps|işlemi|işlemlerin her birini}}, giderini ' +
+        'karşılayarak karşısında yazılı son güne kadar yapmayı ve yapıldığını gösteren belgeyi aynı süre ' +
+        'içinde {{rightHolder.titled}} tarafına vermeyi kabul ve taahhüt eder:\n' +
+        '{{correctiveSteps}}',
     },
     {
       key: 'damages',
       title: 'Geçmiş eylemler için tazminat',
       optional: true,
-      text: '{{unfairCompetitionPayer.titled}}, uyuşmazlık konusu eylemden anlaşma tarihine kadar doğan zarar için kararlaştırılan {{infringementDamages}} tutarındaki tazminatı {{unfairCompetitionPayee.titled}} tarafına {{unfairCompetitionTerms}} ödemeyi kabul ve taahhüt {{unfairCompetitionPayer|eder|ederler}}. Bu tazminat sonraki eylemleri kapsamaz.',
+      text:
+        '{{unfairCompetitionPayer.titled}}, uyuşmazlık konusu eylemden anlaşma tarihine kadar doğan zarar ' +
+        'için kararlaştırılan {{infringementDamages}} tutarındaki tazminatı ' +
+        '{{unfairCompetitionPayee.titled}} tarafına {{unfairCompetitionTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder. Bu tazminat sonraki eylemleri kapsamaz.',
       pay: {
         debt: 'haksız rekabet veya ihlal tazminatı',
         amounts: ['infringementDamages'],

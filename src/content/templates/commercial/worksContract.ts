@@ -6,7 +6,7 @@ export const worksContract: SubTopic = {
   name: 'Eser ve inşaat sözleşmesi, hakediş',
   shortName: 'Eser ve hakediş',
   base: commercialBase,
-  claims: ['eser sözleşmesinden doğan alacak'],
+  claims: ['hakediş hesabından doğan alacak'],
   articles: 'TBK 470, 475, 479, 480, 484; İİK 30',
   conflicts: [],
   placeholders: {
@@ -50,46 +50,75 @@ export const worksContract: SubTopic = {
     {
       key: 'status',
       title: 'İş ve geldiği aşama',
-      text: '{{contractor.titled}} tarafından {{worksOwner.titled}} için {{worksSite}} adresinde üstlenilen iş ve bu işin anlaşma tarihindeki durumu şöyledir: {{workStatus}}.',
+      text:
+        '{{contractor.titled}} tarafından {{worksOwner.titled}} için {{worksSite}} adresinde üstlenilen iş ' +
+        've bu işin anlaşma tarihindeki durumu şöyledir: {{workStatus}}.',
       asks: ['worksOutcome'],
     },
     {
       key: 'continuation',
       title: 'Eser sözleşmesinin devamı',
       when: [{ key: 'worksOutcome', is: ['devam'] }],
-      text: 'Eser sözleşmesi, bu belgeyle değiştirilmeyen hükümleriyle yürürlükte kalır. Anlaşma tarihinden sonra doğacak hakedişler bu anlaşmanın dışındadır.',
+      text:
+        'Eser sözleşmesi, bu belgeyle değiştirilmeyen hükümleriyle yürürlükte kalır. Anlaşma tarihinden ' +
+        'sonra doğacak hakedişler bu anlaşmanın dışındadır.',
     },
     {
       key: 'termination',
       title: 'Eser sözleşmesinin sona ermesi',
       when: [{ key: 'worksOutcome', is: ['sona erme'] }],
-      text: 'Eser sözleşmesi, anlaşma tarihi itibarıyla ileriye etkili olarak sona ermiştir. Yapılan iş {{worksOwner|iş sahibinde|iş sahiplerinde}} kalır. Bu belgede açıkça üstlenilmeyen işlerin tamamlanması ve yapılmamış işlerin bedeli istenemez.',
+      text:
+        'Eser sözleşmesi, anlaşma tarihi itibarıyla ileriye etkili olarak sona ermiştir. İşin yapılmış ' +
+        'kısmı {{worksOwner|iş sahibinde|iş sahiplerinde}} kalır. Bu belgede açıkça üstlenilmeyen işlerin ' +
+        'tamamlanması ve yapılmamış işlerin bedeli istenemez. Sonradan ortaya çıkacak gizli ayıplardan ' +
+        'doğan haklar saklıdır.',
     },
     {
       key: 'payment',
       title: 'Hakediş bakiyesinin ödenmesi',
-      text: 'Taraflar, anlaşma tarihine kadar yapılan işin bedelini ödemeler, kesintiler ve varsa gecikme cezalarıyla karşılaştırmış ve hesabın bakiyesini {{worksBalance}} olarak belirlemiştir. {{worksContractPayer.titled}}, bu tutarı {{worksContractPayee.titled}} tarafına {{worksContractTerms}} ödemeyi kabul ve taahhüt {{worksContractPayer|eder|ederler}}.',
+      text:
+        'Taraflar, anlaşma tarihine kadar yapılan işin bedelini ödemeler, kesintiler ve varsa gecikme ' +
+        'cezalarıyla karşılaştırmış ve hesabın bakiyesini {{worksBalance}} olarak belirlemiştir. ' +
+        '{{worksContractPayer.titled}}, bu tutarı {{worksContractPayee.titled}} tarafına ' +
+        '{{worksContractTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'hakediş bakiyesi', amounts: ['worksBalance'] },
-      note: 'Bakiyeyi çoğunlukla iş sahibi öder; avans ve cezalar yapılan işin bedelini aşıyorsa ödeyen yüklenicidir.',
+      note:
+        'Bakiyeyi çoğunlukla iş sahibi öder; avans ve cezalar yapılan işin bedelini aşıyorsa ödeyen ' +
+        'yüklenicidir.',
     },
     {
       key: 'remainingWorks',
       title: 'Eksik ve ayıplı işlerin tamamlanması',
       optional: true,
-      text: '{{contractor.titled}}, aşağıdaki {{remainingWorks|işi|işlerin her birini}} {{worksSite}} adresinde, ek bedel istemeksizin, karşısında yazılı ölçüte uygun olarak ve son güne kadar tamamlamayı kabul ve taahhüt {{contractor|eder|ederler}}:\n{{remainingWorks}}\n{{worksOwner.titled}}, bu süre boyunca iş sahasına girilmesine izin vermeyi kabul ve taahhüt {{worksOwner|eder|ederler}}.',
-      note: 'İşi ve ölçütü, bir bilirkişinin bedelini hesaplayabileceği açıklıkta yazın: yer, miktar, malzeme, proje veya şartname maddesi (İİK 30).',
+      text:
+        '{{contractor.titled}}, aşağıdaki {{remainingWorks|işi|işlerin her birini}} {{worksSite}} ' +
+        'adresinde, ek bedel istemeksizin, karşısında yazılı ölçüte uygun olarak ve son güne kadar ' +
+        'tamamlamayı kabul ve taahhüt eder:\n' +
+        '{{remainingWorks}}\n' +
+        '{{worksOwner.titled}}, bu süre boyunca iş sahasına girilmesine izin vermeyi kabul ve taahhüt eder.',
+      note:
+        'İşi ve ölçütü, bir bilirkişinin bedelini hesaplayabileceği açıklıkta yazın: yer, miktar, malzeme, ' +
+        'proje veya şartname maddesi (İİK 30).',
     },
     {
       key: 'siteHandover',
       title: 'İş sahasının teslimi',
       optional: true,
-      text: '{{contractor.titled}}, {{worksSite}} adresindeki iş sahasını kendi personel, makine ve malzemelerinden boşaltarak en geç {{siteHandoverDate}} tarihine kadar {{worksOwner.titled}} tarafına tutanakla teslim etmeyi kabul ve taahhüt {{contractor|eder|ederler}}.',
+      text:
+        '{{contractor.titled}}, {{worksSite}} adresindeki iş sahasını kendi personel, makine ve ' +
+        'malzemelerinden boşaltarak en geç {{siteHandoverDate}} tarihine kadar {{worksOwner.titled}} ' +
+        'tarafına tutanakla teslim etmeyi kabul ve taahhüt eder.',
     },
     {
       key: 'retentions',
       title: 'Yüklenici teminatlarının geri verilmesi',
       optional: true,
-      text: '{{worksOwner.titled}}, aşağıdaki {{retentions|teminatı|teminatların her birini}} karşısında yazılı son güne kadar {{contractor.titled}} tarafına geri vermeyi kabul ve taahhüt {{worksOwner|eder|ederler}}:\n{{retentions}}\nBu borç hakediş bakiyesinden ayrıdır. Belgeye bağlı teminat, belgenin aslı teslim edilerek geri verilir.[[ Nakit teminat {{retentionIban}} hesabına ödenir.]]',
+      text:
+        '{{worksOwner.titled}}, aşağıdaki {{retentions|teminatı|teminatların her birini}} karşısında ' +
+        'yazılı son güne kadar {{contractor.titled}} tarafına geri vermeyi kabul ve taahhüt eder:\n' +
+        '{{retentions}}\n' +
+        'Bu borç hakediş bakiyesinden ayrıdır. Belgeye bağlı teminat, belgenin aslı teslim edilerek geri ' +
+        'verilir.[[ Nakit teminat {{retentionIban}} hesabına ödenir.]]',
     },
   ],
 };

@@ -26,7 +26,7 @@ export const consumerBase: ClauseSet = {
     purchaseRef: {
       kind: 'text',
       label: 'Fatura veya sipariş numarası',
-      hint: 'Örnek: EFA2026000418 numaralı fatura',
+      hint: 'Fatura veya sipariş yoksa sözleşmenin numarası.',
     },
     pricePaid: {
       kind: 'money',
@@ -38,7 +38,11 @@ export const consumerBase: ClauseSet = {
     {
       key: 'purchase',
       title: 'Tüketici işlemi',
-      text: '{{consumer.titled}} ile {{trader.titled}} arasındaki uyuşmazlık, {{purchaseDate}} tarihli sözleşmeden doğmuştur. Sözleşmenin konusu şudur: {{purchaseDescription}}[[ (işlem belgesi: {{purchaseRef}})]].[[ {{consumer|Tüketici|Tüketiciler}} bu sözleşme için anlaşma tarihine kadar {{pricePaid}} ödemiştir.]]',
+      text:
+        '{{consumer.titled}} ile {{trader.titled}} arasındaki uyuşmazlık, konusu {{purchaseDescription}} ' +
+        'olan {{purchaseDate}} tarihli sözleşmeden doğmuştur[[ (belge no: ' +
+        '{{purchaseRef}})]].[[ {{consumer|Tüketici|Tüketiciler}} bu sözleşme için anlaşma tarihine kadar ' +
+        '{{pricePaid}} ödemiştir.]]',
     },
   ],
 };

@@ -11,6 +11,7 @@ export const consumerInsurance: SubTopic = {
   articles: 'TKHK 3, 83; TTK 1401, 1427, 1472',
   conflicts: [],
   placeholders: {
+    policyDemand: { kind: 'choice', label: 'Poliçeye dayanan talep', options: ['tazminat', 'prim iadesi'] },
     policyPayments: {
       kind: 'items',
       label: 'Poliçe kapsamındaki ödemeler',
@@ -31,29 +32,52 @@ export const consumerInsurance: SubTopic = {
   clauses: [
     {
       key: 'policy',
-      title: 'Poliçe ve riziko',
-      text: 'Bu anlaşma, {{insurer.titled}} tarafından düzenlenen {{policyNo}} numaralı poliçeye[[ ve bu poliçe kapsamında açılan {{claimFileNo}} numaralı hasar dosyasına]] ilişkindir.[[ Talep, {{lossDate}} tarihinde meydana gelen şu olaydan doğmuştur: {{lossEvent}}.]]',
-      note: 'Tazminat ödenecekse olayı ve tarihini mutlaka yazın; anlaşmanın hangi hasarı kapsadığı buradan anlaşılır. Yalnız prim iadesinde bu alanları boş bırakın.',
+      title: 'Poliçe',
+      text:
+        'Bu anlaşma, {{insurer.titled}} tarafından düzenlenen {{policyNo}} numaralı poliçeye dayanan ' +
+        '{{policyDemand}} talebini kapsar.',
+    },
+    {
+      key: 'loss',
+      title: 'Gerçekleşen riziko',
+      when: [{ key: 'policyDemand', is: ['tazminat'] }],
+      text:
+        'Tazminat talebi, {{lossDate}} tarihinde meydana gelen ve {{claimFileNo}} numaralı hasar dosyasına ' +
+        'konu olan şu olaydan doğmuştur: {{lossEvent}}.',
     },
     {
       key: 'payment',
       title: 'Poliçe kapsamındaki ödeme',
-      text: 'Aşağıdaki tabloda ödeyen olarak gösterilen taraf, {{policyPayments|tablodaki|kendisine ait her satırdaki}} tutarı, karşısında yazılı alacaklıya {{consumerInsuranceTerms}} ödemeyi kabul ve taahhüt eder:\n{{policyPayments}}\nÖnceki ödemeler ve varsa poliçedeki muafiyet bu {{policyPayments|tutar|tutarlar}} belirlenirken düşülmüştür; yeniden kesinti yapılamaz.',
+      text:
+        'Aşağıdaki tabloda ödeyen olarak gösterilen taraf, ' +
+        '{{policyPayments|tablodaki|kendisine ait her satırdaki}} tutarı, karşısında yazılı alacaklıya ' +
+        '{{consumerInsuranceTerms}} ödemeyi kabul ve taahhüt eder:\n' +
+        '{{policyPayments}}\n' +
+        'Bu {{policyPayments|tutardan|tutarlardan}}, önceki ödemeler veya poliçedeki muafiyet gerekçesiyle ' +
+        'kesinti yapılamaz.',
       pay: {
         debt: 'poliçeden doğan alacak',
         amounts: ['policyPayments'],
         payer: 'insurer',
         payee: 'consumer',
       },
-      note: 'Poliçede rehin alacaklısı (dain-i mürtehin) olarak bir kredi veren yazılıysa ona gidecek kısmı ayrı satırda gösterin. Kredi veren taraf değilse yazılı onayını alın; o satıra alacaklı olarak tüketiciyi, hesap olarak kredi hesabını yazın.',
+      note:
+        'Poliçede rehin alacaklısı (dain-i mürtehin) olarak bir kredi veren yazılıysa ona gidecek kısmı ' +
+        'ayrı satırda gösterin. Kredi veren taraf değilse yazılı onayını alın; o satıra alacaklı olarak ' +
+        'tüketiciyi, hesap olarak kredi hesabını yazın.',
     },
     {
       key: 'rights',
       title: 'Halefiyet ve tüketicinin saklı hakları',
-      when: [{ key: 'lossEvent', filled: true }],
-      text: 'Zarar sigortası kapsamında ödenen tazminat kadar, {{consumer|tüketicinin|tüketicilerin}} zarardan sorumlu olanlara karşı hakları ödemeyle birlikte {{insurer|sigortacıya|sigortacılara}} geçer. {{consumer.titled}}, başka olaylar için poliçeden doğan haklarını ve zararın karşılanmayan kısmı için sorumlulara başvurma hakkını saklı {{consumer|tutar|tutarlar}}.[[ Karşılanmayan kısım özellikle şunları kapsar: {{uncoveredRights}}.]]',
+      when: [{ key: 'policyDemand', is: ['tazminat'] }],
+      text:
+        'Zarar sigortasında tazminat ödendiğinde, {{consumer|tüketicinin|tüketicilerin}} zarardan sorumlu ' +
+        'olanlara karşı hakları ödenen tutar kadar {{insurer|sigortacıya|sigortacılara}} geçer. ' +
+        '{{consumer.titled}}, başka olaylar için poliçeden doğan haklarını ve zararın karşılanmayan kısmı ' +
+        'için sorumlulara başvurma hakkını saklı tutar.[[ Karşılanmayan kısım özellikle şunları kapsar: ' +
+        '{{uncoveredRights}}.]]',
       note: 'Hayat sigortasında halefiyet yoktur; böyle bir dosyada ilk cümleyi silebilirsiniz.',
     },
-    salvageClause,
+    { ...salvageClause, when: [{ key: 'policyDemand', is: ['tazminat'] }] },
   ],
 };

@@ -12,7 +12,7 @@ export const defectiveService: SubTopic = {
   key: 'defectiveService',
   name: 'Ayıplı hizmet',
   base: consumerBase,
-  claims: ['ayıplı hizmetten doğan talepler'],
+  claims: ['hizmetteki ayıp nedeniyle seçimlik hakkın kullanılması'],
   articles: 'TKHK 13, 15; İİK 30',
   conflicts: [],
   placeholders: {
@@ -54,26 +54,43 @@ export const defectiveService: SubTopic = {
     {
       key: 'defect',
       title: 'Hizmetteki ayıp ve çözüm yolu',
-      text: 'Bu anlaşmaya konu olan hizmetteki ayıp şudur: {{serviceDefect}}. Taraflar, hizmete ilişkin uyuşmazlığın {{serviceRemedy}} yoluyla çözülmesinde anlaşmıştır.',
+      text:
+        'Bu anlaşmaya konu olan hizmetteki ayıp şudur: {{serviceDefect}}. Taraflar, hizmete ilişkin ' +
+        'uyuşmazlığın {{serviceRemedy}} yoluyla çözülmesinde anlaşmıştır.',
     },
     {
       key: 'rescission',
       title: 'Hizmete ilişkin sözleşmeden dönme',
       when: [{ key: 'serviceRemedy', is: ['dönme'] }],
-      text: 'Hizmete ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{trader.titled}}, hizmet bedelinin henüz ödenmemiş kısmını {{consumer|tüketiciden|tüketicilerden}} istememeyi kabul ve taahhüt {{trader|eder|ederler}}.',
+      text:
+        'Hizmete ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{trader.titled}}, hizmet bedelinin henüz ' +
+        'ödenmemiş kısmını {{consumer|tüketiciden|tüketicilerden}} istememeyi kabul ve taahhüt eder.',
     },
     {
       key: 'works',
       title: 'Hizmetteki ayıbın giderilmesi',
       when: [{ key: 'serviceRemedy', is: ['yeniden görme', 'onarım'] }],
-      text: '{{trader.titled}}, aşağıdaki {{serviceWorks|işi|işlerin her birini}} {{servicePlace}} adresinde, ücret istemeksizin ve malzeme dahil bütün masrafları karşılayarak, karşısında yazılı son güne kadar tamamlamayı kabul ve taahhüt {{trader|eder|ederler}}:\n{{serviceWorks}}\n{{consumer.titled}}, bu süre içinde hizmetin görülmesine imkân vermeyi kabul ve taahhüt {{consumer|eder|ederler}}. Yapılacak işteki ayıplardan doğan haklar saklıdır.',
-      note: 'Kanun, hizmetin yeniden görülmesi ve onarım için tüketicinin talebinden başlayarak en çok otuz iş günü tanır (TKHK 15/4).',
+      text:
+        '{{trader.titled}}, aşağıdaki {{serviceWorks|işi|işlerin her birini}} {{servicePlace}} adresinde, ' +
+        'ücret istemeksizin ve malzeme dahil bütün masrafları karşılayarak, karşısında yazılı son güne ' +
+        'kadar tamamlamayı kabul ve taahhüt eder:\n' +
+        '{{serviceWorks}}\n' +
+        '{{consumer.titled}}, bu süre içinde hizmetin görülmesine imkân vermeyi kabul ve taahhüt eder. ' +
+        'Yapılacak işteki ayıplardan doğan haklar saklıdır.',
+      note:
+        'Kanun, hizmetin yeniden görülmesi ve onarım için tüketicinin talebinden başlayarak en çok otuz iş ' +
+        'günü tanır (TKHK 15/4).',
     },
     {
       key: 'refund',
       title: 'Hizmet bedelinin iadesi',
       when: [{ key: 'serviceRemedy', is: ['indirim', 'dönme'] }],
-      text: 'Taraflar, hizmetin ayıplı görülmesi nedeniyle ödenecek {{serviceItems|alacağı|alacakları}} şöyle belirlemiştir:\n{{serviceItems}}\n{{defectiveServicePayer.titled}}, {{serviceItems.total}} tutarındaki bu borcu {{defectiveServicePayee.titled}} tarafına {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt {{defectiveServicePayer|eder|ederler}}.',
+      text:
+        'Taraflar, hizmetin ayıplı görülmesi nedeniyle ödenecek {{serviceItems|alacağı|alacakları}} şöyle ' +
+        'belirlemiştir:\n' +
+        '{{serviceItems}}\n' +
+        '{{defectiveServicePayer.titled}}, {{serviceItems.total}} tutarındaki bu borcu ' +
+        '{{defectiveServicePayee.titled}} tarafına {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {
@@ -81,7 +98,11 @@ export const defectiveService: SubTopic = {
       title: 'Ayıplı hizmetten doğan zararın ödenmesi',
       optional: true,
       when: [{ key: 'serviceRemedy', is: ['yeniden görme', 'onarım'] }],
-      text: '{{defectiveServicePayer.titled}}, ayıbı giderme borcuna ek olarak, dökümü aşağıda verilen {{serviceItems.total}} tutarındaki tazminatı {{defectiveServicePayee.titled}} tarafına {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt {{defectiveServicePayer|eder|ederler}}:\n{{serviceItems}}',
+      text:
+        '{{defectiveServicePayer.titled}}, ayıbı giderme borcuna ek olarak, dökümü aşağıda verilen ' +
+        '{{serviceItems.total}} tutarındaki tazminatı {{defectiveServicePayee.titled}} tarafına ' +
+        '{{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder:\n' +
+        '{{serviceItems}}',
       pay,
     },
   ],

@@ -12,7 +12,7 @@ export const defectiveVehicle: SubTopic = {
   key: 'defectiveVehicle',
   name: 'Ayıplı araç',
   base: consumerBase,
-  claims: ['araçtaki ayıptan doğan talepler'],
+  claims: ['araçtaki ayıp nedeniyle seçimlik hakkın kullanılması'],
   articles: 'TKHK 8, 11; KTK 20; İİK 24',
   conflicts: ['goodsRefund', 'goodsRepairReplace'],
   placeholders: {
@@ -37,6 +37,7 @@ export const defectiveVehicle: SubTopic = {
     },
     vehicleAmount: { kind: 'money', label: 'Araç için ödenecek tutar' },
     vehicleTransferee: { kind: 'party', label: 'Ayıplı aracı devralacak taraf', capacities: ['satıcı'] },
+    vehicleNotary: { kind: 'text', label: 'Devrin yapılacağı noterlik', hint: 'Örnek: İzmir 5. Noterliği' },
     notaryDate: { kind: 'date', label: 'Noterde devir tarihi' },
     notaryCostBearer: { kind: 'party', label: 'Noter ve tescil giderini ödeyen', defaultFrom: 'trader' },
   },
@@ -44,54 +45,89 @@ export const defectiveVehicle: SubTopic = {
     {
       key: 'vehicle',
       title: 'Araç, ayıp ve çözüm yolu',
-      text: 'Bu anlaşmaya konu olan {{vehiclePlate}} plakalı ve {{chassisNo}} şasi numaralı araç, anlaşma tarihinde {{mileage}} kilometrededir. Araçtaki ayıp şudur: {{defectDescription}}. Taraflar bu ayıptan doğan uyuşmazlığın {{vehicleRemedy}} yoluyla çözülmesinde anlaşmıştır.',
+      text:
+        'Bu anlaşmaya konu olan {{vehiclePlate}} plakalı ve {{chassisNo}} şasi numaralı araç, anlaşma ' +
+        'tarihinde {{mileage}} kilometrededir. Araçtaki ayıp şudur: {{defectDescription}}. Taraflar bu ' +
+        'ayıptan doğan uyuşmazlığın {{vehicleRemedy}} yoluyla çözülmesinde anlaşmıştır.',
     },
     {
       key: 'rescission',
       title: 'Araç satışından dönme ve bedel iadesi',
       when: [{ key: 'vehicleRemedy', is: ['dönme'] }],
-      text: 'Aracın satışına ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{defectiveVehiclePayer.titled}}, araç için iade edilecek {{vehicleAmount}} tutarındaki bedeli, kullanım karşılığı veya başka bir adla kesinti yapmaksızın {{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt {{defectiveVehiclePayer|eder|ederler}}.',
+      text:
+        'Aracın satışına ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{defectiveVehiclePayer.titled}}, ' +
+        'araç için iade edilecek {{vehicleAmount}} tutarındaki bedeli, kullanım karşılığı veya başka bir ' +
+        'adla kesinti yapmaksızın {{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ' +
+        'ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {
       key: 'reduction',
       title: 'Araç bedelinden indirim',
       when: [{ key: 'vehicleRemedy', is: ['indirim'] }],
-      text: 'Araç {{consumer|tüketicide|tüketicilerde}} kalır. {{defectiveVehiclePayer.titled}}, ayıbın araçta yol açtığı değer eksikliği için kararlaştırılan {{vehicleAmount}} tutarındaki indirim bedelini {{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt {{defectiveVehiclePayer|eder|ederler}}. Araçtaki başka ayıplardan doğan haklar saklıdır.',
+      text:
+        'Araç {{consumer|tüketicide|tüketicilerde}} kalır. {{defectiveVehiclePayer.titled}}, ayıbın araçta ' +
+        'yol açtığı değer eksikliği için kararlaştırılan {{vehicleAmount}} tutarındaki indirim bedelini ' +
+        '{{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder. Araçtaki başka ayıplardan doğan haklar saklıdır.',
       pay,
     },
     {
       key: 'repair',
       title: 'Aracın ücretsiz onarımı',
       when: [{ key: 'vehicleRemedy', is: ['onarım'] }],
-      text: 'Araçta yapılacak onarım şudur: {{vehicleRemedyDetails}}. {{trader.titled}}, parça, servis ve çekici giderlerini karşılayarak bu onarımı yapmayı ve aracı ayıbı giderilmiş olarak en geç {{vehicleRemedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına teslim etmeyi kabul ve taahhüt {{trader|eder|ederler}}. Ayıbın yinelenmesinden ve garantiden doğan haklar saklıdır.',
+      text:
+        'Araçta yapılacak onarım şudur: {{vehicleRemedyDetails}}. {{trader.titled}}, parça, servis ve ' +
+        'çekici giderlerini karşılayarak bu onarımı yapmayı ve aracı ayıbı giderilmiş olarak en geç ' +
+        '{{vehicleRemedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına ' +
+        'teslim etmeyi kabul ve taahhüt eder. Ayıbın yinelenmesinden ve garantiden doğan haklar saklıdır.',
     },
     {
       key: 'replacement',
       title: 'Aracın ayıpsız misliyle değiştirilmesi',
       when: [{ key: 'vehicleRemedy', is: ['değişim'] }],
-      text: 'Ayıplı aracın yerine verilecek araç şudur: {{vehicleRemedyDetails}}. {{trader.titled}}, fiyat farkı istemeksizin, vergi ve tescil giderlerini de karşılayarak bu aracı en geç {{vehicleRemedyDate}} tarihine kadar {{consumer.titled}} adına tescil ettirmeyi ve {{remedyPlace}} adresinde {{consumer|ona|onlara}} ayıpsız olarak teslim etmeyi kabul ve taahhüt {{trader|eder|ederler}}.',
+      text:
+        'Ayıplı aracın yerine verilecek araç şudur: {{vehicleRemedyDetails}}. {{trader.titled}}, fiyat ' +
+        'farkı istemeksizin, vergi ve tescil giderlerini de karşılayarak bu aracı en geç ' +
+        '{{vehicleRemedyDate}} tarihine kadar {{consumer.titled}} adına tescil ettirmeyi ve ' +
+        '{{remedyPlace}} adresinde {{consumer|ona|onlara}} ayıpsız olarak teslim etmeyi kabul ve taahhüt ' +
+        'eder.',
     },
     {
       key: 'value',
       title: 'Teslim edilecek aracın değeri',
       when: [{ key: 'vehicleRemedy', is: ['onarım', 'değişim'] }],
-      text: '{{consumer|Tüketiciye|Tüketicilere}} teslim edilecek aracın ayıpsız değeri {{vehicleValue}} olarak belirlenmiştir. Araç teslim edilmez ve icra sırasında teslim {{trader|borçlusunun|borçlularının}} elinde bulunamazsa bu değer {{trader|ondan|onlardan}} tahsil edilir.',
+      text:
+        '{{consumer|Tüketiciye|Tüketicilere}} teslim edilecek aracın ayıpsız değeri {{vehicleValue}} ' +
+        'olarak belirlenmiştir. Araç teslim edilmez ve icra sırasında teslim ' +
+        '{{trader|borçlusunun|borçlularının}} elinde bulunamazsa bu değer ' +
+        '{{trader|ondan|onlardan müteselsilen}} tahsil edilir.',
     },
     {
       key: 'damages',
       title: 'Araç için ek tazminat',
       optional: true,
       when: [{ key: 'vehicleRemedy', is: ['onarım', 'değişim'] }],
-      text: '{{defectiveVehiclePayer.titled}}, {{vehicleRemedy}} yoluyla giderilemeyen değer ve kullanım kaybı için kararlaştırılan {{vehicleAmount}} tutarındaki tazminatı ayrıca {{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt {{defectiveVehiclePayer|eder|ederler}}.',
+      text:
+        '{{defectiveVehiclePayer.titled}}, {{vehicleRemedy}} yoluyla giderilemeyen değer ve kullanım kaybı ' +
+        'için kararlaştırılan {{vehicleAmount}} tutarındaki tazminatı ayrıca ' +
+        '{{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {
       key: 'notaryTransfer',
       title: 'Ayıplı aracın noterde devri',
       when: [{ key: 'vehicleRemedy', is: ['dönme', 'değişim'] }],
-      text: '{{consumer.titled}}, {{vehiclePlate}} plakalı aracı rehin, haciz ve tedbirden arınmış, vergi ve trafik cezası borçları ödenmiş olarak {{notaryDate}} tarihinde noterde devretmeyi ve aynı gün anahtarları ve belgeleriyle birlikte {{vehicleTransferee|devralanın|devralanların}} bu belgede yazılı adresinde teslim etmeyi; {{vehicleTransferee.titled}} ise aracı aynı gün devir ve teslim almayı kabul ve taahhüt {{vehicleTransferee|eder|ederler}}. Bu devrin noter ve tescil giderlerini {{notaryCostBearer.titled}} {{notaryCostBearer|karşılar|karşılarlar}}.',
-      note: 'Devri, bedelin ödendiği veya yeni aracın teslim edildiği güne koyun; iki borç birbirinden bağımsız icraya konabilir. Araçta kredi rehni varsa devirden önce kaldırılmalıdır.',
+      text:
+        '{{consumer.titled}}, {{vehiclePlate}} plakalı aracı rehin, haciz ve tedbirden arınmış, vergi ve ' +
+        'trafik cezası borçları ödenmiş olarak {{notaryDate}} tarihinde {{vehicleNotary}} nezdinde ' +
+        'devretmeyi ve aynı gün anahtarları ve belgeleriyle birlikte ' +
+        '{{vehicleTransferee|devralanın|devralanların}} bu belgede yazılı adresinde teslim etmeyi; ' +
+        '{{vehicleTransferee.titled}} ise aracı aynı gün devir ve teslim almayı kabul ve taahhüt eder. Bu ' +
+        'devrin noter ve tescil giderlerini {{notaryCostBearer.titled}} karşılar.',
+      note:
+        'Devri, bedelin ödendiği veya yeni aracın teslim edildiği güne koyun; iki borç birbirinden ' +
+        'bağımsız icraya konabilir. Araçta kredi rehni varsa devirden önce kaldırılmalıdır.',
     },
   ],
 };

@@ -28,31 +28,49 @@ export const goodsRepairReplace: SubTopic = {
   clauses: [
     {
       key: 'defect',
-      title: 'Maldaki ayıp ve seçilen hak',
-      text: 'Maldaki ayıp şudur: {{defectDescription}}. {{consumer.titled}}, bu ayıp nedeniyle ücretsiz {{goodsRemedy}} istemiş; {{trader.titled}} bu talebi kabul {{trader|etmiştir|etmişlerdir}}.',
-      note: 'Kanun, onarım ve değişim için tüketicinin talebinden başlayarak en çok otuz iş günü tanır; yönetmelik listesindeki malların onarımında azami tamir süresi uygulanır (TKHK 11/4).',
+      title: 'Ayıp ve çözüm yolu',
+      text:
+        'Maldaki ayıp şudur: {{defectDescription}}. Taraflar, bu ayıbın ücretsiz {{goodsRemedy}} yoluyla ' +
+        'giderilmesinde anlaşmıştır.',
+      note:
+        'Kanun, onarım ve değişim için tüketicinin talebinden başlayarak en çok otuz iş günü tanır; ' +
+        'yönetmelik listesindeki malların onarımında azami tamir süresi uygulanır (TKHK 11/4).',
     },
     {
       key: 'repair',
       title: 'Malın ücretsiz onarımı',
       when: [{ key: 'goodsRemedy', is: ['onarım'] }],
-      text: 'Malda yapılacak onarım şudur: {{remedyDescription}}. {{trader.titled}}, bu onarımı yaparak ayıbı gidermeyi ve malı en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına kullanıma hazır olarak teslim etmeyi kabul ve taahhüt {{trader|eder|ederler}}.',
+      text:
+        'Malda yapılacak onarım şudur: {{remedyDescription}}. {{trader.titled}}, bu onarımı yaparak ayıbı ' +
+        'gidermeyi ve malı en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde ' +
+        '{{consumer.titled}} tarafına kullanıma hazır olarak teslim etmeyi kabul ve taahhüt eder.',
     },
     {
       key: 'replacement',
       title: 'Malın ayıpsız misliyle değiştirilmesi',
       when: [{ key: 'goodsRemedy', is: ['değişim'] }],
-      text: 'Ayıplı malın yerine verilecek mal şudur: {{remedyDescription}}. {{trader.titled}}, bu malı en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına kullanılmamış ve ayıpsız olarak teslim etmeyi kabul ve taahhüt {{trader|eder|ederler}}. Henüz geri verilmemiş olan ayıplı mal, bu teslim sırasında geri verilir.',
+      text:
+        'Ayıplı malın yerine verilecek mal şudur: {{remedyDescription}}. {{trader.titled}}, bu malı en geç ' +
+        '{{remedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına ' +
+        'kullanılmamış ve ayıpsız olarak teslim etmeyi kabul ve taahhüt eder. ' +
+        '{{consumer|Tüketici|Tüketiciler}}, ayıplı malı en geç bu teslim sırasında geri verir.',
     },
     {
       key: 'value',
       title: 'Teslim edilecek malın değeri',
-      text: 'Taraflar, teslim edilecek malın ayıpsız değerini {{goodsValue}} olarak belirlemiştir. Mal teslim edilmez ve icra sırasında teslim {{trader|borçlusunun|borçlularının}} elinde bulunamazsa bu değer {{trader|ondan|onlardan}} tahsil edilir.',
+      text:
+        'Taraflar, teslim edilecek malın ayıpsız değerini {{goodsValue}} olarak belirlemiştir. Mal teslim ' +
+        'edilmez ve icra sırasında teslim {{trader|borçlusunun|borçlularının}} elinde bulunamazsa bu değer ' +
+        '{{trader|ondan|onlardan müteselsilen}} tahsil edilir.',
     },
     {
       key: 'costsAndGuarantee',
       title: 'Masraflar ve garanti',
-      text: '{{trader.titled}}, {{goodsRemedy}} için gereken parça, servis, nakliye ve kurulum dahil bütün masrafları karşılamayı kabul ve taahhüt {{trader|eder|ederler}}. Teslim edilecek malın garantisi {{guaranteeEndDate}} tarihine kadar sürer. Mevzuatın tanıdığı daha uzun garanti süresi ile ayıbın yinelenmesinden veya yeni bir ayıptan doğan haklar saklıdır.',
+      text:
+        '{{trader.titled}}, {{goodsRemedy}} için gereken parça, servis, nakliye ve kurulum dahil bütün ' +
+        'masrafları karşılamayı kabul ve taahhüt eder. Teslim edilecek malın garantisi ' +
+        '{{guaranteeEndDate}} tarihine kadar sürer. Mevzuatın tanıdığı daha uzun garanti süresi ile ayıbın ' +
+        'yinelenmesinden veya yeni bir ayıptan doğan haklar saklıdır.',
     },
   ],
 };

@@ -6,8 +6,8 @@ export const holidayContract: SubTopic = {
   key: 'holidayContract',
   name: 'Paket tur ve devre tatil',
   base: consumerBase,
-  claims: ['paket tur veya devre tatil sözleşmesinden doğan talepler'],
-  articles: 'TKHK 50, 51; 6325 md.17/B',
+  claims: ['tatil sözleşmesinden doğan bedel iadesi veya tazminat'],
+  articles: 'TKHK 50, 51; 6325 md. 17/B',
   conflicts: [],
   placeholders: {
     holidayKind: {
@@ -54,18 +54,30 @@ export const holidayContract: SubTopic = {
       key: 'termination',
       title: 'Tatil sözleşmesinin sona ermesi',
       when: [{ key: 'holidayOutcome', is: ['sona erme'] }],
-      text: 'Taraflar arasındaki {{holidayKind}} sözleşmesi, anlaşma tarihi itibarıyla sona ermiştir. {{trader.titled}}, sözleşme bedelinin ödenmemiş kısmını istememeyi ve sona erme nedeniyle iptal bedeli veya ceza almamayı kabul ve taahhüt {{trader|eder|ederler}}.',
+      text:
+        'Taraflar arasındaki {{holidayKind}} sözleşmesi, anlaşma tarihi itibarıyla sona ermiştir. ' +
+        '{{trader.titled}}, sözleşme bedelinin ödenmemiş kısmını istememeyi ve sona erme nedeniyle iptal ' +
+        'bedeli veya ceza almamayı kabul ve taahhüt eder.',
     },
     {
       key: 'continuation',
       title: 'Tatil sözleşmesinin geçerli kalması',
       when: [{ key: 'holidayOutcome', is: ['devam'] }],
-      text: 'Taraflar arasındaki {{holidayKind}} sözleşmesi, bu belgeyle değiştirilmeyen hükümleriyle geçerli kalır. {{consumer|Tüketicinin|Tüketicilerin}} henüz kullanmadığı tatil hakları bu anlaşmadan etkilenmez.',
+      text:
+        'Taraflar arasındaki {{holidayKind}} sözleşmesi, bu belgeyle değiştirilmeyen hükümleriyle geçerli ' +
+        'kalır. {{consumer|Tüketicinin|Tüketicilerin}} henüz kullanmadığı tatil hakları bu anlaşmadan ' +
+        'etkilenmez.',
     },
     {
       key: 'payment',
       title: 'Tatil sözleşmesinden doğan alacağın ödenmesi',
-      text: 'Taraflar, {{holidayKind}} sözleşmesi nedeniyle ödenecek {{holidayItems|alacağı|alacakları}} şöyle belirlemiştir:\n{{holidayItems}}\n{{holidayContractPayer.titled}}, {{holidayItems.total}} tutarındaki bu borcu {{holidayContractPayee.titled}} tarafına {{holidayContractTerms}} ödemeyi kabul ve taahhüt {{holidayContractPayer|eder|ederler}}. Ödeme yerine kupon, puan veya tatil çeki verilemez.',
+      text:
+        'Taraflar, {{holidayKind}} sözleşmesi nedeniyle ödenecek {{holidayItems|alacağı|alacakları}} şöyle ' +
+        'belirlemiştir:\n' +
+        '{{holidayItems}}\n' +
+        '{{holidayContractPayer.titled}}, {{holidayItems.total}} tutarındaki bu borcu ' +
+        '{{holidayContractPayee.titled}} tarafına {{holidayContractTerms}} ödemeyi kabul ve taahhüt eder. ' +
+        'Ödeme yerine kupon, puan veya tatil çeki verilemez.',
       pay: {
         debt: 'tatil sözleşmesinden doğan alacak',
         amounts: ['holidayItems'],
@@ -78,15 +90,27 @@ export const holidayContract: SubTopic = {
       key: 'substitute',
       title: 'Telafi tatili',
       optional: true,
-      text: '{{trader.titled}}, aşağıdaki {{substituteHoliday|tatili|tatillerin her birini}}, ek bedel istemeksizin, karşısında yazılı son güne kadar {{consumer.titled}} için sağlamayı kabul ve taahhüt {{trader|eder|ederler}}:\n{{substituteHoliday}}\nSon güne kadar sağlanmayan tatilin tabloda yazılı değeri, ertesi gün {{consumer|tüketiciye|tüketicilere}} ödenir.',
-      note: 'Tatilin sağlanıp sağlanmadığını icra dairesi araştıramaz. Çekişmeyi önlemek için giriş ve çıkış günlerini tatilin içeriğine yazın.',
+      text:
+        '{{trader.titled}}, aşağıdaki {{substituteHoliday|tatili|tatillerin her birini}}, ek bedel ' +
+        'istemeksizin, karşısında yazılı son güne kadar {{consumer.titled}} için sağlamayı kabul ve ' +
+        'taahhüt eder:\n' +
+        '{{substituteHoliday}}\n' +
+        'Tatili {{trader|üstlenen|üstlenenler}}, süresinde sağlanmayan tatilin tabloda yazılı değerini son ' +
+        'günü izleyen gün {{consumer|tüketiciye|tüketicilere}} öder.',
+      note:
+        'Tatilin sağlanıp sağlanmadığını icra dairesi araştıramaz. Çekişmeyi önlemek için giriş ve çıkış ' +
+        'günlerini tatilin içeriğine yazın.',
     },
     {
       key: 'duesStop',
       title: 'Tesis giderlerinin sona ermesi',
       optional: true,
       when: [{ key: 'holidayOutcome', is: ['sona erme'] }],
-      text: '{{trader.titled}}, {{duesStopDate}} tarihinden sonraki dönem için {{consumer|tüketiciden|tüketicilerden}} aidat, bakım veya işletme gideri adı altında ödeme istememeyi; tesis yönetiminin bu dönem için isteyeceği giderleri de karşılamayı kabul ve taahhüt {{trader|eder|ederler}}.',
+      text:
+        '{{trader.titled}}, {{duesStopDate}} tarihinden sonraki dönem için ' +
+        '{{consumer|tüketiciden|tüketicilerden}} aidat, bakım veya işletme gideri adı altında ödeme ' +
+        'istememeyi; tesis yönetiminin bu dönem için isteyeceği giderleri de karşılamayı kabul ve taahhüt ' +
+        'eder.',
     },
     { ...notesReturnClause, optional: true, when: [{ key: 'holidayOutcome', is: ['sona erme'] }] },
     {
@@ -95,7 +119,12 @@ export const holidayContract: SubTopic = {
       conveysLand: true,
       optional: true,
       when: [{ key: 'holidayOutcome', is: ['sona erme'] }],
-      text: 'Her yılın {{timesharePeriod}} dönemine ait devre mülk hakkı, {{timeshareUnit}} taşınmazdaki paya bağlıdır. {{consumer.titled}}, bu payı devre mülk hakkıyla birlikte en geç {{timeshareTransferDate}} tarihine kadar devretmeyi; {{trader.titled}} ise tapu harç ve giderlerini karşılayarak devralmayı kabul ve taahhüt {{trader|eder|ederler}}. Taraflar, payın {{trader|devralan adına|devralanlar adına eşit oranda}} tapuya tesciline rıza gösterir.',
+      text:
+        'Her yılın {{timesharePeriod}} dönemine ait devre mülk hakkı, {{timeshareUnit}} taşınmazdaki paya ' +
+        'bağlıdır. {{consumer.titled}}, bu payı devre mülk hakkıyla birlikte en geç ' +
+        '{{timeshareTransferDate}} tarihine kadar devretmeyi; {{trader.titled}} ise tapu harç ve ' +
+        'giderlerini karşılayarak devralmayı kabul ve taahhüt eder. Taraflar, payın ' +
+        '{{trader|devralan adına|devralanlar adına eşit oranda}} tapuya tesciline rıza gösterir.',
     },
   ],
 };

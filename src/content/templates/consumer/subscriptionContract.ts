@@ -40,13 +40,22 @@ export const subscriptionContract: SubTopic = {
     {
       key: 'bills',
       title: 'Abonelik ve fatura düzeltmesi',
-      text: 'Taraflar, {{subscriberNo}} numaralı aboneliğin uyuşmazlık konusu {{bills|faturasını|faturalarını}} aşağıdaki gibi düzeltmiştir:\n{{bills}}\n{{trader.titled}}, bu {{bills|dönem|dönemler}} için düzeltilmiş tutarı aşan bedeli ve ona bağlı gecikme faizini istememeyi kabul ve taahhüt {{trader|eder|ederler}}.',
+      text:
+        'Taraflar, {{subscriberNo}} numaralı aboneliğin uyuşmazlık konusu ' +
+        '{{bills|faturasını|faturalarını}} aşağıdaki gibi düzeltmiştir:\n' +
+        '{{bills}}\n' +
+        '{{trader.titled}}, bu {{bills|dönem|dönemler}} için düzeltilmiş tutarı aşan bedeli ve ona bağlı ' +
+        'gecikme faizini istememeyi kabul ve taahhüt eder.',
       asks: ['serviceOutcome'],
     },
     {
       key: 'payment',
       title: 'Abonelik bakiyesinin ödenmesi',
-      text: 'Düzeltilen {{bills|fatura|faturalar}} ile yapılmış ödemeler karşılaştırılmış ve {{billBalance}} bakiye kalmıştır. {{subscriptionContractPayer.titled}}, bu tutarı {{subscriptionContractPayee.titled}} tarafına {{subscriptionContractTerms}} ödemeyi kabul ve taahhüt {{subscriptionContractPayer|eder|ederler}}.',
+      text:
+        'Düzeltilen {{bills|fatura|faturalar}} ile yapılmış ödemeler karşılaştırılmış ve {{billBalance}} ' +
+        'bakiye kalmıştır. {{subscriptionContractPayer.titled}}, bu tutarı ' +
+        '{{subscriptionContractPayee.titled}} tarafına {{subscriptionContractTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder.',
       pay: { debt: 'abonelik bakiyesi', amounts: ['billBalance'] },
       note: 'Fazla tahsilatı sağlayıcı, kalan borcu tüketici öder. Bakiye kalmamışsa bu maddeyi silin.',
     },
@@ -54,34 +63,50 @@ export const subscriptionContract: SubTopic = {
       key: 'termination',
       title: 'Aboneliğin sona ermesi',
       when: [{ key: 'serviceOutcome', is: ['fesih'] }],
-      text: 'Abonelik sözleşmesinin sona erme tarihi {{serviceChangeDate}} olarak kararlaştırılmıştır. {{trader.titled}}, aboneliği bu tarih itibarıyla kapatmayı ve sonraki dönemler için bedel istememeyi kabul ve taahhüt {{trader|eder|ederler}}.',
+      text:
+        'Abonelik sözleşmesinin sona erme tarihi {{serviceChangeDate}} olarak kararlaştırılmıştır. ' +
+        '{{trader.titled}}, aboneliği bu tarih itibarıyla kapatmayı ve sonraki dönemler için bedel ' +
+        'istememeyi kabul ve taahhüt eder.',
     },
     {
       key: 'continuation',
       title: 'Aboneliğin devamı',
       when: [{ key: 'serviceOutcome', is: ['devam'] }],
-      text: 'Abonelik sözleşmesi mevcut koşullarıyla devam eder. {{trader.titled}}, bu belgeyle {{bills|faturadan|faturalardan}} düşülen tutarı gerekçe göstererek hizmeti kesmemeyi ve kısıtlamamayı kabul ve taahhüt {{trader|eder|ederler}}.',
+      text:
+        'Abonelik sözleşmesi mevcut koşullarıyla devam eder. {{trader.titled}}, bu belgeyle ' +
+        '{{bills|faturadan|faturalardan}} düşülen tutarı gerekçe göstererek hizmeti kesmemeyi ve ' +
+        'kısıtlamamayı kabul ve taahhüt eder.',
     },
     {
       key: 'reconnection',
       title: 'Hizmetin yeniden bağlanması',
       when: [{ key: 'serviceOutcome', is: ['yeniden bağlama'] }],
-      text: '{{trader.titled}}, {{subscriberNo}} numaralı abonelikte kesilen hizmeti, açma veya bağlama bedeli istemeksizin en geç {{serviceChangeDate}} tarihine kadar yeniden kullanıma açmayı kabul ve taahhüt {{trader|eder|ederler}}. Abonelik, kesintiden önceki koşullarıyla devam eder.',
+      text:
+        '{{trader.titled}}, {{subscriberNo}} numaralı abonelikte kesilen hizmeti, açma veya bağlama bedeli ' +
+        'istemeksizin en geç {{serviceChangeDate}} tarihine kadar yeniden kullanıma açmayı kabul ve ' +
+        'taahhüt eder. Abonelik, kesintiden önceki koşullarıyla devam eder.',
     },
     {
       key: 'exitCharge',
       title: 'Erken fesih bedelinin iptali',
       optional: true,
       when: [{ key: 'serviceOutcome', is: ['fesih'] }],
-      text: '{{trader.titled}}, aboneliğin süresinden önce sona ermesi nedeniyle cayma bedeli, ceza veya sağlanan indirimlerin iadesi adı altında ödeme istememeyi kabul ve taahhüt {{trader|eder|ederler}}. Bu adlarla tahakkuk ettirilmiş tutarlar iptal edilmiştir.',
+      text:
+        '{{trader.titled}}, aboneliğin süresinden önce sona ermesi nedeniyle cayma bedeli, ceza veya ' +
+        'sağlanan indirimlerin iadesi adı altında ödeme istememeyi kabul ve taahhüt eder. Bu adlarla ' +
+        'tahakkuk ettirilmiş tutarlar iptal edilmiştir.',
     },
     {
       key: 'returns',
       title: 'Cihaz ve güvence bedelinin iadesi',
       optional: true,
       when: [{ key: 'serviceOutcome', is: ['fesih'] }],
-      text: 'Taraflar, abonelik nedeniyle verilmiş cihazın ve güvence bedelinin iadesi konusunda şunları kabul ve taahhüt eder: {{exitTerms}}.',
-      note: 'Cihazı seri numarası ve değeriyle, güvence bedelini tutarı ve ödeneceği hesapla yazın; belirsiz bir iade taahhüdü icra edilemez.',
+      text:
+        'Taraflar, abonelik nedeniyle verilmiş cihazın ve güvence bedelinin iadesi konusunda şunları kabul ' +
+        've taahhüt eder: {{exitTerms}}.',
+      note:
+        'Cihazı seri numarası ve değeriyle, güvence bedelini tutarı ve ödeneceği hesapla yazın; belirsiz ' +
+        'bir iade taahhüdü icra edilemez.',
     },
   ],
 };
