@@ -85,9 +85,9 @@ export const rent: TypeScenarios = {
       subject: 'Ekim ve Kasım 2026 kiraları ile yan giderler',
       values: {
         arrearsItems: [
-          { month: 'Ekim 2026', item: 'kira bedeli', amount: 28_000 },
-          { month: 'Kasım 2026', item: 'kira bedeli', amount: 28_000 },
-          { month: 'Kasım 2026', item: 'yan gider', amount: 2_450.5 },
+          { period: 'Ekim 2026', item: 'kira bedeli', amount: 28_000 },
+          { period: 'Kasım 2026', item: 'kira bedeli', amount: 28_000 },
+          { period: 'Kasım 2026', item: 'yan gider', amount: 2_450.5 },
         ],
         arrearsInterest: 'vazgeçildi',
         rentArrearsDueDate: '2027-01-29',

@@ -126,7 +126,7 @@ export const farmlandSuccession: SubTopic = {
       title: 'Mirasçılara ödenecek arazi bedeli',
       text:
         'Aşağıda borçlu olarak gösterilen {{heirPayments|devralan|her devralan}}, kendi satırındaki tutarı ' +
-        'o satırdaki mirasçıya, bu mirasçının arazideki payının karşılığı olarak ' +
+        'o satırdaki mirasçıya, bu mirasçının arazideki payının karşılığı olarak, ' +
         '{{farmlandSuccessionTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{heirPayments}}',
       when: [passesToParties],

@@ -51,9 +51,10 @@ export const condoConversion: SubTopic = {
       key: 'building',
       title: 'Kat mülkiyetine geçiş',
       text:
-        'Malikler, ortak taşınmazdaki tamamlanmış yapı üzerinde 634 sayılı Kat Mülkiyeti Kanunu’na göre ' +
-        'kat mülkiyeti kurarak ortaklığı gidermek konusunda oybirliğiyle anlaşmıştır. Kat mülkiyeti şu ' +
-        'belgelere göre kurulur:\n' +
+        'Malikler, ortak ' +
+        '{{commonParcels|taşınmazdaki tamamlanmış yapı|taşınmazlardaki tamamlanmış yapılar}} üzerinde 634 ' +
+        'sayılı Kat Mülkiyeti Kanunu’na göre kat mülkiyeti kurarak ortaklığı gidermek konusunda ' +
+        'oybirliğiyle anlaşmıştır. Kat mülkiyeti şu belgelere göre kurulur:\n' +
         '{{buildingDocuments}}',
       note:
         'Tescil için onaylı mimari proje, yapı kullanma izin belgesi ve bütün maliklerin imzaladığı ' +
@@ -66,10 +67,10 @@ export const condoConversion: SubTopic = {
         'Bağımsız bölümler, projedeki eklentileri ve aşağıdaki arsa paylarıyla birlikte, karşılarında adı ' +
         'yazılı maliklere özgülenmiştir:\n' +
         '{{units}}\n' +
-        'Maliklerin her biri, taşınmazın kat mülkiyetine çevrilmesini ve her bağımsız bölümün tablodaki ' +
-        'maliki adına kat mülkiyeti kütüğüne tescilini kabul eder. Birden çok kişiye özgülenen bölüm ' +
-        'bunlar adına eşit paylarla tescil edilir. Ortak yerler, arsa payları oranında bütün kat ' +
-        'maliklerine ait olur.',
+        'Maliklerin her biri, {{commonParcels|taşınmazın|taşınmazların}} kat mülkiyetine çevrilmesini ve ' +
+        'her bağımsız bölümün tablodaki maliki adına kat mülkiyeti kütüğüne tescilini kabul eder. Birden ' +
+        'çok kişiye özgülenen bölüm bunlar adına eşit paylarla tescil edilir. Ortak yerler, arsa payları ' +
+        'oranında bütün kat maliklerine ait olur.',
       conveysLand: true,
     },
     {
@@ -77,7 +78,7 @@ export const condoConversion: SubTopic = {
       title: 'Bağımsız bölümler arasındaki değer farkı',
       text:
         'Payından daha değerli bağımsız bölüm aldığı için aşağıda borçlu olarak gösterilen ' +
-        '{{unitPayments|malik|her malik}}, kendi satırındaki farkı o satırdaki alacaklıya ' +
+        '{{unitPayments|malik|her malik}}, kendi satırındaki farkı o satırdaki alacaklıya, ' +
         '{{condoConversionTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{unitPayments}}\n' +
         'Bu ödeme arsa paylarını değiştirmez.',

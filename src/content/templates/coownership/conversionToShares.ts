@@ -36,8 +36,9 @@ export const conversionToShares: SubTopic = {
       key: 'shares',
       title: 'Paylı mülkiyet tablosu ve tescile rıza',
       text:
-        'Ortakların her biri, aşağıdaki payların karşılarında adı yazılı kişiler adına paylı mülkiyet ' +
-        'olarak tapu siciline tescilini kabul eder:\n' +
+        'Ortakların her biri, aşağıdaki payları ve ortak {{commonParcels|taşınmazın|taşınmazların}} bu ' +
+        'paylarla, tabloda adı yazılı kişiler adına paylı mülkiyet olarak tapu siciline tescilini kabul ' +
+        'eder:\n' +
         '{{resultingShares}}\n' +
         'Aynı mal hakkında başka bir işlem de yapılacaksa önce bu paylar tescil edilir.',
       conveysLand: true,

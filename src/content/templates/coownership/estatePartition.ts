@@ -83,7 +83,7 @@ export const estatePartition: SubTopic = {
       text:
         'Alınan malların değeri ile miras payları arasındaki fark, mirasbırakanın sağlığında yaptığı ' +
         'denkleştirmeye tabi kazandırmalar da hesaba katılarak belirlenmiştir. Aşağıda borçlu olarak ' +
-        'gösterilen {{heirPayments|mirasçı|her mirasçı}}, kendi satırındaki tutarı o satırdaki alacaklıya ' +
+        'gösterilen {{heirPayments|mirasçı|her mirasçı}}, kendi satırındaki tutarı o satırdaki alacaklıya, ' +
         '{{estatePartitionTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{heirPayments}}',
       optional: true,

@@ -79,7 +79,7 @@ export const movablesPartition: SubTopic = {
       title: 'Taşınırlar arasındaki değer farkı',
       text:
         'Aldığı taşınırların değeri payını aştığı için aşağıda borçlu olarak gösterilen ' +
-        '{{movablesPayments|malik|her malik}}, kendi satırındaki tutarı o satırdaki alacaklıya ' +
+        '{{movablesPayments|malik|her malik}}, kendi satırındaki tutarı o satırdaki alacaklıya, ' +
         '{{movablesPartitionTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{movablesPayments}}',
       optional: true,

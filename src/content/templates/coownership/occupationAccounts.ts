@@ -66,7 +66,7 @@ export const occupationAccounts: SubTopic = {
       title: 'Malikler arasındaki hesabın kapatılması',
       text:
         'Hesaplaşma sonunda aşağıda borçlu olarak gösterilen {{accountPayments|malik|her malik}}, kendi ' +
-        'satırındaki net tutarı o satırdaki alacaklıya {{occupationAccountsTerms}} ödemeyi kabul ve ' +
+        'satırındaki net tutarı o satırdaki alacaklıya, {{occupationAccountsTerms}} ödemeyi kabul ve ' +
         'taahhüt eder:\n' +
         '{{accountPayments}}\n' +
         'Hesaba giren kalemler, bu ödemenin dışında ayrıca istenemez.',

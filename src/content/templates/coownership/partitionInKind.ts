@@ -63,7 +63,7 @@ export const partitionInKind: SubTopic = {
       title: 'Parseller arasındaki değer farkı (ivaz)',
       text:
         'Parsellerin değerleri ile paylar arasındaki farkı denkleştirmek üzere, aşağıda borçlu olarak ' +
-        'gösterilen {{lotPayments|malik|her malik}}, kendi satırındaki ivazı o satırdaki alacaklıya ' +
+        'gösterilen {{lotPayments|malik|her malik}}, kendi satırındaki ivazı o satırdaki alacaklıya, ' +
         '{{partitionInKindTerms}} ödemeyi kabul ve taahhüt eder:\n' +
         '{{lotPayments}}',
       optional: true,

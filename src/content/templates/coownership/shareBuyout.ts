@@ -40,8 +40,9 @@ export const shareBuyout: SubTopic = {
         'eder:\n' +
         '{{shareTransfers}}\n' +
         'Paylar taşınmazın tamamına oranla yazılmış olup son pay, tablodaki bütün devirlerden sonraki ' +
-        'durumu gösterir. Taraflar, devredilen {{shareTransfers|payın|payların}} tabloya göre tapu ' +
-        'siciline tesciline rıza gösterir. Devre konu olmayan paylar değişmez.',
+        'durumu gösterir. Taraflar, tapu bilgileri bu belgede yazılı ' +
+        '{{commonParcels|taşınmazda|taşınmazlarda}} devredilen {{shareTransfers|payın|payların}} tabloya ' +
+        'göre tapu siciline tesciline rıza gösterir. Devre konu olmayan paylar değişmez.',
       conveysLand: true,
       note:
         'Elbirliği mülkiyetinde ortağın devredebileceği belirli bir payı yoktur. Bu durumda “Paylı ' +
@@ -52,7 +53,7 @@ export const shareBuyout: SubTopic = {
       title: 'Pay bedeli',
       text:
         'Aşağıda borçlu olarak gösterilen {{buyoutPayments|devralan|her devralan}}, edindiği payın bedeli ' +
-        'olarak kendi satırındaki tutarı o satırdaki alacaklıya {{shareBuyoutTerms}} ödemeyi kabul ve ' +
+        'olarak kendi satırındaki tutarı o satırdaki alacaklıya, {{shareBuyoutTerms}} ödemeyi kabul ve ' +
         'taahhüt eder:\n' +
         '{{buyoutPayments}}',
       pay: { debt: 'paydaşın pay bedeli', amounts: ['buyoutPayments'] },

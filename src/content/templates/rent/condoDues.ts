@@ -79,8 +79,8 @@ export const condoDues: SubTopic = {
       title: 'Ortak gider borcunda yeni gecikme',
       text:
         'Ortak gider borcunun bu belgedeki vadesinde ödenmeyen kısmına, gecikilen günler için 634 sayılı ' +
-        'Kat Mülkiyeti Kanunu’nun 20. maddesindeki gecikme tazminatı uygulanır. Aynı tutar ve günler için ' +
-        'ayrıca faiz istenmez.',
+        'Kat Mülkiyeti Kanunu’nun 20. maddesindeki gecikme tazminatı uygulanır. Bu tazminat, ortak gider ' +
+        'borcu bakımından temerrüt faizinin yerini alır.',
     },
     {
       key: 'authority',

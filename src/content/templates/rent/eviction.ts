@@ -12,7 +12,7 @@ export const eviction: SubTopic = {
     evictionDate: { kind: 'date', label: 'Tahliye tarihi' },
     keyRecipient: { kind: 'party', label: 'Anahtarları teslim alacak taraf', defaultFrom: 'landlord' },
     tenantSpouse: { kind: 'party', label: 'Kiracının eşi', capacities: ['kiracının eşi'] },
-    interimRent: { kind: 'money', label: 'Tahliyeye kadar aylık bedel', defaultFrom: 'newRent' },
+    interimRent: { kind: 'money', label: 'Tahliyeye kadar aylık bedel' },
     movingContribution: { kind: 'money', label: 'Taşınma katkısı' },
     isFamilyHome: { kind: 'choice', label: 'Kiralanan aile konutu mu?', options: ['evet', 'hayır'] },
   },
@@ -61,15 +61,15 @@ export const eviction: SubTopic = {
       text:
         '{{tenant.titled}}, bu belgenin tarihinden kiralananın fiilen teslimine kadar sürecek kullanım ' +
         'için aylık {{interimRent}} tutarını {{landlord.titled}} tarafına, her ayın en geç {{rentDay}}. ' +
-        'günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt eder. Bu ödeme aynı sürenin kira bedelinin ' +
-        'yerini tutar ve kirası ödenmiş günler için yeniden istenemez. Bir aydan kısa süre gün hesabıyla ' +
-        'ödenir.\n' +
+        'günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt eder.[[ Aylık tutar, {{newRentDate}} ' +
+        'tarihinden başlayarak {{newRent}} olarak ödenir.]] Bu ödeme aynı sürenin kira bedelinin yerini ' +
+        'tutar ve kirası ödenmiş günler için yeniden istenemez. Bir aydan kısa süre gün hesabıyla ödenir.\n' +
         'Sözleşme sona erdikten sonra ödeme alınması yeni bir kira ilişkisi kurmaz ve tahliye tarihini ' +
         'ertelemez.',
       subject: 'monthlyRent',
       note:
-        'Belgede yeni bir kira bedeli de belirleniyorsa aylık ödeme yalnız bu maddede yazılır; tutarın ve ' +
-        'başlangıç gününün o maddeyle uyuştuğunu denetleyin.',
+        'Aylık bedel tahliyeden önce değişecekse yeni bedeli ve başlangıç tarihini de girin; ' +
+        'değişmeyecekse bu ikisini boş bırakın.',
     },
     {
       key: 'spouseConsent',

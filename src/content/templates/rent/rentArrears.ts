@@ -14,7 +14,7 @@ export const rentArrears: SubTopic = {
       kind: 'items',
       label: 'Ödenmemiş kira ve yan giderler',
       columns: [
-        { key: 'month', label: 'Ay', kind: 'text' },
+        { key: 'period', label: 'Ay', kind: 'text' },
         { key: 'item', label: 'Kalem', kind: 'text', options: ['kira bedeli', 'yan gider', 'işlemiş faiz'] },
         { key: 'amount', label: 'Tutar', kind: 'money' },
       ],
@@ -59,9 +59,9 @@ export const rentArrears: SubTopic = {
       key: 'runningRent',
       title: 'İşleyecek kiralar ve ödeme açıklaması',
       text:
-        'Vadesi bu belgenin tarihinden sonra gelen kira veya kullanım bedelleri ile yan giderler birikmiş ' +
-        'borca dahil değildir; kendi vadelerinde ayrıca ödenir. Her havalenin açıklamasına, ödemenin ' +
-        'birikmiş borç için yapıldığı veya hangi aya ait olduğu yazılır.',
+        'Kiralananın kullanımı sürerse bu belgenin tarihinden sonra işleyecek bedeller ile yan giderler ' +
+        'birikmiş borca dahil değildir; kendi vadelerinde ayrıca ödenir. Her havalenin açıklamasına, ' +
+        'ödemenin birikmiş borç için yapıldığı veya hangi aya ait olduğu yazılır.',
       note:
         'Sonraki bir ayın kirası için çekincesiz makbuz verilirse önceki aylar da ödenmiş sayılır (TBK ' +
         '104).',
