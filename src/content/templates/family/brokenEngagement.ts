@@ -17,7 +17,7 @@ export const brokenEngagement: SubTopic = {
   base: familyRelationship,
   // Not the damages: their clause is optional, and a claim named as settled can no longer be sued on.
   claims: ['nişan hediyelerinin geri verilmesi'],
-  articles: 'TMK md. 120, 121, 122, 123; İİK md. 24',
+  articles: 'TMK 120, 121, 122, 123; İİK 24',
   conflicts: ['propertyRegime', 'contributionClaim', 'familyHome', 'spousalMaintenance', 'divorceDamages'],
   placeholders: {
     engagementEndDate: { kind: 'date', label: 'Nişanın sona erme tarihi' },
@@ -41,7 +41,7 @@ export const brokenEngagement: SubTopic = {
       key: 'ending',
       title: 'Nişanın sona ermesi',
       text: 'Taraflar, nişanın {{engagementEndDate}} tarihinde sona erdiğini kabul eder.',
-      note: 'Nişanın sona ermesinden doğan dava hakları bir yılda zamanaşımına uğrar (TMK md. 123).',
+      note: 'Nişanın sona ermesinden doğan dava hakları bir yılda zamanaşımına uğrar (TMK 123).',
     },
     {
       key: 'gifts',

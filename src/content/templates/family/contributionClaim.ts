@@ -8,7 +8,7 @@ export const contributionClaim: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['değer artış payı ve katkı alacağı'],
-  articles: 'TMK md. 227, 239',
+  articles: 'TMK 227, 239',
   conflicts: ['brokenEngagement'],
   placeholders: {
     contributedAsset: {
@@ -40,7 +40,7 @@ export const contributionClaim: SubTopic = {
       text:
         'Taraflar, katkıda bulunulan malın bugünkü sürüm değerini {{assetValue}}, katkının oranını ise ' +
         '{{contributionRatio}} olarak kabul eder.',
-      note: 'Mal değer kaybetmişse katkının başlangıçtaki değeri esas alınır (TMK md. 227/1).',
+      note: 'Mal değer kaybetmişse katkının başlangıçtaki değeri esas alınır (TMK 227/1).',
     },
     {
       key: 'payment',

@@ -8,7 +8,7 @@ export const divorceDamages: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['boşanma nedeniyle maddi tazminat', 'boşanma nedeniyle manevi tazminat'],
-  articles: 'TMK md. 174, 176, 178',
+  articles: 'TMK 174, 176, 178',
   conflicts: ['brokenEngagement'],
   placeholders: {
     damagesStatus: {
@@ -38,7 +38,7 @@ export const divorceDamages: SubTopic = {
         'doğan bu talepleri anlaşarak sonuçlandırmıştır.',
       note:
         'Henüz dava edilmemiş tazminat talepleri, boşanmanın kesinleşmesinden bir yıl sonra zamanaşımına ' +
-        'uğrar (TMK md. 178).',
+        'uğrar (TMK 178).',
     },
     {
       key: 'payment',
@@ -50,9 +50,7 @@ export const divorceDamages: SubTopic = {
         'manevi tazminat {{moralDamages}} olarak belirlenmiştir. {{divorceDamagesPayer.titled}}, bunların ' +
         'toplamı olan {{divorceDamagesTotal}} tutarını alacaklıya {{divorceDamagesTerms}} ödemeyi kabul ve ' +
         'taahhüt eder.',
-      note:
-        'Manevi tazminatın irat biçiminde ödenmesine karar verilemez (TMK md. 176/2); sabit bir tutar ' +
-        'yazın.',
+      note: 'Manevi tazminatın irat biçiminde ödenmesine karar verilemez (TMK 176/2); sabit bir tutar yazın.',
     },
     {
       key: 'judgmentStands',

@@ -8,7 +8,7 @@ export const familyHome: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['konutun kullanımı, boşaltılması veya devri'],
-  articles: 'TMK md. 194, 226, 240, 823; 6325 md. 17/B; TBK md. 196; İİK md. 26',
+  articles: 'TMK 194, 226, 240, 823; 6325 md. 17/B; TBK 196; İİK 26',
   conflicts: ['brokenEngagement'],
   placeholders: {
     home: { kind: 'parcel', label: 'Aile konutunun tapu kaydı' },
@@ -64,7 +64,7 @@ export const familyHome: SubTopic = {
         'giderlerini ve varsa konut kredisi taksitlerini vadesinde ödemeyi kabul ve taahhüt eder.',
       note:
         'Kredi taksitlerinin üstlenilmesi, banka kabul etmedikçe kredi borçlusunu borçtan kurtarmaz (TBK ' +
-        'md. 196).',
+        '196).',
     },
     {
       key: 'transfer',
@@ -78,7 +78,7 @@ export const familyHome: SubTopic = {
         'geç {{registrationDate}} tarihine kadar tescil için tapu müdürlüğüne başvurmayı üstlenir.',
       note:
         'Devir, konut üzerindeki ipoteği kaldırmaz. Krediyi devralan üstlense de banka kabul etmedikçe ' +
-        'kredi borçlusu borçtan kurtulmaz (TBK md. 196).',
+        'kredi borçlusu borçtan kurtulmaz (TBK 196).',
     },
     {
       key: 'residenceRight',
@@ -91,7 +91,7 @@ export const familyHome: SubTopic = {
         'kurulmasını kabul eder ve bu hakkın tesciline rıza gösterir. Oturma hakkı başkasına devredilemez, ' +
         'sahibinin ölümüyle sona erer ve mirasçılara geçmez. {{homeRecipient|Hak sahibi|Hak sahipleri}}, ' +
         'en geç {{registrationDate}} tarihine kadar tescil için tapu müdürlüğüne başvurmayı üstlenir.',
-      note: 'Boşaltma tarihi boş bırakılırsa oturma hakkı ömür boyu sürer (TMK md. 797, 823).',
+      note: 'Boşaltma tarihi boş bırakılırsa oturma hakkı ömür boyu sürer (TMK 797, 823).',
     },
     {
       key: 'handover',

@@ -1,6 +1,6 @@
 import type { Column } from '../template';
 
-/** Things that pass between the parties, each with the value collected if it is not found (İİK md. 24). */
+/** Things that pass between the parties, each with the value collected if it is not found (İİK 24). */
 export function handoverColumns(thingLabel: string): Column[] {
   return [
     { key: 'asset', label: thingLabel, kind: 'text' },

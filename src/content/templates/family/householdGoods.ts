@@ -9,7 +9,7 @@ export const householdGoods: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['ev eşyası, çeyiz ve kişisel eşyanın iadesi'],
-  articles: 'TMK md. 220, 226; İİK md. 24',
+  articles: 'TMK 220, 226; İİK 24',
   conflicts: [],
   placeholders: {
     householdItems: {

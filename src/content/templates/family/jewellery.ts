@@ -19,7 +19,7 @@ export const jewellery: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['ziynet eşyasının aynen iadesi veya bedeli'],
-  articles: 'TMK md. 220, 226, 683; İİK md. 24',
+  articles: 'TMK 220, 226, 683; İİK 24',
   conflicts: [],
   placeholders: {
     jewelleryItems: {
@@ -64,9 +64,7 @@ export const jewellery: SubTopic = {
         '{{jewelleryPlace}} adresinde, {{jewelleryOwner}} adlı {{jewelleryOwner|sahibine|sahiplerine}} ' +
         'tutanak karşılığında aynen teslim etmeyi kabul ve taahhüt eder. İcra sırasında kendisi veya misli ' +
         'bulunamayan ziynetin dökümde yazılı değeri, eksik adet oranında tahsil edilir.',
-      note:
-        'Bulunamayan ziynet için belgede yazılı değer alınır; altının sonraki fiyatı gözetilmez (İİK md. ' +
-        '24).',
+      note: 'Bulunamayan ziynet için belgede yazılı değer alınır; altının sonraki fiyatı gözetilmez (İİK 24).',
     },
     {
       key: 'payment',

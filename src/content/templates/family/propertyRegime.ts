@@ -10,7 +10,7 @@ export const propertyRegime: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['mal rejiminin tasfiyesi', 'katılma alacağı'],
-  articles: 'TMK md. 179, 202, 225, 231, 235, 236, 239; 6325 md. 17/B',
+  articles: 'TMK 179, 202, 225, 231, 235, 236, 239; 6325 md. 17/B',
   conflicts: ['brokenEngagement'],
   placeholders: {
     regimeName: {
@@ -26,7 +26,7 @@ export const propertyRegime: SubTopic = {
     regimeEndDate: {
       kind: 'date',
       label: 'Mal rejiminin sona erme tarihi',
-      hint: 'Boşanma ve iptalde kesinleşme tarihi değil, dava tarihidir (TMK md. 225).',
+      hint: 'Boşanma ve iptalde kesinleşme tarihi değil, dava tarihidir (TMK 225).',
     },
     maritalAssets: {
       kind: 'items',
@@ -72,7 +72,7 @@ export const propertyRegime: SubTopic = {
         '{{maritalAssets}}',
       note:
         'Bu tablo mülkiyeti geçirmez. Bir taşınmaz veya araç el değiştirecekse devir maddesini de ekleyin. ' +
-        'Borcun üstlenilmesi, kabul etmedikçe alacaklıyı bağlamaz (TBK md. 196).',
+        'Borcun üstlenilmesi, kabul etmedikçe alacaklıyı bağlamaz (TBK 196).',
     },
     {
       key: 'payment',

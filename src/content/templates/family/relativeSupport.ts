@@ -9,7 +9,7 @@ export const relativeSupport: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['yardım nafakası'],
-  articles: 'TMK md. 328, 330, 331, 364, 365',
+  articles: 'TMK 328, 330, 331, 364, 365',
   conflicts: [],
   placeholders: {
     supportRecipient: {

@@ -9,7 +9,7 @@ export const spousalMaintenance: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['yoksulluk nafakası'],
-  articles: 'TMK md. 175, 176, 178; TBK md. 144',
+  articles: 'TMK 175, 176, 178; TBK 144',
   conflicts: ['brokenEngagement'],
   placeholders: {
     maintenanceOrder: {
@@ -85,8 +85,8 @@ export const spousalMaintenance: SubTopic = {
         'taraflardan birinin ölümü hâlinde kendiliğinden kalkar. Kanunda sayılan diğer nedenlerle ' +
         'nafakanın kaldırılmasını, artırılmasını veya azaltılmasını mahkemeden isteme hakkı saklıdır.',
       note:
-        'Süreyi açıkça kararlaştırın. TMK md. 175’teki “süresiz olarak” ibaresi, 30.06.2027 tarihinden ' +
-        'geçerli olmak üzere iptal edildi (AYM E. 2025/156, K. 2026/131).',
+        'Süreyi açıkça kararlaştırın. TMK 175’teki “süresiz olarak” ibaresi, 30.06.2027 tarihinden geçerli ' +
+        'olmak üzere iptal edildi (AYM E. 2025/156, K. 2026/131).',
     },
     {
       key: 'capital',

@@ -6,7 +6,7 @@ export const annualLeave: SubTopic = {
   name: 'Yıllık izin ücreti',
   base: employment,
   claims: ['yıllık izin ücreti'],
-  articles: 'İş K. md. 53, 59',
+  articles: '4857 md. 53, 59',
   conflicts: ['reinstatement'],
   placeholders: {
     unusedLeaveDays: { kind: 'count', label: 'Kullanılmayan izin günü sayısı' },
@@ -20,7 +20,7 @@ export const annualLeave: SubTopic = {
         'İş sözleşmesinin son günü olan {{employmentEndDate}} itibarıyla hak kazanılıp kullanılmayan ' +
         'yıllık ücretli izin toplam {{unusedLeaveDays}} gündür.',
       note:
-        'Yıllık izin hakkından vazgeçilemez; izin ancak sözleşme sona erince ücrete dönüşür (İş K. md. 53, ' +
+        'Yıllık izin hakkından vazgeçilemez; izin ancak sözleşme sona erince ücrete dönüşür (4857 md. 53, ' +
         '59). Çalışma sürerken izin yerine para kararlaştırmayın.',
     },
     {

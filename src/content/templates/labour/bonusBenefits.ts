@@ -21,7 +21,7 @@ export const bonusBenefits: SubTopic = {
   shortName: 'Prim ve sosyal haklar',
   base: employment,
   claims: ['prim ve ikramiye', 'sosyal haklar'],
-  articles: 'İş K. md. 32; TBK md. 401; 5510 md. 80',
+  articles: '4857 md. 32; TBK 401; 5510 md. 80',
   conflicts: [],
   placeholders: {
     benefitItems: {

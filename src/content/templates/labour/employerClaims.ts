@@ -6,7 +6,7 @@ export const employerClaims: SubTopic = {
   name: 'İşveren alacakları',
   base: employment,
   claims: ['işverenin iş ilişkisinden doğan alacakları'],
-  articles: 'İş K. md. 17; TBK md. 144, 400, 407, 420, 439; İİK md. 24',
+  articles: '4857 md. 17; TBK 144, 400, 407, 420, 439; İİK 24',
   conflicts: [],
   placeholders: {
     employerItems: {
@@ -67,7 +67,7 @@ export const employerClaims: SubTopic = {
         'belgede ödeneceği yazılı tutarlar takastan sonra kalandır; bunlardan yeniden indirim yapılamaz.',
       note:
         'Ücret, kural olarak ancak işçinin takas hakkı doğduktan sonra verdiği rızayla takas edilebilir ' +
-        '(TBK md. 144, 407). Takas edilen tutarı, işverene ödenecek bakiyeden ve ücret kalemlerinden düşün.',
+        '(TBK 144, 407). Takas edilen tutarı, işverene ödenecek bakiyeden ve ücret kalemlerinden düşün.',
     },
     {
       key: 'property',

@@ -8,7 +8,7 @@ export const mutualTermination: SubTopic = {
   voluntaryOnly: true,
   base: employment,
   claims: ['iş sözleşmesinin anlaşmayla sona erdirilmesi'],
-  articles: 'TBK md. 26, 420; GVK md. 25; 4447 md. 51',
+  articles: 'TBK 26, 420; GVK 25; 4447 md. 51',
   conflicts: ['reinstatement', 'noReinstatement'],
   placeholders: {
     existingDispute: {

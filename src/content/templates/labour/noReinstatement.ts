@@ -7,7 +7,7 @@ export const noReinstatement: SubTopic = {
   shortName: 'İşe başlatmadan anlaşma',
   base: employment,
   claims: ['işe iade', 'boşta geçen süre ücreti', 'işe başlatmama tazminatı'],
-  articles: 'İş K. md. 20, 21; 7036 md. 3/13; GVK md. 25',
+  articles: '4857 md. 20, 21; 7036 md. 3/13; GVK 25',
   conflicts: ['reinstatement', 'mutualTermination'],
   placeholders: {},
   clauses: [
@@ -34,8 +34,8 @@ export const noReinstatement: SubTopic = {
         '{{noReinstatementPayee.titled}} tarafına {{noReinstatementTerms}} ödemeyi kabul ve taahhüt eder.',
       note:
         'İki tutarı ayrı yazın; ödenmeyecek olana sıfır girin. Arabuluculuk ücreti ikisinin toplamından ' +
-        'hesaplanır (7036 md. 3/13), gelir vergisi istisnası ise yalnız tazminat için sayılmıştır (GVK md. ' +
-        '25). İş K. md. 21/7’deki üç zorunlu unsur, sözü gereği, yalnız işçinin işe başlatıldığı anlaşmada ' +
+        'hesaplanır (7036 md. 3/13), gelir vergisi istisnası ise yalnız tazminat için sayılmıştır (GVK ' +
+        '25). 4857 md. 21/7’deki üç zorunlu unsur, sözü gereği, yalnız işçinin işe başlatıldığı anlaşmada ' +
         'aranır.',
     },
     {

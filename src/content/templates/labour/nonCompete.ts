@@ -6,7 +6,7 @@ export const nonCompete: SubTopic = {
   name: 'Rekabet yasağı',
   base: employment,
   claims: ['rekabet yasağından doğan talepler'],
-  articles: 'TBK md. 444, 445, 446, 447',
+  articles: 'TBK 444, 445, 446, 447',
   conflicts: [],
   placeholders: {
     restraintOutcome: {
@@ -52,7 +52,7 @@ export const nonCompete: SubTopic = {
         'çalışmamayı ve ona ortak olmamayı kabul ve taahhüt eder. Yasağın bunu aşan kısmı kalkmıştır.',
       note:
         'Sözleşmeyi işveren haklı bir sebep olmadan ya da işçi işverene yüklenebilen bir nedenle ' +
-        'feshetmişse yasak zaten sona ermiştir (TBK md. 447/2).',
+        'feshetmişse yasak zaten sona ermiştir (TBK 447/2).',
     },
     {
       key: 'payment',
@@ -64,8 +64,8 @@ export const nonCompete: SubTopic = {
         '{{restraintAmount}} tutarını, {{nonCompetePayee.titled}} tarafına {{nonCompeteTerms}} ödemeyi ' +
         'kabul ve taahhüt eder.',
       note:
-        'Geçmiş bir ihlalin karşılığını işçi, yasağa uymanın karşılığını işveren öder (TBK md. 445/2, ' +
-        '446); borçluyu buna göre seçin.',
+        'Geçmiş bir ihlalin karşılığını işçi, yasağa uymanın karşılığını işveren öder (TBK 445/2, 446); ' +
+        'borçluyu buna göre seçin.',
     },
   ],
 };

@@ -15,7 +15,7 @@ export const overtimeHolidays: SubTopic = {
   shortName: 'Fazla çalışma ve tatil',
   base: employment,
   claims: STATUTORY_CLAIMS,
-  articles: 'İş K. md. 41, 46, 47',
+  articles: '4857 md. 41, 46, 47',
   conflicts: [],
   placeholders: {
     overtimeItems: {

@@ -6,7 +6,7 @@ export const reinstatement: SubTopic = {
   name: 'İşe iade (işe başlatma)',
   base: employment,
   claims: ['işe iade', 'boşta geçen süre ücreti', 'işe başlatmama tazminatı'],
-  articles: 'İş K. md. 18, 20, 21; 7036 md. 3/13',
+  articles: '4857 md. 18, 20, 21; 7036 md. 3/13',
   conflicts: ['severanceNotice', 'noReinstatement', 'annualLeave', 'mutualTermination'],
   placeholders: {
     restartDate: { kind: 'date', label: 'İşe başlatma tarihi' },

@@ -7,7 +7,7 @@ export const severanceNotice: SubTopic = {
   name: 'Kıdem ve ihbar tazminatı',
   base: employment,
   claims: ['kıdem tazminatı', 'ihbar tazminatı'],
-  articles: '1475 md. 14; İş K. md. 17, 27, 28; GVK md. 25',
+  articles: '1475 md. 14; 4857 md. 17, 27, 28; GVK 25',
   conflicts: ['reinstatement'],
   placeholders: {
     serviceLength: { kind: 'text', label: 'Kıdem süresi', hint: 'Örnek: 6 yıl 8 ay 12 gün' },
@@ -41,7 +41,7 @@ export const severanceNotice: SubTopic = {
       note:
         'Kıdem tazminatı tavanı dönem dönem değiştiği için belgeye yazılmaz; sözleşmenin sona erdiği ' +
         'tarihteki tavanı kontrol edin. Tavanı aşan kısım gelir vergisi istisnasına girmez (1475 md. 14; ' +
-        'GVK md. 25).',
+        'GVK 25).',
     },
     {
       key: 'payment',

@@ -10,7 +10,7 @@ export const specialCompensation: SubTopic = {
   shortName: 'Diğer tazminatlar',
   base: employment,
   claims: MAIN_CLAIMS,
-  articles: 'İş K. md. 5, 17; 6356 md. 25; TBK md. 58, 179, 417, 438, 440',
+  articles: '4857 md. 5, 17; 6356 md. 25; TBK 58, 179, 417, 438, 440',
   conflicts: [],
   placeholders: {
     compensationItems: {

@@ -7,7 +7,7 @@ export const unpaidWages: SubTopic = {
   name: 'Ücret alacağı',
   base: employment,
   claims: ['ücret alacağı'],
-  articles: 'İş K. md. 32, 34, 37, 40; TBK md. 401, 407; 5510 md. 80',
+  articles: '4857 md. 32, 34, 37, 40; TBK 401, 407; 5510 md. 80',
   conflicts: [],
   placeholders: {
     wageItems: {
@@ -27,7 +27,7 @@ export const unpaidWages: SubTopic = {
         'şöyledir:\n' +
         '{{wageItems}}',
       note:
-        'Asgari geçim indirimi 22.12.2021 tarihli kanunla kaldırıldı (GVK md. 32); yalnız 2022’den önceki ' +
+        'Asgari geçim indirimi 22.12.2021 tarihli kanunla kaldırıldı (GVK 32); yalnız 2022’den önceki ' +
         'dönemler için yazılabilir.',
     },
     {
@@ -39,8 +39,8 @@ export const unpaidWages: SubTopic = {
         '{{unpaidWagesPayee.titled}} tarafına {{unpaidWagesTerms}} ödemeyi kabul ve taahhüt eder. Ücret ' +
         'banka yoluyla ödenir; yerine senet veya kupon verilemez.',
       note:
-        'Ücret bono ile ödenemez (İş K. md. 32). Gününde ödenmeyen ücrete mevduata uygulanan en yüksek ' +
-        'faiz işler (İş K. md. 34).',
+        'Ücret bono ile ödenemez (4857 md. 32). Gününde ödenmeyen ücrete mevduata uygulanan en yüksek faiz ' +
+        'işler (4857 md. 34).',
     },
     {
       key: 'payslips',

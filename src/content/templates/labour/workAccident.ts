@@ -18,7 +18,7 @@ export const workAccident: SubTopic = {
   voluntaryOnly: true,
   base: employment,
   claims: ['iş kazası veya meslek hastalığından doğan maddi ve manevi tazminat'],
-  articles: '7036 md. 3/3; TBK md. 53, 54, 55, 56, 417, 420; 5510 md. 21',
+  articles: '7036 md. 3/3; TBK 53, 54, 55, 56, 417, 420; 5510 md. 21',
   conflicts: [],
   placeholders: {
     accidentDescription: {
@@ -106,7 +106,7 @@ export const workAccident: SubTopic = {
         'artıştan doğacak zararı da karşılar.',
       note:
         'Henüz doğmamış bir zarardan vazgeçme geçersiz sayılabilir: gerçek tutarı karşılamayan ödeme ' +
-        'yalnız makbuz hükmünde kalabilir (TBK md. 420/3, 420/4).',
+        'yalnız makbuz hükmünde kalabilir (TBK 420/3, 420/4).',
     },
   ],
 };

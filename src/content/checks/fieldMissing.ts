@@ -1,0 +1,1 @@
+export const fieldMissing = (label: string) => `“${label}” alanı boş veya belgeden çıkarılmış.`;

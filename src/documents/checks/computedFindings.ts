@@ -1,0 +1,66 @@
+import type { Agreement } from '../agreement/renderAgreement';
+import { agreementReader } from './agreementReader';
+import { checkLongestTerms } from './checkLongestTerms';
+import { checkConsumerAcceleration, checkConsumerSecurity } from './consumerChecks';
+import { checkDebts, checkEviction, checkIbans, checkParcels } from './dutyChecks';
+import { checkAnnotation, checkConflicts, checkSuitWaiver, checkSurety } from './enforcementChecks';
+import { checkDivorceTerms, checkDomesticViolence, checkLiquidation } from './familyChecks';
+import type { Finding } from './finding';
+import {
+  checkEmployeePenalty,
+  checkEmployeeRelease,
+  checkReinstatementCompensation,
+  checkReinstatementTerms,
+} from './labourChecks';
+import { checkFarmingPenalty, checkFarmland, checkOwners } from './landChecks';
+import {
+  checkFamilyHomeLease,
+  checkRentIncrease,
+  checkTenantSanctions,
+  checkTenantSecurity,
+} from './rentChecks';
+import { checkInstalmentDates, checkSums, checkTotalOfDebts } from './sumChecks';
+
+const CHECKS = [
+  // What can undo the whole agreement.
+  checkDomesticViolence,
+  checkReinstatementTerms,
+  checkOwners,
+  checkDivorceTerms,
+  checkLiquidation,
+  checkConflicts,
+  // What leaves a duty too uncertain to execute.
+  checkDebts,
+  checkIbans,
+  checkParcels,
+  checkEviction,
+  checkTotalOfDebts,
+  checkSums,
+  checkInstalmentDates,
+  // What can undo one clause.
+  checkFamilyHomeLease,
+  checkRentIncrease,
+  checkTenantSanctions,
+  checkTenantSecurity,
+  checkReinstatementCompensation,
+  checkEmployeeRelease,
+  checkEmployeePenalty,
+  checkConsumerAcceleration,
+  checkConsumerSecurity,
+  checkFarmland,
+  checkFarmingPenalty,
+  checkLongestTerms,
+  checkSuitWaiver,
+  // What remains to be done at and after signing.
+  checkSurety,
+  checkAnnotation,
+];
+
+/** The gravest first. Rows of one table often share a fault, which is given once. */
+export function computedFindings(agreement: Agreement): Finding[] {
+  const read = agreementReader(agreement);
+  const findings = CHECKS.flatMap((check) => check(read));
+  return [
+    ...new Map(findings.map((finding) => [`${finding.clauseId} ${finding.message}`, finding])).values(),
+  ];
+}
