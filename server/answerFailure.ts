@@ -1,12 +1,12 @@
 import type { ErrorRequestHandler } from 'express';
-import { Refusal } from '../src/sync/protocol';
+import { ServerRefusal } from '../src/sync/protocol';
 import { MAX_BODY_BYTES } from './limits';
 
 /** Express's body parser gives its errors a status. Their messages can quote the body, so they are not passed on. */
-function refusalOf(error: Error & { status?: number }): Refusal | null {
-  if (error instanceof Refusal) return error;
-  if (error.status === 413) return new Refusal(413, `A request holds at most ${MAX_BODY_BYTES} bytes.`);
-  if (error.status && error.status < 500) return new Refusal(400, 'The body is not a JSON object.');
+function refusalOf(error: Error & { status?: number }): ServerRefusal | null {
+  if (error instanceof ServerRefusal) return error;
+  if (error.status === 413) return new ServerRefusal(413, `A request holds at most ${MAX_BODY_BYTES} bytes.`);
+  if (error.status && error.status < 500) return new ServerRefusal(400, 'The body is not a JSON object.');
   return null;
 }
 

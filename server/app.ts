@@ -1,6 +1,6 @@
 import express, { type Express, type Response } from 'express';
 import { rateLimit } from 'express-rate-limit';
-import { CHECKPOINT_HEADER, Refusal, type Page, type Receipt } from '../src/sync/protocol';
+import { CHECKPOINT_HEADER, ServerRefusal, type Page, type Receipt } from '../src/sync/protocol';
 import { answerFailure } from './answerFailure';
 import { DEFAULT_REQUESTS_PER_MINUTE, MAX_BODY_BYTES } from './limits';
 import type { RecordStorage } from './recordStorage';
@@ -43,11 +43,11 @@ export function createApp(storage: RecordStorage, requestsPerMinute = DEFAULT_RE
     })
     .all((_request, response) => {
       response.set('Allow', 'GET, PUT, DELETE');
-      throw new Refusal(405, 'Use GET, PUT or DELETE.');
+      throw new ServerRefusal(405, 'Use GET, PUT or DELETE.');
     });
 
   app.use(() => {
-    throw new Refusal(404, 'The routes are /sync and /health.');
+    throw new ServerRefusal(404, 'The routes are /sync and /health.');
   });
   app.use(answerFailure);
   return app;

@@ -1,4 +1,10 @@
-import { Refusal, type Checkpoint, type Page, type Receipt, type SyncRecord } from '../src/sync/protocol';
+import {
+  ServerRefusal,
+  type Checkpoint,
+  type Page,
+  type Receipt,
+  type SyncRecord,
+} from '../src/sync/protocol';
 
 export interface Caller {
   tokenHash: string;
@@ -16,13 +22,13 @@ export interface RecordStorage {
   check(): Promise<void>;
 }
 
-export function unknownCheckpoint(): Refusal {
-  return new Refusal(
+export function unknownCheckpoint(): ServerRefusal {
+  return new ServerRefusal(
     409,
     'This store does not know that checkpoint. Read it from the start, and send what it lacks.',
   );
 }
 
-export function storeFull(limitBytes: number): Refusal {
-  return new Refusal(413, `A store holds at most ${limitBytes} bytes.`);
+export function storeFull(limitBytes: number): ServerRefusal {
+  return new ServerRefusal(413, `A store holds at most ${limitBytes} bytes.`);
 }

@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
-import { CHECKPOINT_HEADER, FIRST_CURSOR, Refusal, type SyncRecord } from '../src/sync/protocol';
+import { CHECKPOINT_HEADER, FIRST_CURSOR, ServerRefusal, type SyncRecord } from '../src/sync/protocol';
 import { MAX_NAME_LENGTH, MAX_PAYLOAD_BYTES, MAX_RECORDS_PER_UPLOAD } from './limits';
 import type { Caller } from './recordStorage';
 
@@ -29,12 +29,12 @@ function parse<T>(schema: z.ZodType<T>, input: unknown): T {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new Refusal(400, `${issue?.path.join('.') || 'body'}: ${issue?.message}`);
+  throw new ServerRefusal(400, `${issue?.path.join('.') || 'body'}: ${issue?.message}`);
 }
 
 export function callerOf(request: Request): Caller {
   const token = /^Bearer +([0-9a-f]{64})$/i.exec(request.get('Authorization') ?? '')?.[1];
-  if (!token) throw new Refusal(401, 'Send "Authorization: Bearer <64 hex digits>".');
+  if (!token) throw new ServerRefusal(401, 'Send "Authorization: Bearer <64 hex digits>".');
   return {
     tokenHash: createHash('sha256').update(token, 'hex').digest('hex'),
     checkpoint: request.get(CHECKPOINT_HEADER) ?? null,
@@ -49,12 +49,12 @@ export function recordsOf(request: Request): SyncRecord[] {
   // Counted first, since checking millions of tiny records one by one would hold up every other caller.
   const unchecked: unknown = request.body?.records;
   if (Array.isArray(unchecked) && unchecked.length > MAX_RECORDS_PER_UPLOAD) {
-    throw new Refusal(413, `An upload holds at most ${MAX_RECORDS_PER_UPLOAD} records.`);
+    throw new ServerRefusal(413, `An upload holds at most ${MAX_RECORDS_PER_UPLOAD} records.`);
   }
 
   const { records } = parse(uploadSchema, request.body);
   if (records.some(({ payload }) => Buffer.byteLength(payload, 'base64') > MAX_PAYLOAD_BYTES)) {
-    throw new Refusal(413, `A payload holds at most ${MAX_PAYLOAD_BYTES} bytes.`);
+    throw new ServerRefusal(413, `A payload holds at most ${MAX_PAYLOAD_BYTES} bytes.`);
   }
   return records;
 }

@@ -1,3 +1,4 @@
+import { createQueue } from '../domain/queue';
 import type { Clock } from '../services/clock';
 import { migrate } from './migrate';
 import { inTransaction, type Reader, type SqlConnection } from './sql';
@@ -16,14 +17,8 @@ export async function openDatabase(connection: SqlConnection, clock: Clock): Pro
   await migrate(connection);
 
   const listeners = new Set<(changes: Change[]) => void>();
-  let queue: Promise<unknown> = Promise.resolve();
-
-  /** There is one connection, so a query made during a transaction would join it and be rolled back with it. */
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  // There is one connection, so a query made during a transaction would join it and be rolled back with it.
+  const inTurn = createQueue();
 
   return {
     all: (sql, params) => inTurn(() => connection.all(sql, params)),

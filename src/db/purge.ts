@@ -3,14 +3,19 @@ import { files } from './files';
 import { FILE_TABLES } from './fileTables';
 import type { Transaction } from './transaction';
 
-export async function purgeFile(transaction: Transaction, fileId: string): Promise<void> {
+export async function purgeRowsOfFile(transaction: Transaction, fileId: string): Promise<void> {
   for (const table of FILE_TABLES) {
-    const children = await transaction.all<{ id: string }>(`SELECT id FROM ${table.name} WHERE fileId = ?`, [
+    const rows = await transaction.all<{ id: string }>(`SELECT id FROM ${table.name} WHERE fileId = ?`, [
       fileId,
     ]);
-    for (const { id } of children) await transaction.remove(table, id);
+    const ids = rows.map(({ id }) => id);
+    if (ids.length > 0) await transaction.purge(table, ids);
   }
-  await transaction.remove(files, fileId);
+}
+
+export async function purgeFile(transaction: Transaction, fileId: string): Promise<void> {
+  await purgeRowsOfFile(transaction, fileId);
+  await transaction.purge(files, [fileId]);
 }
 
 export async function purgeTrashedUpTo(transaction: Transaction, cutOff: Instant): Promise<void> {

@@ -8,6 +8,8 @@ import type { Reader, SqlValue } from './sql';
 export interface Table<T extends Row> {
   name: string;
   indexColumns(row: T): Record<string, SqlValue>;
+  /** It also has a `bytes` column. */
+  hasBytes?: boolean;
 }
 
 /** The rows that match `clause`, the SQL after the table's name. */

@@ -1,7 +1,10 @@
 import type { Instant, Row, Unstamped } from '../domain/row';
 import type { Clock } from '../services/clock';
+import { PURGED_STAMP, readPast, recordChanges, type Revision } from './ledger';
 import type { SqlConnection, SqlValue } from './sql';
+import { stampAfter } from './stamp';
 import { findRow, type Table } from './table';
+import { upsert } from './upsert';
 
 /** The row was deleted, here or on another phone, while it was being edited. */
 export class RowGoneError extends Error {}
@@ -13,10 +16,28 @@ export interface Change {
 
 /** The one way in which the mediator's rows are written. `run` is for tables that belong to this phone alone. */
 export interface Transaction extends Pick<SqlConnection, 'all' | 'run'> {
-  /** Adds or replaces a row. `bytes` is for a table that has such a column. */
+  /** Adds or replaces a row, unless it is just as it was. `bytes` is for a table that has such a column. */
   save<T extends Row>(table: Table<T>, row: Unstamped<T>, bytes?: Uint8Array): Promise<T>;
   update<T extends Row>(table: Table<T>, id: string, fields: Partial<T>): Promise<T>;
   remove<T extends Row>(table: Table<T>, id: string): Promise<void>;
+  /** Removes the rows of a file that is being purged. */
+  purge(table: Table<Row>, ids: string[]): Promise<void>;
+  /** Stores rows as another phone stamped them. The caller writes their lines in the ledger. */
+  adopt(table: Table<Row>, revisions: Revision[]): Promise<void>;
+}
+
+function columnsOf<T extends Row>(
+  table: Table<T>,
+  row: T,
+  bytes?: Uint8Array | null,
+): Record<string, SqlValue> {
+  return {
+    id: row.id,
+    updatedAt: row.updatedAt,
+    data: JSON.stringify(row),
+    ...table.indexColumns(row),
+    ...(bytes && { bytes }),
+  };
 }
 
 export function createTransaction(
@@ -25,36 +46,35 @@ export function createTransaction(
   onChange: (change: Change) => void,
 ): Transaction {
   /** Later than the row's last stamp even on a wrong clock, so that an edit always beats what it edited. */
-  async function stamp(table: string, id: string, deleted: boolean): Promise<Instant> {
-    const [last] = await connection.all<{ updatedAt: Instant }>(
-      'SELECT updatedAt FROM ledger WHERE tableName = ? AND id = ?',
-      [table, id],
+  const nextStamp = (last: Instant | null) => stampAfter(last, clock.now().toISOString());
+
+  async function deleteRows({ name }: Table<Row>, ids: string[]) {
+    if (ids.length === 0) return;
+    await connection.run(`DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`, [
+      JSON.stringify(ids),
+    ]);
+    ids.forEach((id) => onChange({ table: name, id }));
+  }
+
+  async function writeRows(table: Table<Row>, rows: { row: Row; bytes?: Uint8Array | null }[]) {
+    await upsert(
+      connection,
+      table.name,
+      rows.map(({ row, bytes }) => columnsOf(table, row, bytes)),
     );
-    const earliest = last ? Date.parse(last.updatedAt) + 1 : 0;
-    const updatedAt = new Date(Math.max(clock.now().getTime(), earliest)).toISOString();
-    await connection.run(
-      'INSERT OR REPLACE INTO ledger (tableName, id, updatedAt, deleted) VALUES (?, ?, ?, ?)',
-      [table, id, updatedAt, Number(deleted)],
-    );
-    onChange({ table, id });
-    return updatedAt;
+    rows.forEach(({ row }) => onChange({ table: table.name, id: row.id }));
   }
 
   async function save<T extends Row>(table: Table<T>, fields: Unstamped<T>, bytes?: Uint8Array): Promise<T> {
-    const row = { ...fields, updatedAt: await stamp(table.name, fields.id, false) } as T;
-    const columns: Record<string, SqlValue> = {
-      id: row.id,
-      updatedAt: row.updatedAt,
-      data: JSON.stringify(row),
-      ...table.indexColumns(row),
-      ...(bytes && { bytes }),
-    };
-    const names = Object.keys(columns);
-    await connection.run(
-      `INSERT INTO ${table.name} (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})
-       ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`,
-      Object.values(columns),
-    );
+    const past = await readPast(connection, table, fields);
+    if (past.fileIsPurged) throw new RowGoneError(`The file of ${fields.id} in ${table.name} is purged`);
+    // With a new stamp, a form that was only looked at would undo a real edit on another phone.
+    const unchanged = { ...fields, updatedAt: past.updatedAt } as T;
+    if (JSON.stringify(unchanged) === past.data && !bytes) return unchanged;
+
+    const row = { ...unchanged, updatedAt: nextStamp(past.updatedAt) };
+    await recordChanges(connection, table, [row.id], { updatedAt: row.updatedAt, deleted: false });
+    await writeRows(table, [{ row, bytes }]);
     return row;
   }
 
@@ -68,8 +88,20 @@ export function createTransaction(
       return save(table, { ...row, ...fields });
     },
     async remove(table, id) {
-      await stamp(table.name, id, true);
-      await connection.run(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
+      const past = await readPast(connection, table, { id });
+      if (past.data === null) return;
+      await recordChanges(connection, table, [id], { updatedAt: nextStamp(past.updatedAt), deleted: true });
+      await deleteRows(table, [id]);
+    },
+    async purge(table, ids) {
+      await recordChanges(connection, table, ids, { updatedAt: PURGED_STAMP, deleted: true });
+      await deleteRows(table, ids);
+    },
+    async adopt(table, revisions) {
+      const kept = revisions.flatMap(({ row, bytes }) => (row ? { row, bytes } : []));
+      const deletedIds = revisions.flatMap(({ row, id }) => (row ? [] : id));
+      await writeRows(table, kept);
+      await deleteRows(table, deletedIds);
     },
   };
 }

@@ -20,6 +20,7 @@ export class IncompleteVersionError extends Error {}
 
 export const versionParts: Table<VersionPart> = {
   name: 'versionParts',
+  hasBytes: true,
   indexColumns: ({ fileId, versionId, position }) => ({ fileId, versionId, position }),
 };
 

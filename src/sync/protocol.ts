@@ -1,14 +1,17 @@
+import { z } from 'zod';
 import type { Instant } from '../domain/row';
 
 // What the phone and the server say to each other. docs/server.md describes it in full.
 
-export interface SyncRecord {
-  table: string;
-  id: string;
-  updatedAt: Instant;
-  /** Base64. */
-  payload: string;
-}
+/** The payload is base64. */
+export const recordSchema = z.object({
+  table: z.string(),
+  id: z.string(),
+  updatedAt: z.string(),
+  payload: z.string(),
+});
+
+export type SyncRecord = z.infer<typeof recordSchema>;
 
 /** The cursor of a store that has received nothing. */
 export const FIRST_CURSOR: Instant = new Date(0).toISOString();
@@ -36,11 +39,17 @@ export interface Receipt {
 }
 
 /** The server's answer to a request that it will not carry out. */
-export class Refusal extends Error {
+export class ServerRefusal extends Error {
   constructor(
     readonly status: number,
     reason: string,
   ) {
     super(reason);
   }
+}
+
+export interface SyncServer {
+  pull(token: string, checkpoint: Checkpoint, since: Instant): Promise<Page>;
+  push(token: string, checkpoint: Checkpoint, records: SyncRecord[]): Promise<Receipt>;
+  erase(token: string): Promise<void>;
 }

@@ -5,8 +5,12 @@ export const FILES = `
     id TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     deleted INTEGER NOT NULL,
+    restores INTEGER NOT NULL DEFAULT 0,
+    unsent INTEGER NOT NULL DEFAULT 1,
+    serverStamp TEXT,
     PRIMARY KEY (tableName, id)
   ) WITHOUT ROWID;
+  CREATE INDEX ledgerUnsent ON ledger (tableName, deleted, id) WHERE unsent;
 
   CREATE TABLE files (
     id TEXT PRIMARY KEY,
@@ -25,6 +29,13 @@ export const FILES = `
     ON files (status, runningDeadline IS NULL, runningDeadline, statusSince DESC, id, kind, type, searchText);
   CREATE INDEX filesByNumber ON files (fileNoKey);
   CREATE INDEX filesByDeadline ON files (runningDeadline) WHERE runningDeadline IS NOT NULL;
+
+  -- A trigger, so that no way out of the trash, such as "Geri al", can forget to count.
+  CREATE TRIGGER countRestores AFTER UPDATE OF status ON files
+  WHEN old.status = 'trashed' AND new.status <> 'trashed'
+  BEGIN
+    UPDATE ledger SET restores = restores + 1 WHERE tableName = 'files' AND id = new.id;
+  END;
 
   CREATE TABLE parties (
     id TEXT PRIMARY KEY,

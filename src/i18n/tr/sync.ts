@@ -8,11 +8,12 @@ export const sync = {
     level: 'Kayıtlarınız eşitlendi',
     running: 'Eşitleniyor',
     failed: 'Eşitleme yapılamadı',
-    receiving: '{{done}} kayıt alındı',
-    sending: '{{done}} / {{total}} kayıt gönderildi',
+    receiving: '{{done, number}} kayıt alındı',
+    sending: '{{done, number}} / {{total, number}} kayıt gönderildi',
   },
   intro: {
     title: 'Telefon kaybolsa da dosyalarınız kalır',
+    subtitle: 'Eşitleme kapalıyken hiçbir kayıt bu telefondan çıkmaz.',
     private: {
       title: 'Yalnızca siz okursunuz',
       text: 'Her kayıt telefondan çıkmadan şifrelenir. Biz dahil kimse açamaz.',
@@ -47,7 +48,7 @@ export const sync = {
   },
   banner: {
     failed: 'Eşitleme yapılamadı. Kayıtlarınız bu telefonda duruyor.',
-    unreadable: 'Eşitlemede {{records}} kayıt açılamadı.',
+    unreadable: 'Eşitlemede {{records, number}} kayıt açılamadı.',
     details: 'Ayrıntılar',
   },
   failure: {
@@ -60,7 +61,7 @@ export const sync = {
       'Kurtarma kodu bu telefonda bulunamadı. Eşitlemeyi kapatın, sonra “Kurtarma kodum var” ile yeniden bağlanın.',
   },
   unreadable:
-    '{{records}} kayıt açılamadı; diğerleri eşitlendi. Uygulamayı güncelleyin. Uyarı sürerse, kayıtları eksiksiz olan telefonda eşitlemeyi sunucudaki kopyayı silerek kapatıp yeniden açın.',
+    '{{records, number}} kayıt açılamadı; diğerleri eşitlendi. Uygulamayı güncelleyin. Uyarı sürerse, kayıtları eksiksiz olan telefonda eşitlemeyi sunucudaki kopyayı silerek kapatıp yeniden açın.',
   twin: {
     flag: 'Aynı numara',
     title: 'Numarası çakışan dosyalar',
@@ -92,12 +93,12 @@ export const sync = {
     confirm: 'Yedeği oluştur',
     writing: 'Yedek hazırlanıyor',
     restoring: 'Yedek geri yükleniyor',
-    stay: 'Bitene kadar uygulamayı açık tutun.',
+    stay: 'Bitene kadar bu ekranda kalın.',
     restore: 'Yedekten geri yükle',
     restoreHint: 'Yedek, bu telefondaki kayıtlarla birleştirilir',
-    enterCode: 'Bu yedek {{when}} itibarıyla alınmış. Açmak için o zamanki kurtarma kodunuzu girin.',
+    enterCode: 'Yedeğin alındığı zaman: {{when}}. Açmak için o sırada kullandığınız kodu girin.',
     confirmRestore: 'Geri yükle',
-    restored: 'Yedekten {{records}} kayıt yüklendi',
+    restored: 'Yedek geri yüklendi',
     nothingNew: 'Yedekte bu telefonda olmayan bir kayıt yok',
     fault: {
       notABackup: 'Bu dosya bir Mutabık yedeği değil. Adı “.mutabik” ile biten dosyayı seçin.',

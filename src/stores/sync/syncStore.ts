@@ -1,10 +1,10 @@
 import { createStore } from 'zustand';
-import { changeSyncState, readSyncState, type SyncState } from '../db/syncState';
-import { countUnreadable } from '../db/unreadableRecords';
-import { createQueue } from '../domain/queue';
-import type { Instant } from '../domain/row';
-import type { SyncProgress } from '../sync/syncOnce';
-import { useAppStore, type AppCore } from './appCore';
+import { changeSyncState, readSyncState, type SyncState } from '../../db/syncState';
+import { countUnreadable } from '../../db/unreadableRecords';
+import { createQueue } from '../../domain/queue';
+import type { Instant } from '../../domain/row';
+import type { SyncProgress } from '../../sync/syncOnce';
+import { useAppStore, type AppCore } from '../appCore';
 
 export interface SyncStatus {
   enabled: boolean;

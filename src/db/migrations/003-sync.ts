@@ -1,0 +1,6 @@
+export const SYNC = `
+  CREATE TABLE syncState (data TEXT NOT NULL);
+  INSERT INTO syncState VALUES ('{}');
+
+  CREATE TABLE unreadableRecords (label TEXT PRIMARY KEY, databaseVersion INTEGER NOT NULL) WITHOUT ROWID;
+`;

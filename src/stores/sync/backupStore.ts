@@ -1,0 +1,92 @@
+import { createStore } from 'zustand';
+import { dayOf } from '../../domain/day';
+import type { Instant } from '../../domain/row';
+import { i18n } from '../../i18n';
+import type { PickedBackup } from '../../services/backupFiles';
+import { deriveKeys } from '../../sync/keys';
+import type { RecoveryCode } from '../../sync/recoveryCode';
+import { BackupError, readBackupHeader, restoreBackup } from '../../sync/restoreBackup';
+import { writeBackup } from '../../sync/writeBackup';
+import type { AppCore } from '../appCore';
+import { Refusal } from '../describeFailure';
+import { showToast } from '../toastStore';
+import { ownRecoveryCode, readRecoveryCode, writeRecoveryCode } from './recoveryCode';
+import { createSyncStore, saveSyncStatus } from './syncStore';
+
+interface BackupWork {
+  step: 'writing' | 'restoring';
+  /** From 0 to 1. */
+  share: number;
+}
+
+export interface ChosenBackup {
+  file: PickedBackup;
+  createdAt: Instant;
+  opensWith(code: RecoveryCode): boolean;
+  /** This phone's code, if that opens the backup. */
+  knownCode: RecoveryCode | null;
+}
+
+export function createBackupStore() {
+  return createStore<{ work: BackupWork | null }>(() => ({ work: null }));
+}
+
+async function withProgress<T>(
+  app: AppCore,
+  step: BackupWork['step'],
+  work: (onProgress: (share: number) => void) => Promise<T>,
+): Promise<T> {
+  const { setState } = app.store(createBackupStore);
+  const onProgress = (share: number) => setState({ work: { step, share } });
+  onProgress(0);
+  try {
+    return await work(onProgress);
+  } finally {
+    setState({ work: null });
+  }
+}
+
+function explain(error: unknown): never {
+  throw error instanceof BackupError ? new Refusal(i18n.t(`sync.backup.fault.${error.fault}`)) : error;
+}
+
+export async function shareBackup(app: AppCore): Promise<void> {
+  const { db, services } = app;
+  const keys = deriveKeys(await ownRecoveryCode(app));
+  const now = services.clock.now();
+  await services.backupFiles.share(`Mutabik-yedek-${dayOf(now)}.mutabik`, (append) =>
+    withProgress(app, 'writing', (onProgress) =>
+      writeBackup({ db, keys, random: services.random, now, onProgress }, append),
+    ),
+  );
+  await saveSyncStatus(app, { backedUpAt: now.toISOString() });
+}
+
+/** Null if the mediator backs out. */
+export async function chooseBackup(app: AppCore): Promise<ChosenBackup | null> {
+  const file = await app.services.backupFiles.pick();
+  if (!file) return null;
+  const { createdAt, fingerprint } = await readBackupHeader(file).catch(explain);
+  const opensWith = (code: RecoveryCode) => deriveKeys(code).fingerprint === fingerprint;
+  const ownCode = await readRecoveryCode(app);
+  return { file, createdAt, opensWith, knownCode: ownCode && opensWith(ownCode) ? ownCode : null };
+}
+
+export async function restoreChosenBackup(
+  app: AppCore,
+  { file, createdAt }: ChosenBackup,
+  code: RecoveryCode,
+): Promise<void> {
+  const { inTurn, enabled, syncedAt, backedUpAt } = app.store(createSyncStore).getState();
+  const changes = await withProgress(app, 'restoring', (onProgress) =>
+    inTurn(() => restoreBackup({ db: app.db, keys: deriveKeys(code), onProgress }, file)),
+  ).catch(explain);
+
+  // A new phone takes over the backup's code, so that the mediator goes on with the one that they have written down.
+  const usesOwnCode = enabled || syncedAt !== null || backedUpAt !== null;
+  if (!usesOwnCode) {
+    await writeRecoveryCode(app, code);
+    await saveSyncStatus(app, { backedUpAt: createdAt });
+  }
+  showToast(app, { message: i18n.t(changes > 0 ? 'sync.backup.restored' : 'sync.backup.nothingNew') });
+}

@@ -1,0 +1,87 @@
+import { files } from '../db/files';
+import {
+  PURGED_STAMP,
+  purgedAmong,
+  readEntries,
+  writeEntries,
+  type LedgerEntry,
+  type Revision,
+} from '../db/ledger';
+import { purgeRowsOfFile } from '../db/purge';
+import { SYNCED_TABLES } from '../db/syncedTables';
+import { rewind } from '../db/syncState';
+import type { Table } from '../db/table';
+import type { Transaction } from '../db/transaction';
+import type { Row } from '../domain/row';
+import type { OpenedRecord } from './inSlices';
+import { isSameRevision, mergeRevisions } from './mergeRevisions';
+
+type Source = 'server' | 'backup';
+
+function unlessPurged(revision: Revision, purgedFileIds: string[]): Revision {
+  const fileId = revision.row?.fileId;
+  const isPurged = fileId && purgedFileIds.includes(fileId);
+  return isPurged ? { ...revision, updatedAt: PURGED_STAMP, row: null, bytes: null } : revision;
+}
+
+async function followFile(transaction: Transaction, before: Revision | undefined, after: Revision) {
+  if (!after.row) await purgeRowsOfFile(transaction, after.id);
+  // This phone purged a file that was restored elsewhere. Its rows are on the server, behind the cursor.
+  else if (before && !before.row) await rewind(transaction);
+}
+
+async function mergeIntoTable(
+  transaction: Transaction,
+  table: Table<Row>,
+  arrivals: OpenedRecord[],
+  source: Source,
+): Promise<number> {
+  const ownEntries = await readEntries(
+    transaction,
+    table,
+    arrivals.map(({ revision }) => revision.id),
+  );
+  const ownById = new Map(ownEntries.map((entry) => [entry.id, entry]));
+  const purgedFileIds = await purgedAmong(
+    transaction,
+    arrivals.flatMap(({ revision }) => revision.row?.fileId ?? []),
+  );
+
+  const changed: Revision[] = [];
+  const entries: LedgerEntry[] = [];
+  for (const { record, revision } of arrivals) {
+    const own = ownById.get(revision.id);
+    const offered = unlessPurged(revision, purgedFileIds);
+    const merged = own ? mergeRevisions(own, offered) : offered;
+    const isChange = !own || !isSameRevision(merged, own);
+
+    if (isChange) changed.push(merged);
+    if (source === 'server') {
+      entries.push({ ...merged, unsent: !isSameRevision(merged, revision), serverStamp: record.updatedAt });
+    } else if (isChange) {
+      entries.push({ ...merged, unsent: true, serverStamp: own?.serverStamp ?? null });
+    }
+  }
+
+  await transaction.adopt(table, changed);
+  await writeEntries(transaction, entries);
+  if (table === files) for (const file of changed) await followFile(transaction, ownById.get(file.id), file);
+  return changed.length;
+}
+
+/**
+ * Returns how many rows changed. A row that comes before its file is stored like any other, and waits there unseen,
+ * since the app reaches every row through its file.
+ */
+export async function mergeArrivals(
+  transaction: Transaction,
+  arrivals: OpenedRecord[],
+  source: Source,
+): Promise<number> {
+  let changes = 0;
+  for (const table of SYNCED_TABLES) {
+    const ofTable = arrivals.filter(({ revision }) => revision.table === table.name);
+    if (ofTable.length > 0) changes += await mergeIntoTable(transaction, table, ofTable, source);
+  }
+  return changes;
+}

@@ -1,0 +1,18 @@
+import type { AppCore } from '../../src/stores/appCore';
+import { deriveKeys } from '../../src/sync/keys';
+import { restoreBackup } from '../../src/sync/restoreBackup';
+import { writeBackup } from '../../src/sync/writeBackup';
+import { CODE } from './codes';
+import { pickedBackup } from './memoryBackupFiles';
+
+export async function backupOf({ db, services: { random, clock } }: AppCore): Promise<Buffer> {
+  const stretches: Uint8Array[] = [];
+  await writeBackup({ db, keys: deriveKeys(CODE), random, now: clock.now() }, (bytes) =>
+    stretches.push(bytes),
+  );
+  return Buffer.concat(stretches);
+}
+
+export function restore({ db }: AppCore, backup: Uint8Array, code = CODE): Promise<number> {
+  return restoreBackup({ db, keys: deriveKeys(code) }, pickedBackup(backup));
+}
