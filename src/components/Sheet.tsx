@@ -68,7 +68,12 @@ function SheetPanel({ title, subtitle, badge, footer, scrolls = true, onClose, c
     <View
       role="dialog"
       onAccessibilityEscape={onClose}
-      style={[styles.panel, !scrolls && layout.fill, edges, { backgroundColor: theme.page }]}
+      style={[
+        styles.panel,
+        !scrolls && layout.fill,
+        edges,
+        { backgroundColor: theme.page, boxShadow: `0 -1px 0 ${theme.hairline}` },
+      ]}
     >
       <View style={[styles.handle, { backgroundColor: theme.hairline }]} />
       <View style={[layout.row, styles.inset]}>

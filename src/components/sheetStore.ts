@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { createStore } from 'zustand';
 
-interface HostedSheet {
+export interface HostedSheet {
   id: string;
   content: ReactNode;
   onClose(): void;

@@ -26,7 +26,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
     >
-      <View role="tablist" style={[styles.bar, { backgroundColor: theme.card }]}>
+      <View role="tablist" style={[styles.bar, { backgroundColor: theme.card, borderColor: theme.hairline }]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
           const selected = index === state.index;
@@ -59,6 +59,12 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', bottom: 0, left: space.lg, right: space.lg },
-  bar: { flexDirection: 'row', padding: 6, borderRadius: radii.pill, boxShadow: shadows.floating },
+  bar: {
+    flexDirection: 'row',
+    padding: 5,
+    borderWidth: 1,
+    borderRadius: radii.pill,
+    boxShadow: shadows.floating,
+  },
   tab: { flex: 1, minHeight: 56, borderRadius: radii.sheet, overflow: 'hidden' },
 });

@@ -12,6 +12,7 @@ import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
 import { useApp } from '../../stores/appCore';
 import { Refusal } from '../../stores/describeFailure';
+import { reportFailure } from '../../stores/toastStore';
 import { forgetUnsavedForm, keepUnsavedForm, type FormId } from '../../stores/unsavedForms';
 import { useAutosave } from '../../stores/useAutosave';
 
@@ -92,13 +93,13 @@ export function useEditorForm<Typed extends FieldValues, Parsed extends FieldVal
     await forgetUnsavedForm(app, id.formKey);
   }
 
-  async function saveAndLeave(parsed: Parsed) {
-    await finishWith(async () => (await trySave(parsed)) || refuse());
-    onSaved();
-  }
+  const refusal = () => new Refusal(t('common.invalid.form'));
 
-  function refuse(): never {
-    throw new Refusal(t('common.invalid.form'));
+  async function saveAndLeave(parsed: Parsed) {
+    await finishWith(async () => {
+      if (!(await trySave(parsed))) throw refusal();
+    });
+    onSaved();
   }
 
   return {
@@ -106,7 +107,7 @@ export function useEditorForm<Typed extends FieldValues, Parsed extends FieldVal
     resumed,
     finishWith,
     onFieldBlur: () => void autosave.flush(),
-    submit: () => form.handleSubmit(saveAndLeave, refuse)(),
+    submit: () => form.handleSubmit(saveAndLeave, () => reportFailure(app, refusal()))(),
     async startOver() {
       Keyboard.dismiss();
       form.reset(initial);

@@ -84,5 +84,5 @@ function DeadlineAction({ file }: { file: CaseFile }) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: space.xs },
   head: { marginBottom: space.sm, rowGap: space.xs },
-  foot: { minHeight: TOUCH_SIZE, alignContent: 'center' },
+  foot: { minHeight: TOUCH_SIZE },
 });

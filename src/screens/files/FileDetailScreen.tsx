@@ -9,7 +9,7 @@ import { layout } from '../../components/layout';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Notice } from '../../components/Notice';
 import { KIND_NAMES, TYPE_NAMES } from '../../content/names';
-import { subTopicsFor } from '../../content/templates/catalogue';
+import { chosenSubTopics } from '../../content/templates/catalogue';
 import type { CaseFile } from '../../domain/caseFile';
 import type { Dossier } from '../../domain/dossier';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
@@ -47,9 +47,7 @@ function FileHeader({ file }: { file: CaseFile }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [menuOpen, setMenuOpen] = useState(false);
-  const subTopics = subTopicsFor(file.type)
-    .filter(({ key }) => file.subTopics.includes(key))
-    .map(({ name, shortName }) => shortName ?? name);
+  const subTopics = chosenSubTopics(file).map(({ name, shortName }) => shortName ?? name);
   const subtitle = [TYPE_NAMES[file.type].short, KIND_NAMES[file.kind], subTopics.join(', ')]
     .filter(Boolean)
     .join(' · ');

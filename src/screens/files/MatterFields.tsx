@@ -9,13 +9,14 @@ import { subTopicsFor } from '../../content/templates/catalogue';
 import type { DisputeType } from '../../domain/caseFile';
 import type { FileForm } from './fileForm';
 import { KIND_OPTIONS, TYPE_OPTIONS } from './fileOptions';
+import { MatterWarnings } from './MatterWarnings';
 
 const SUB_TOPICS_SHOWN_AT_FIRST = 4;
 
 /** What the file is about: its kind, type and sub-topics. */
 export function MatterFields({ form }: { form: FileForm }) {
   const { t } = useTranslation();
-  const [type, subTopics] = useWatch({ control: form.control, name: ['type', 'subTopics'] });
+  const [kind, type, subTopics] = useWatch({ control: form.control, name: ['kind', 'type', 'subTopics'] });
 
   function keepSubTopicsOf(chosen: DisputeType) {
     const offered = subTopicsFor(chosen).map(({ key }) => key);
@@ -55,6 +56,7 @@ export function MatterFields({ form }: { form: FileForm }) {
           onChange={(keys) => form.setValue('subTopics', keys)}
         />
       )}
+      {type && <MatterWarnings kind={kind} type={type} subTopics={subTopics} />}
     </Card>
   );
 }

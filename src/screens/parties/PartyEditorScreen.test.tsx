@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { fill, launch, tap, typeInto } from '../../../test/support/screens';
+import { givenFile, givenParty, openTestApp } from '../../../test/support/testApp';
+import { readDossier } from '../../db/dossier';
+
+async function openFileWithLandlord() {
+  const app = await openTestApp();
+  const file = await givenFile(app);
+  await givenParty(
+    app,
+    { fileId: file.id, role: 'applicant', capacity: 'kiraya veren', name: 'Kemal Misal' },
+    [{ id: 'lawyer', name: 'Deniz Emsal' }],
+  );
+  await launch(app.services);
+  await tap('2027/41');
+  return () => readDossier(app.db, file.id);
+}
+
+async function beginParty(name) {
+  await tap('Taraf ekle');
+  await fill('Adı soyadı', name);
+}
+
+test('the party after a landlord starts as the tenant on the other side', async () => {
+  await openFileWithLandlord();
+  await beginParty('Zeynep Numune');
+  await tap('Kaydet');
+
+  expect(screen.getByText('Karşı taraf · Kiracı')).toBeOnTheScreen();
+});
+
+test('a wrong check digit warns and does not block', async () => {
+  const stored = await openFileWithLandlord();
+  await beginParty('Zeynep Numune');
+  await fill('T.C. kimlik no', '111 111 111 11');
+  expect(screen.getByText(/^Kontrol hanesi tutmuyor/)).toBeOnTheScreen();
+
+  await tap('Kaydet');
+  expect((await stored()).parties[1].idNumber).toBe('11111111111');
+});
+
+test('a lawyer typed with the title gets it once', async () => {
+  await openFileWithLandlord();
+  await beginParty('Zeynep Numune');
+  await tap('Vekil veya temsilci ekle');
+  await fill('Temsilcinin adı soyadı', 'AV. İlker Misal');
+  await tap('Kaydet');
+
+  expect(screen.getByText('Karşı taraf · Kiracı · Av. İlker Misal')).toBeOnTheScreen();
+});
+
+test('one lawyer is picked for a second party and stays one person', async () => {
+  const stored = await openFileWithLandlord();
+  await beginParty('Nuran Misal');
+  await tap('Başvurucu');
+  await tap('Av. Deniz Emsal');
+  await tap('Kaydet');
+
+  const { parties, representatives } = await stored();
+  expect(representatives).toMatchObject([{ name: 'Deniz Emsal', partyIds: parties.map(({ id }) => id) }]);
+});
+
+test('autosave does not bring back a party that was deleted in mid-edit', async () => {
+  const stored = await openFileWithLandlord();
+  await tap('Kemal Misal');
+  await typeInto('Adres', 'Örnek Mah.');
+  await tap('Tarafı sil');
+
+  expect(await stored()).toMatchObject({ parties: [], representatives: [] });
+});
+
+test('undoing a deletion brings back the party with its lawyer', async () => {
+  await openFileWithLandlord();
+  await tap('Kemal Misal');
+  await tap('Tarafı sil');
+  await tap('Geri al');
+
+  expect(screen.getByText('Başvurucu · Kiraya veren · Av. Deniz Emsal')).toBeOnTheScreen();
+});
