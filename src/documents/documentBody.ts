@@ -3,12 +3,16 @@ export interface DocumentBody {
   blocks: Block[];
   header?: Paragraph[];
   footer?: Paragraph[];
+  /** An imported file's own, where they are not `PAGE.margin`: what is placed with tabs fits only between them. */
+  sideMargins?: { left: number; right: number };
 }
 
 export type Block = Paragraph | Table | PageBreak;
 
 /** A4, with the 2.5 cm margins of a court document. */
 export const PAGE = { width: 595.28, height: 841.89, margin: 70.875 };
+
+export const TEXT_AREA = { width: PAGE.width - 2 * PAGE.margin, height: PAGE.height - 2 * PAGE.margin };
 
 /** The size of a run that states none. */
 export const BODY_TEXT_SIZE = 12;

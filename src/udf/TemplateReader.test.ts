@@ -1,4 +1,4 @@
-import { contentXml, paragraphXml, runXml, udfOf } from '../../test/support/udfFiles';
+import { contentXml, paragraphXml, PNG_3_BY_2, runXml, udfOf } from '../../test/support/udfFiles';
 import { plainText } from '../documents/plainText';
 import { readUdf } from './readUdf';
 
@@ -96,6 +96,11 @@ describe('look', () => {
     expect(blocks[0].runs).toEqual([{ text: 'a', bold: true }, { text: 'b' }]);
   });
 
+  test("the file's own side margins are kept", async () => {
+    const properties = '<properties><pageFormat leftMargin="42.5" rightMargin="30.0" /></properties>';
+    expect((await read('a', paragraphXml(0, 1), properties)).sideMargins).toEqual({ left: 42.5, right: 30 });
+  });
+
   test('layout that makes no sense is ignored', async () => {
     const nonsense = 'Alignment="7" LeftIndent="1e99" Hanging="yok" TabSet="" size="-3"';
     expect((await read('a\n', paragraphXml(0, 2, nonsense))).blocks).toEqual([line('a')]);
@@ -138,8 +143,6 @@ describe('lists', () => {
 });
 
 describe('pictures', () => {
-  const PNG_3_BY_2 =
-    'iVBORw0KGgoAAAANSUhEUgAAAAMAAAACCAAAAAC4HznGAAAAC0lEQVR4nGNggAAAAAgAAbdYc5UAAAAASUVORK5CYII=';
   const image = (data, size = '') => runXml(0, 1, `imageData="${data}" ${size}`, 'image');
 
   test('a picture in broken base64 replaces its placeholder, at its own size', async () => {

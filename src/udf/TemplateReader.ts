@@ -35,7 +35,7 @@ export class TemplateReader {
   private readonly styles: Map<string | undefined, Look>;
   private readonly bodyLook: Look;
   private readonly listLabelOf = createListLabeller();
-  private readonly margins: Record<'header' | 'footer', Block[][]> = { header: [], footer: [] };
+  private readonly headerAndFooter: Record<'header' | 'footer', Block[][]> = { header: [], footer: [] };
   private charactersLeft: number;
   private linesLeft = MAX_PIECES;
 
@@ -62,9 +62,9 @@ export class TemplateReader {
         ...(this.elements ? this.readContent(this.elements) : []),
       ],
     };
-    for (const margin of ['header', 'footer'] as const) {
-      const paragraphs = paragraphsOf(this.margins[margin].flat());
-      if (paragraphs.length > 0) body[margin] = paragraphs;
+    for (const part of ['header', 'footer'] as const) {
+      const paragraphs = paragraphsOf(this.headerAndFooter[part].flat());
+      if (paragraphs.length > 0) body[part] = paragraphs;
     }
     return body;
   }
@@ -81,7 +81,7 @@ export class TemplateReader {
       }
       case 'header':
       case 'footer':
-        this.margins[element.name].push(this.readContent(element, record));
+        this.headerAndFooter[element.name].push(this.readContent(element, record));
         return [];
       default:
         return this.readContent(element, record);

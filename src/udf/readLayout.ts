@@ -1,5 +1,5 @@
 import { PAGE } from '../documents/documentBody';
-import type { Paragraph } from '../documents/documentBody';
+import type { DocumentBody, Paragraph } from '../documents/documentBody';
 import { ALIGNMENTS } from './format';
 import type { Attributes } from './parseXml';
 
@@ -30,6 +30,13 @@ export function readLayout({ Alignment, LeftIndent, FirstLineIndent, Hanging, Ta
       .map(points)
       .filter((stop) => stop > 0);
   return layout;
+}
+
+export function readSideMargins({ leftMargin, rightMargin }: Attributes): DocumentBody['sideMargins'] {
+  const left = points(leftMargin);
+  const right = points(rightMargin);
+  const usable = left > 0 && right > 0 && left + right < PAGE.width / 2;
+  return usable && (left !== PAGE.margin || right !== PAGE.margin) ? { left, right } : undefined;
 }
 
 /** The widths in a `columnSpans` attribute, if it has a usable one for each of `count` cells. */

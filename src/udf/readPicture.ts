@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import { PAGE } from '../documents/documentBody';
+import { TEXT_AREA } from '../documents/documentBody';
 import type { Picture } from '../documents/documentBody';
 import type { Attributes } from './parseXml';
 
@@ -21,7 +21,7 @@ function pngSize(data: string): Size {
 }
 
 function fittedToPage({ width, height }: Size): Size {
-  const scale = Math.min(1, (PAGE.width - 2 * PAGE.margin) / width, (PAGE.height - 2 * PAGE.margin) / height);
+  const scale = Math.min(1, TEXT_AREA.width / width, TEXT_AREA.height / height);
   return { width: width * scale, height: height * scale };
 }
 

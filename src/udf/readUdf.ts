@@ -2,6 +2,7 @@ import type { DocumentBody } from '../documents/documentBody';
 import { MAX_UDF_BYTES } from './limits';
 import { childNamed, parseXml } from './parseXml';
 import type { XmlElement } from './parseXml';
+import { readSideMargins } from './readLayout';
 import { TemplateReader } from './TemplateReader';
 import { UdfError } from './UdfError';
 import { unpackContentXml } from './unpackContentXml';
@@ -22,5 +23,9 @@ export async function readUdf(bytes: Uint8Array): Promise<DocumentBody> {
   const pool = template && childNamed(template, 'content');
   if (!template || !pool) throw new UdfError('invalid');
 
-  return new TemplateReader(template, pool.text).read();
+  const body = new TemplateReader(template, pool.text).read();
+  const properties = childNamed(template, 'properties');
+  const pageFormat = properties && childNamed(properties, 'pageFormat');
+  const sideMargins = pageFormat && readSideMargins(pageFormat.attributes);
+  return sideMargins ? { ...body, sideMargins } : body;
 }

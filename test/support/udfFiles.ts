@@ -1,5 +1,8 @@
 import JSZip from 'jszip';
 
+export const PNG_3_BY_2 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAMAAAACCAAAAAC4HznGAAAAC0lEQVR4nGNggAAAAAgAAbdYc5UAAAAASUVORK5CYII=';
+
 export function zipOf(entries, options = {}): Promise<Uint8Array> {
   const zip = new JSZip();
   for (const [name, content] of Object.entries(entries))
