@@ -71,7 +71,7 @@ export interface ClauseTemplate {
    * - `{{evictionDate}}` prints a value. No suffix may hang on it, since vowel harmony would break.
    * - `{{tenant|kiracıya|kiracılara}}` picks a form by how many parties, parcels or rows the value holds.
    * - `{{arrearsItems.total}}` prints a list's total.
-   * - `{{trader.titled}}` prints each party after its capacity in the file: `satıcı A ve ithalatçı B`.
+   * - `{{trader.titled}}` prints the parties after their capacities: `satıcılar A ve B ile ithalatçı C`.
    * - `[[ ve {{employmentEndDate}} tarihinde sona ermiş]]` is left out while a placeholder in it is empty.
    * - A line feed starts a paragraph. An item list or a plan stands alone on its line and prints as a table.
    */

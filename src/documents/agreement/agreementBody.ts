@@ -17,16 +17,21 @@ import { spaced, titleBlocks } from '../layout/paragraphs';
 import { signatureBlocks } from '../layout/signatureBlocks';
 import { dottedBlank } from '../values/dottedBlank';
 import type { Agreement } from './renderAgreement';
+import { textsInColumn } from './scopeValues';
 
-export function agreementBody({ dossier, clauses, signers, valueOf }: Agreement): DocumentBody {
+export function agreementBody({ dossier, clauses, signers, values, valueOf }: Agreement): DocumentBody {
   const { file, profile } = dossier;
+  const claims = [valueOf('settledClaims'), values.openMatters].flatMap((list) =>
+    textsInColumn(list, 'claim'),
+  );
+
   return {
     blocks: spaced([
       titleBlocks(mediationName(file), DOCUMENT_NAMES.agreement),
       fileBlock(file),
       mediatorBlock(profile),
       partiesBlock(dossier),
-      disputeBlock(file),
+      disputeBlock(file, claims),
       fieldBlock([
         ...startFields(file, ofKind('date', valueOf('processStartDate'))?.day),
         dayField('Düzenlendiği tarih', ofKind('date', valueOf('agreementDate'))?.day),

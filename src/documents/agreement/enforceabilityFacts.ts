@@ -1,11 +1,12 @@
 import type { EnforceabilityFacts } from '../../content/enforceability';
 import { placeholderOf } from '../../content/templates/catalogue';
+import { valueKeyOf } from '../../content/templates/freePlaceholders';
 import type { Dossier } from '../../domain/dossier';
 import type { Party } from '../../domain/party';
 import { fold } from '../../domain/turkishText';
+import { ofKind } from '../../domain/value';
 import type { ShownClause } from '../draft/shownClauses';
 import type { Signer } from '../signers';
-import { ofKind } from '../../domain/value';
 import type { ValueOf } from '../values/valueLookup';
 
 const LAND_WORDS =
@@ -21,12 +22,12 @@ export function partiesNotBound(parties: readonly Party[], signers: readonly Sig
 }
 
 /** The app cannot tell what the mediator's own words do with land, only that they speak of it. */
-function speaksOfLand({ rewritten, text, keys }: ShownClause, valueOf: ValueOf): boolean {
-  const typedTerms = keys.includes('agreedTerms') ? ofKind('text', valueOf('agreedTerms'))?.text : undefined;
-  if (typedTerms && LAND_WORDS.test(fold(typedTerms))) return true;
-  return (
-    rewritten && (LAND_WORDS.test(fold(text)) || keys.some((key) => placeholderOf(key).kind === 'parcel'))
-  );
+function speaksOfLand({ id, rewritten, template, text, keys }: ShownClause, valueOf: ValueOf): boolean {
+  if (!rewritten && template?.setKey !== 'freeTerms') return false;
+  if (keys.some((key) => placeholderOf(key).kind === 'parcel')) return true;
+
+  const typed = keys.flatMap((key) => ofKind('text', valueOf(valueKeyOf(key, id)))?.text ?? []);
+  return [text, ...typed].some((words) => LAND_WORDS.test(fold(words)));
 }
 
 function conveyance(clauses: readonly ShownClause[], valueOf: ValueOf): EnforceabilityFacts['conveysLand'] {

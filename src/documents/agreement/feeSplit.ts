@@ -18,7 +18,8 @@ export function feeSplit(parties: readonly Party[], hasTableOfShares: boolean): 
   );
   const others = disputants.filter(({ shareBp }) => shareBp === null).map(({ name }) => name);
   if (others.length > 0 && sum(disputants.map(({ shareBp }) => shareBp ?? 0)) < WHOLE_BP) {
-    parts.push(`kalan kısmı ${others.length > 1 ? 'eşit olarak ' : ''}${joinWithAnd(others)}`);
+    const payers = others.length > 1 ? `eşit olarak ${joinWithAnd(others)}` : joinWithAnd(others);
+    parts.push(parts.length > 0 ? `kalan kısmı ${payers}` : payers);
   }
   return `${parts.join(', ')} tarafından`;
 }

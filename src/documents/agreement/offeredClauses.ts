@@ -26,6 +26,8 @@ const WITHHELD: Partial<Record<string, (agreement: Agreement) => boolean>> = {
     protectedTenantOwes(agreement) || !agreement.dossier.file.subTopics.includes('instalments'),
   // A penalty on the employee alone is void (TBK 420/1).
   'paymentDefault.penalty': (agreement) => protectedTenantOwes(agreement) || debtorIs('employee', agreement),
+  'extraTerms.jointDebtors': ({ debts }) =>
+    !debts.some(({ payment, covered, payerIds }) => payment && !covered && payerIds.length > 1),
   // The convention covers commercial disputes only.
   'extraTerms.international': ({ dossier }) => dossier.file.type !== 'commercial',
 };

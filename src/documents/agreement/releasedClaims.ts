@@ -1,3 +1,6 @@
+import { chosenSubTopics } from '../../content/templates/catalogue';
+import { sharedSubTopics } from '../../content/templates/shared';
+import type { CaseFile } from '../../domain/caseFile';
 import { itemsValue, moneyValue, ofKind, textValue, type Item, type Value } from '../../domain/value';
 import type { ValueOf } from '../values/valueLookup';
 import { isBetween, type Debt } from './debts';
@@ -13,11 +16,14 @@ function claimsBehind({ name, amount, items }: Debt): Item[] {
   return [{ claim: textValue(name), amount: amount ? moneyValue(amount) : undefined }];
 }
 
-/** What a release starts from: the debts that the released party pays, or with no pay clause the settled claims. */
-export function releasedClaims(debts: readonly Debt[], valueOf: ValueOf): Value | undefined {
-  const stated = debts.filter(({ payment }) => payment);
-  if (stated.length === 0) return valueOf('settledClaims');
+/** What a release starts from: the debts that the released party pays. */
+export function releasedClaims(file: CaseFile, debts: readonly Debt[], valueOf: ValueOf): Value | undefined {
+  // With shared sub-topics alone, the sum is paid for the file's claims. Elsewhere a claim may be a duty to vacate.
+  if (chosenSubTopics(file).every((subTopic) => sharedSubTopics.includes(subTopic)))
+    return valueOf('settledClaims');
 
-  const released = stated.filter((debt) => isBetween(debt, valueOf('releasee'), valueOf('releasor')));
+  const released = debts.filter(
+    (debt) => debt.payment && isBetween(debt, valueOf('releasee'), valueOf('releasor')),
+  );
   return itemsValue(released.flatMap(claimsBehind));
 }

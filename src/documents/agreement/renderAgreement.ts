@@ -26,10 +26,10 @@ export interface Agreement extends RenderedDraft {
 /** Nothing worked out here is stored, so it is all still right after the file has changed. */
 export function renderAgreement(source: DraftSource): Agreement {
   const { dossier, values, known = {} } = source;
-  const fromFile = valuesFromFile(source, valueLookup(dossier.parties, [values, known]));
+  const signers = signersOf(dossier, values);
+  const fromFile = valuesFromFile(source, signers, valueLookup(dossier.parties, [values, known]));
   const lookUpWith = (derived: Values) => valueLookup(dossier.parties, [values, known, derived, fromFile]);
 
-  const signers = signersOf(dossier, values);
   const facts = enforceabilityFacts(
     dossier,
     shownClauses(source.clauses, lookUpWith({})),
@@ -55,7 +55,7 @@ export function renderAgreement(source: DraftSource): Agreement {
   const valueOf = lookUpWith({
     ...fromSigners,
     ...fromDebts,
-    releasedClaims: releasedClaims(debts, lookUpWith(fromDebts)),
+    releasedClaims: releasedClaims(dossier.file, debts, lookUpWith(fromDebts)),
   });
   const draft = renderDraft(source.clauses, {
     valueOf,

@@ -27,7 +27,7 @@ export interface LibraryEntry {
 }
 
 interface IndexedEntry extends LibraryEntry {
-  foldedHeading: string;
+  foldedTitle: string;
   foldedText: string;
 }
 
@@ -38,8 +38,8 @@ function entriesOf(set: ClauseSet, type: DisputeType | null): IndexedEntry[] {
     const words = preview
       .map((segment) => (segment.type === 'blank' ? segment.label : segment.text))
       .join('');
-    const foldedHeading = fold(`${clause.title} ${source}`);
-    return { clause, type, source, preview, foldedHeading, foldedText: `${foldedHeading} ${fold(words)}` };
+    const foldedText = fold(`${clause.title} ${source} ${words}`);
+    return { clause, type, source, preview, foldedTitle: fold(clause.title), foldedText };
   });
 }
 
@@ -70,7 +70,7 @@ export function searchLibrary(query: string, { dossier, valueOf }: Agreement): L
     .filter(({ foldedText, clause }) => hasAll(foldedText) && fitsFile(clause))
     .map((entry) => ({
       entry,
-      score: (hasAll(entry.foldedHeading) ? 2 : 0) + (entry.type === dossier.file.type ? 1 : 0),
+      score: (hasAll(entry.foldedTitle) ? 2 : 0) + (entry.type === dossier.file.type ? 1 : 0),
     }))
     .sort((a, b) => b.score - a.score)
     .map(({ entry }) => entry);

@@ -5,7 +5,7 @@ import type { Kurus } from '../../domain/money';
 import { joinWithAnd } from '../../domain/turkishText';
 import { moneyValue, partyValue, textValue, type Money, type Value, type Values } from '../../domain/value';
 import type { ShownClause } from '../draft/shownClauses';
-import type { Wording } from '../draft/wording';
+import type { Wording } from '../draft/placePieces';
 import { singleTotalOf } from '../values/totals';
 import type { ValueOf } from '../values/valueLookup';
 import { statedDebts, type Debt } from './debts';
@@ -27,21 +27,28 @@ function mainParties(debts: readonly Debt[]): Values {
   return { debtor: ifAny(main?.payerIds), creditor: ifAny(main?.payeeIds) };
 }
 
+/** `4. maddesindeki kira borcu (45.000,00 TL) ve 6. maddesindeki ...`; a lone debt's amount is the total itself. */
+function mentionsOf(covered: readonly Debt[]): string {
+  const firstOfEachClause = covered.filter((debt, index) => debt.clauseId !== covered[index - 1]?.clauseId);
+  const mentions = firstOfEachClause.map(({ clauseId, clauseNumber, name }) => {
+    const total = singleTotalOf(
+      covered.filter((debt) => debt.clauseId === clauseId).map(({ amount }) => amount),
+    );
+    const mention = `${clauseNumber}. maddesindeki ${name}`;
+    return total && firstOfEachClause.length > 1 ? `${mention} (${amountInFigures(total)})` : mention;
+  });
+  return joinWithAnd(mentions);
+}
+
 /** The file's agreed amount is the total only where no clause states a debt, which it would then repeat. */
 function totalDebtValues(debts: readonly Debt[], agreedAmount: Kurus | null): Values {
-  if (debts.length === 0)
-    return agreedAmount ? { totalAmount: moneyValue({ amount: agreedAmount, currency: 'TRY' }) } : {};
+  if (debts.length === 0 && agreedAmount) {
+    return { totalAmount: moneyValue({ amount: agreedAmount, currency: 'TRY' }) };
+  }
 
   const covered = debts.filter((debt) => debt.covered);
   const total = singleTotalOf(covered.map(({ amount }) => amount));
-  const mentions = covered.map(({ clauseNumber, name, amount }) => {
-    const mention = `${clauseNumber}. maddesindeki ${name}`;
-    return amount && covered.length > 1 ? `${mention} (${amountInFigures(amount)})` : mention;
-  });
-  return {
-    totalAmount: total ? moneyValue(total) : undefined,
-    coveredDebts: textValue(joinWithAnd(mentions)),
-  };
+  return { totalAmount: total ? moneyValue(total) : undefined, coveredDebts: textValue(mentionsOf(covered)) };
 }
 
 function totalValue(totals: readonly Money[]): Value {

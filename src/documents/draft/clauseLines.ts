@@ -8,7 +8,7 @@ import { printValue, titledParties } from '../values/printValue';
 import { amountsIn, totalsOf } from '../values/totals';
 import type { PartiesById } from '../values/valueLookup';
 import { valueTable, type ValueTable } from '../values/valueTable';
-import type { PlacedPiece, Wording } from './wording';
+import type { PlacedPiece, Wording } from './placePieces';
 
 /** `key` is the placeholder that a tap should edit. */
 export type Segment =

@@ -3,7 +3,7 @@ import type { Condition } from '../../content/templates/template';
 import { isComplete } from '../values/valueTable';
 import type { Line } from './clauseLines';
 import { unmetConditions, type ClauseRow, type ShownClause } from './shownClauses';
-import type { PlacedPiece, Wording } from './wording';
+import type { PlacedPiece, Wording } from './placePieces';
 
 /** A placeholder that the mediator can fill. */
 export interface Field {
@@ -23,6 +23,12 @@ function fieldsFor(key: string, optional: boolean, { valueOf, parties, inputs }:
     const filled = value !== undefined && isComplete(placeholder, value, parties);
     return { key: input, label: placeholder.label, filled, optional };
   });
+}
+
+/** A word that agrees in number with a placeholder speaks of it, so the placeholder may not stay empty. */
+function pieceFields({ piece, optional }: PlacedPiece, wording: Wording): Field[] {
+  if (piece.type === 'text' || (piece.type === 'plural' && wording.valueOf(piece.key))) return [];
+  return fieldsFor(piece.key, optional, wording);
 }
 
 function conditionFields(condition: Condition, wording: Wording): Field[] {
@@ -55,9 +61,7 @@ export function clauseFields(
 ): Field[] {
   const conditions = pinned ? [] : (template?.when ?? []);
   return distinctFields([
-    ...pieces.flatMap(({ piece, optional }) =>
-      piece.type === 'slot' ? fieldsFor(piece.key, optional, wording) : [],
-    ),
+    ...pieces.flatMap((placed) => pieceFields(placed, wording)),
     ...printedBlanks(lines),
     ...(template?.asks ?? []).flatMap((key) => fieldsFor(key, false, wording)),
     ...conditions.flatMap((condition) => conditionFields(condition, wording)),

@@ -5,7 +5,7 @@ import type { ValueOf } from '../values/valueLookup';
 import { clauseLines, type Line } from './clauseLines';
 import { awaitedFields, clauseFields, distinctFields, fieldsBeside, type Field } from './fields';
 import { inOrder, shownClauses, type ClauseRow, type ShownClause } from './shownClauses';
-import { placePieces, type Wording } from './wording';
+import { placePieces, type Wording } from './placePieces';
 
 /** All that a document is written from. */
 export interface DraftSource {

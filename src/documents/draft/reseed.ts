@@ -87,36 +87,36 @@ function seedsOf(setKeys: readonly string[]): BundledClause[] {
     .filter((clause, _, all) => !clause.subject || all.find((first) => standsFor(first, clause)) === clause);
 }
 
-function isEdited({ originKey, title, text }: ClauseRow): boolean {
-  const template = findClause(originKey);
-  return title !== template?.title || text !== template.text;
-}
-
 /**
  * What brings a draft from the sets that it was seeded from to `setKeys`. A new draft has no rows and no sets.
  * Edited and own clauses stay, deleted ones stay deleted, and no value is touched.
  */
 export function reseed(document: SeededDocument, rows: readonly ClauseRow[], setKeys: string[]): Reseeding {
-  const goneSets = document.seededSets.filter((key) => !setKeys.includes(key));
-  const orphans = rows.filter(({ originKey }) =>
-    goneSets.some((key) => key === findClause(originKey)?.setKey),
-  );
-  const removed = orphans.filter((row) => !isEdited(row));
-  const remaining = rows.filter((row) => !removed.includes(row));
+  const oldSeeds = seedsOf(document.seededSets);
+  const newSeeds = seedsOf(setKeys);
+  const bundled = rows.flatMap((row) => {
+    const clause = findClause(row.originKey);
+    return clause
+      ? { id: row.id, clause, edited: row.title !== clause.title || row.text !== clause.text }
+      : [];
+  });
 
-  const templatesOf = (some: readonly ClauseRow[]) =>
-    some.flatMap(({ originKey }) => findClause(originKey) ?? []);
-  const held = templatesOf(rows);
-  const deleted = seedsOf(document.seededSets).filter(
-    (seed) => !held.some((clause) => standsFor(clause, seed)),
-  );
-  const settled = [...templatesOf(remaining), ...deleted];
-  const added = seedsOf(setKeys).filter((seed) => !settled.some((clause) => standsFor(clause, seed)));
+  const setIsGone = ({ setKey }: BundledClause) =>
+    document.seededSets.includes(setKey) && !setKeys.includes(setKey);
+  const isDisplaced = (clause: BundledClause) => oldSeeds.includes(clause) && !newSeeds.includes(clause);
+  const removeIds = bundled
+    .filter(({ clause, edited }) => !edited && (setIsGone(clause) || isDisplaced(clause)))
+    .map(({ id }) => id);
+  const stays = ({ id }: { id: string }) => !removeIds.includes(id);
+
+  const deleted = oldSeeds.filter((seed) => !bundled.some(({ clause }) => standsFor(clause, seed)));
+  const settled = [...bundled.filter(stays).map(({ clause }) => clause), ...deleted];
+  const added = newSeeds.filter((seed) => !settled.some((clause) => standsFor(clause, seed)));
 
   return {
-    add: placedRows(added, document, remaining, setKeys),
-    removeIds: removed.map(({ id }) => id),
-    keptIds: orphans.filter(isEdited).map(({ id }) => id),
+    add: placedRows(added, document, rows.filter(stays), setKeys),
+    removeIds,
+    keptIds: bundled.filter(({ clause, edited }) => edited && setIsGone(clause)).map(({ id }) => id),
     seededSets: setKeys,
   };
 }

@@ -1,6 +1,5 @@
 import { disputeName, REPRESENTATIVE_RELATIONS } from '../../content/documentWords';
 import { ROLE_NAMES } from '../../content/names';
-import { claimsOf } from '../../content/templates/catalogue';
 import type { CaseFile } from '../../domain/caseFile';
 import { formatDay, type Day } from '../../domain/day';
 import type { Dossier } from '../../domain/dossier';
@@ -93,8 +92,7 @@ export function partiesBlock(dossier: Dossier): Block[] {
   );
 }
 
-export function disputeBlock(file: CaseFile): Block[] {
-  const claims = claimsOf(file);
+export function disputeBlock(file: CaseFile, claims: readonly string[]): Block[] {
   return fieldBlock([
     { label: 'Uyuşmazlık türü', value: disputeName(file) },
     { label: 'Uyuşmazlık konusu', value: file.subject },

@@ -34,10 +34,16 @@ export function toEditableText(text: string): string {
   return parseTokens(text).map(editableToken).join('');
 }
 
+/** A computed choice only picks between clauses, and would print an English word. */
+function printableKeysByLabel(): Map<string, string> {
+  const printable = [...PLACEHOLDERS].filter(([, { kind, computed }]) => !(computed && kind === 'choice'));
+  return new Map(printable.map(([key, { label }]) => [fold(label), key]));
+}
+
 let keysByLabel: Map<string, string> | undefined;
 
 function keyLabelled(label: string): string | undefined {
-  keysByLabel ??= new Map([...PLACEHOLDERS].map(([key, placeholder]) => [fold(placeholder.label), key]));
+  keysByLabel ??= printableKeysByLabel();
   const declared = keysByLabel.get(fold(label));
   if (declared) return declared;
 
@@ -68,7 +74,7 @@ function parsePieces(text: string): Piece[] {
 function parseEditable(editable: string): Token[] {
   return editable.split(OPTIONAL_PART).flatMap((part): Token[] => {
     const pieces = OPTIONAL_PART.test(part) ? parsePieces(part.slice(1, -1)) : [];
-    return pieces.some(({ type }) => type !== 'text') ? [{ type: 'optional', pieces }] : parsePieces(part);
+    return slotsIn(pieces).length > 0 ? [{ type: 'optional', pieces }] : parsePieces(part);
   });
 }
 

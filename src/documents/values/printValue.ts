@@ -1,3 +1,4 @@
+import { pluralCapacity } from '../../content/pluralCapacity';
 import { amountInFiguresAndWords } from '../../domain/amountInWords';
 import { formatDay } from '../../domain/day';
 import { formatShare } from '../../domain/fraction';
@@ -35,8 +36,13 @@ export function printValue(value: SimpleValue, parties: PartiesById): string {
   }
 }
 
-/** `satıcı A ve ithalatçı B` */
+/** `satıcı A ve ithalatçı B`; `kiracılar A ve B ile kefil C` */
 export function titledParties(partyIds: readonly string[], parties: PartiesById): string {
   const chosen = partyIds.flatMap((id) => parties.get(id) ?? []);
-  return joinWithAnd(chosen.map(({ capacity, name }) => (capacity ? `${capacity} ${name}` : name)));
+  const groups = [...new Set(chosen.map(({ capacity }) => capacity))].map((capacity) => {
+    const names = chosen.filter((party) => party.capacity === capacity).map(({ name }) => name);
+    if (!capacity) return joinWithAnd(names);
+    return `${names.length > 1 ? pluralCapacity(capacity) : capacity} ${joinWithAnd(names)}`;
+  });
+  return groups.length === chosen.length ? joinWithAnd(groups) : groups.join(' ile ');
 }

@@ -1,5 +1,6 @@
 import type { Column, Placeholder } from '../../content/templates/template';
 import { amountInFigures } from '../../domain/amountInWords';
+import { capitalise } from '../../domain/turkishText';
 import { dateValue, moneyValue, textValue, type Item, type Value } from '../../domain/value';
 import { describeParcel, isIdentified } from './describeParcel';
 import { dottedBlank } from './dottedBlank';
@@ -54,7 +55,11 @@ function listingOf(placeholder: Placeholder, value: Value): Listing | null {
 function cellText(item: Item, column: Column, parties: PartiesById): string {
   const value = ifFilled(item[column.key], parties);
   if (!value) return column.optional ? '–' : dottedBlank(column.label);
-  return value.kind === 'money' ? amountInFigures(value) : printValue(value, parties);
+  if (value.kind === 'money') return amountInFigures(value);
+
+  // Options are written to stand inside a sentence. What the mediator typed stays as typed.
+  const text = printValue(value, parties);
+  return column.options?.includes(text) ? capitalise(text) : text;
 }
 
 function totalRowOf(value: Value, columns: readonly Column[]): string[] | null {

@@ -70,7 +70,7 @@ export const paymentDefault: SubTopic = {
       title: 'Ceza koşulu',
       optional: true,
       text:
-        '{{debtor}}, bu belgeyle üstlenilen para borcunun vadesinde ödenmemesi hâlinde {{creditor}} lehine, bir ' +
+        '{{debtor.titled}}, bu belgeyle üstlenilen para borcunun vadesinde ödenmemesi hâlinde {{creditor.titled}} lehine, bir ' +
         'defaya mahsus olmak üzere {{penaltyAmount}} ceza ödemeyi kabul ve taahhüt eder. Ceza, asıl borcun ' +
         'yerine geçmez; asıl borçla birlikte istenebilir.',
     },

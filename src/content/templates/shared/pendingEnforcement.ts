@@ -62,9 +62,9 @@ export const pendingEnforcement: SubTopic = {
       title: 'İtirazın geri alınması',
       optional: true,
       text:
-        '{{enforcementDebtor}}, takibe yapılan itirazı {{admittedAmount}} tutarındaki alacak bakımından en geç ' +
+        '{{enforcementDebtor.titled}}, takibe yapılan itirazı {{admittedAmount}} tutarındaki alacak bakımından en geç ' +
         '{{objectionWithdrawalDate}} tarihine kadar icra dairesine dilekçe vererek geri almayı kabul ve taahhüt ' +
-        'eder. {{enforcementCreditor}}, bu itiraz nedeniyle icra inkâr tazminatı istemeyecektir.',
+        'eder. {{enforcementCreditor.titled}}, bu itiraz nedeniyle icra inkâr tazminatı istemeyecektir.',
       note: 'İcra inkâr tazminatı saklı tutulacaksa son cümleyi değiştirin.',
     },
     {
@@ -72,7 +72,7 @@ export const pendingEnforcement: SubTopic = {
       title: 'Takipten vazgeçme',
       when: [{ key: 'enforcementOutcome', is: ['vazgeçme'] }],
       text:
-        '{{enforcementCreditor}}, en geç {{enforcementCloseDate}} tarihine kadar icra dairesine başvurarak ' +
+        '{{enforcementCreditor.titled}}, en geç {{enforcementCloseDate}} tarihine kadar icra dairesine başvurarak ' +
         '{{enforcementFiles|takipten|takiplerden}} vazgeçmeyi ve {{enforcementFiles|dosyanın|dosyaların}} ' +
         'kapatılmasını istemeyi kabul ve taahhüt eder. Takipten vazgeçme, bu belgeden doğan alacaklardan feragat ' +
         'anlamına gelmez.',
@@ -82,7 +82,7 @@ export const pendingEnforcement: SubTopic = {
       title: 'Haricen tahsil bildirimi',
       when: [{ key: 'enforcementOutcome', is: ['haricen tahsil bildirimi'] }],
       text:
-        '{{enforcementCreditor}}, bu belge uyarınca haricen tahsil edilen tutarı en geç {{enforcementCloseDate}} ' +
+        '{{enforcementCreditor.titled}}, bu belge uyarınca haricen tahsil edilen tutarı en geç {{enforcementCloseDate}} ' +
         'tarihine kadar icra dairesine bildirmeyi ve borç tamamen ödenmişse ' +
         '{{enforcementFiles|dosyanın|dosyaların}} kapatılmasını istemeyi kabul ve taahhüt eder.',
       note: 'Bildirim için son ödeme gününden sonraki bir gün seçin.',
@@ -92,7 +92,7 @@ export const pendingEnforcement: SubTopic = {
       title: 'Takibin bekletilmesi',
       when: [{ key: 'enforcementOutcome', is: ['ödemeye kadar bekletme'] }],
       text:
-        '{{enforcementCreditor}}, bu belgedeki ödemeler vadesinde yapıldığı sürece, kanuni süreleri korumak için ' +
+        '{{enforcementCreditor.titled}}, bu belgedeki ödemeler vadesinde yapıldığı sürece, kanuni süreleri korumak için ' +
         'zorunlu olanlar dışında haciz, muhafaza ve satış talebinde bulunmamayı; borç tamamen ödendiğinde en geç ' +
         '{{enforcementCloseDate}} tarihine kadar {{enforcementFiles|dosyanın|dosyaların}} kapatılmasını istemeyi ' +
         'kabul ve taahhüt eder.',
@@ -105,14 +105,14 @@ export const pendingEnforcement: SubTopic = {
       title: 'Hacizlerin kaldırılması',
       optional: true,
       text:
-        '{{enforcementCreditor}}, aşağıdaki {{attachments|haczin|hacizlerin}} kaldırılmasını en geç tabloda ' +
+        '{{enforcementCreditor.titled}}, aşağıdaki {{attachments|haczin|hacizlerin}} kaldırılmasını en geç tabloda ' +
         'yazılı günde icra dairesinden istemeyi kabul ve taahhüt eder:\n{{attachments}}',
     },
     {
       key: 'costs',
       title: 'Takip giderleri',
       text:
-        'Tahsil harcı, takip giderleri ve icra vekâlet ücreti {{enforcementCostBearer}} tarafından ' +
+        'Tahsil harcı, takip giderleri ve icra vekâlet ücreti {{enforcementCostBearer.titled}} tarafından ' +
         'karşılanacaktır.',
     },
   ],

@@ -68,7 +68,7 @@ export const pendingSuit: SubTopic = {
       when: [{ key: 'suitOutcome', is: ['sulh'] }],
       text:
         'Taraflar, bu anlaşmanın kapsadığı talepler yönünden bu belgedeki koşullarla sulh olmuştur. ' +
-        '{{suitPetitioner}}, en geç {{suitPetitionDate}} tarihine kadar bu belgeyi mahkemeye sunarak davanın ' +
+        '{{suitPetitioner.titled}}, en geç {{suitPetitionDate}} tarihine kadar bu belgeyi mahkemeye sunarak davanın ' +
         'sulh nedeniyle sona erdirilmesini isteyecek; diğer taraf da sulhu mahkeme önünde doğrulayacaktır.',
     },
     {
@@ -76,7 +76,7 @@ export const pendingSuit: SubTopic = {
       title: 'Davanın konusuz kalması',
       when: [{ key: 'suitOutcome', is: ['konusuz kalma'] }],
       text:
-        'Dava, bu anlaşmanın kapsadığı talepler yönünden konusuz kalmıştır. {{suitPetitioner}}, en geç ' +
+        'Dava, bu anlaşmanın kapsadığı talepler yönünden konusuz kalmıştır. {{suitPetitioner.titled}}, en geç ' +
         '{{suitPetitionDate}} tarihine kadar anlaşmayı mahkemeye bildirerek esas hakkında karar verilmesine yer ' +
         'olmadığına karar verilmesini istemeyi kabul ve taahhüt eder.',
     },
@@ -84,7 +84,7 @@ export const pendingSuit: SubTopic = {
       key: 'costs',
       title: 'Yargılama giderleri',
       text:
-        'Davanın harç ve yargılama giderleri {{suitCostBearer}} tarafından karşılanacaktır. Taraflar, bu ' +
+        'Davanın harç ve yargılama giderleri {{suitCostBearer.titled}} tarafından karşılanacaktır. Taraflar, bu ' +
         'belgede gösterilmedikçe, dava nedeniyle birbirinden vekâlet ücreti istemeyecektir.[[ Aşağıda ödeyen ' +
         'olarak gösterilen taraf, karşısında yazılı vekâlet ücretini en geç belirtilen günde ödemeyi kabul ve ' +
         'taahhüt eder:\n{{suitLawyerFees}}]]',

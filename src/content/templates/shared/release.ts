@@ -33,7 +33,7 @@ export const release: SubTopic = {
       title: 'İbra',
       asks: ['releaseTiming', 'accruedInterest'],
       text:
-        '{{releasor}}, aşağıda gösterilen {{releasedClaims|alacak|alacaklar}} bakımından {{releasee}} adlı ' +
+        '{{releasor.titled}}, aşağıda gösterilen {{releasedClaims|alacak|alacaklar}} bakımından {{releasee}} adlı ' +
         '{{releasee|tarafı|tarafları}} ibra eder:\n{{releasedClaims}}',
     },
     {

@@ -44,9 +44,9 @@ export const security: SubTopic = {
       key: 'undertaking',
       title: 'Teminat',
       text:
-        '{{securityGiver}}, bu belge uyarınca {{debtor}} tarafından {{creditor}} lehine ödenecek borç için en ' +
-        'geç {{securityDate}} tarihine kadar {{securityAmount}} tutarında teminat vermeyi kabul ve taahhüt eder. ' +
-        'Teminatın türü {{securityKind}} olarak kararlaştırılmıştır. Teminat verilmesi borcun yenilenmesi ' +
+        'Bu belge uyarınca {{debtor.titled}} tarafından {{creditor.titled}} lehine ödenecek borç, {{securityKind}} ile ' +
+        'teminat altına alınacaktır. {{securityGiver.titled}}, {{securityAmount}} tutarındaki bu teminatı en geç ' +
+        '{{securityDate}} tarihine kadar vermeyi kabul ve taahhüt eder. Teminat verilmesi borcun yenilenmesi ' +
         'sayılmaz.',
     },
     {
@@ -54,6 +54,7 @@ export const security: SubTopic = {
       title: 'Kefalet',
       when: [bySurety],
       asks: ['suretySpouseConsent'],
+      note: 'Kefili ve rıza verecek eşini dosyaya “İmzayla katılan” olarak ekleyin.',
       text:
         '{{securityGiver}}, teminat altına alınan borca kefil olur. Kefalet, bu belgenin imzalanmasından önce ' +
         'doğmuş olan borcu da kapsar. 6098 sayılı Türk Borçlar Kanunu’nun 583. maddesi uyarınca aşağıdaki ' +
@@ -87,9 +88,9 @@ export const security: SubTopic = {
       when: [{ key: 'securityKind', is: ['ipotek'] }],
       conveysLand: true,
       text:
-        '{{securityGiver}}, {{mortgagedParcel}} taşınmaz üzerinde {{creditor}} lehine {{mortgageRank}}. derecede ' +
+        '{{securityGiver.titled}}, {{mortgagedParcel}} taşınmaz üzerinde {{creditor.titled}} lehine {{mortgageRank}}. derecede ' +
         '{{securityAmount}} tutarında ipotek kurulmasını ve tapu siciline tescilini malik sıfatıyla kabul eder. ' +
-        'Tescil harç ve giderleri {{mortgageCostBearer}} tarafından karşılanacaktır.',
+        'Tescil harç ve giderleri {{mortgageCostBearer.titled}} tarafından karşılanacaktır.',
       note: 'İpotek tutarı Türk lirası olarak gösterilir (TMK 851).',
     },
     {
@@ -97,7 +98,7 @@ export const security: SubTopic = {
       title: 'Rehin',
       when: [{ key: 'securityKind', is: ['rehin'] }],
       text:
-        '{{securityGiver}}, aşağıdaki taşınırlar üzerinde en geç {{securityDate}} tarihine kadar {{creditor}} ' +
+        '{{securityGiver.titled}}, aşağıdaki taşınırlar üzerinde en geç {{securityDate}} tarihine kadar {{creditor.titled}} ' +
         'lehine rehin kuracaktır. Rehin, bir sicile kayıtlı taşınırlarda o sicile yazılarak, diğerlerinde ' +
         'taşınır teslim edilerek kurulur:\n{{securityItems}}',
     },
@@ -106,7 +107,7 @@ export const security: SubTopic = {
       title: 'Teminatın teslimi',
       when: [{ key: 'securityKind', is: ['teminat mektubu', 'senet', 'nakit'] }],
       text:
-        '{{securityGiver}}, aşağıda gösterilen teminatı en geç {{securityDate}} tarihine kadar yazılı belge ' +
+        '{{securityGiver.titled}}, aşağıda gösterilen teminatı en geç {{securityDate}} tarihine kadar yazılı belge ' +
         'karşılığında {{creditor|alacaklıya|alacaklılara}} teslim edecektir:\n{{securityItems}}\n' +
         'Teminata yalnız vadesinde ödenmeyen tutar için başvurulabilir; teminattan tahsil edilen tutar borçtan ' +
         'düşülür.',
@@ -115,7 +116,7 @@ export const security: SubTopic = {
       key: 'return',
       title: 'Teminatın sona ermesi',
       text:
-        '{{creditor}}, borcun tamamen ödendiği günden itibaren {{securityReturnDays}} gün içinde teminatın sona ' +
+        '{{creditor.titled}}, borcun tamamen ödendiği günden itibaren {{securityReturnDays}} gün içinde teminatın sona ' +
         'erdiğini yazılı olarak bildirmeyi, teminat olarak teslim edilenleri geri vermeyi ve varsa sicildeki ' +
         'kaydı terkin ettirmeyi kabul ve taahhüt eder.',
     },

@@ -1,6 +1,6 @@
 import type { ClauseSet } from '../template';
 
-/** Offered in every agreement, since each changes how it is enforced whatever the dispute's type. */
+/** Terms that belong to no sub-topic. Each changes how the agreement is enforced. */
 export const extraTerms: ClauseSet = {
   key: 'extraTerms',
   placeholders: {
@@ -9,6 +9,14 @@ export const extraTerms: ClauseSet = {
     transferredLand: { kind: 'parcel', label: 'Mülkiyeti devredilen taşınmaz' },
   },
   clauses: [
+    {
+      key: 'jointDebtors',
+      title: 'Birlikte borçlananların sorumluluğu',
+      optional: true,
+      text:
+        'Bu belgede birden çok kişinin birlikte üstlendiği para borçlarından, aksi yazılı olmadıkça, bu kişiler ' +
+        'müteselsilen sorumludur.',
+    },
     {
       key: 'landTransfer',
       title: 'Taşınmaz devri',

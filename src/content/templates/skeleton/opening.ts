@@ -7,6 +7,7 @@ export const opening: ClauseSet = {
     // For conditions alone: their options are the app's English enums.
     fileKind: { kind: 'choice', label: 'Arabuluculuğun türü', options: FILE_KINDS, computed: true },
     fileType: { kind: 'choice', label: 'Uyuşmazlığın türü', options: DISPUTE_TYPES, computed: true },
+    legalEntityParties: { kind: 'party', label: 'Tüzel kişi taraflar', computed: true },
     unsignedParties: { kind: 'party', label: 'İmzalamayan taraflar', computed: true },
   },
   clauses: [

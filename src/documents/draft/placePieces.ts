@@ -1,6 +1,5 @@
-import type { Piece, Token } from '../notation/tokens';
-import { parseTokens } from '../notation/tokens';
 import { valueKeyOf } from '../../content/templates/freePlaceholders';
+import { parseTokens, slotsIn, type Piece, type Slot, type Token } from '../notation/tokens';
 import { amountsIn } from '../values/totals';
 import type { PartiesById, ValueOf } from '../values/valueLookup';
 import type { ShownClause } from './shownClauses';
@@ -18,16 +17,14 @@ export interface Wording {
 /** A piece of a clause, with the key under which the draft keeps its value. */
 export interface PlacedPiece {
   piece: Piece;
-  /** It stands inside `[[ ]]`. */
+  /** It stands inside `[[ ]]`, and leaving that part out would lose no value. */
   optional: boolean;
   /** Its optional part is left out, since a placeholder there is empty. */
   omitted: boolean;
 }
 
-function isEmpty(piece: Piece, valueOf: ValueOf): boolean {
-  if (piece.type === 'text') return false;
-  const value = valueOf(piece.key);
-  return piece.type === 'slot' && piece.view === 'total' ? !amountsIn(value) : !value;
+function isEmpty({ key, view }: Slot, valueOf: ValueOf): boolean {
+  return view === 'total' ? !amountsIn(valueOf(key)) : !valueOf(key);
 }
 
 /** A clause's pieces in reading order, with phrases spelled out. */
@@ -44,12 +41,11 @@ export function placePieces(clause: ShownClause, { valueOf, phrases }: Wording):
 
   return clause.tokens.flatMap((token) => {
     const pieces = spellOut(token);
-    const optional = token.type === 'optional';
-    // A word that only agrees in number with an unfilled party must not hide a value that is filled.
-    const deciding = pieces.some(({ type }) => type === 'slot')
-      ? pieces.filter(({ type }) => type === 'slot')
-      : pieces;
-    const omitted = optional && deciding.some((piece) => isEmpty(piece, valueOf));
-    return pieces.map((piece) => ({ piece, optional, omitted }));
+    if (token.type !== 'optional') return pieces.map((piece) => ({ piece, optional: false, omitted: false }));
+
+    const slots = slotsIn(pieces);
+    const emptyCount = slots.filter((slot) => isEmpty(slot, valueOf)).length;
+    const isHalfFilled = emptyCount > 0 && emptyCount < slots.length;
+    return pieces.map((piece) => ({ piece, optional: !isHalfFilled, omitted: emptyCount > 0 }));
   });
 }

@@ -1,0 +1,41 @@
+import { chosenSubTopics, claimsOf } from '../../content/templates/catalogue';
+import { FULL_AGREEMENT, PARTIAL_AGREEMENT } from '../../content/templates/skeleton/scope';
+import type { SubTopic } from '../../content/templates/template';
+import type { CaseFile } from '../../domain/caseFile';
+import { fold, joinWithAnd } from '../../domain/turkishText';
+import { choiceValue, itemsValue, ofKind, textValue, type Value, type Values } from '../../domain/value';
+import type { ValueOf } from '../values/valueLookup';
+
+export function textsInColumn(list: Value | undefined, column: string): string[] {
+  return ofKind('items', list)?.items.flatMap((row) => ofKind('text', row[column])?.text || []) ?? [];
+}
+
+/** An employee's claims are settled one by one, so a usual claim that the table leaves out must not be barred. */
+function employeeClaims({ clauses, claims }: SubTopic, given: ValueOf): readonly string[] {
+  const listed = clauses
+    .flatMap(({ pay }) => pay?.amounts ?? [])
+    .flatMap((key) => textsInColumn(given(key), 'item'));
+  return listed.length > 0 ? listed : claims;
+}
+
+function presumedClaims(file: CaseFile, given: ValueOf): string[] {
+  if (file.type !== 'labour' || file.claims.length > 0) return claimsOf(file);
+  return [...new Set(chosenSubTopics(file).flatMap((subTopic) => employeeClaims(subTopic, given)))];
+}
+
+/** Every claim of the file starts as settled, but for those that a partial agreement leaves open. */
+export function scopeValues(file: CaseFile, given: ValueOf): Values {
+  const presumedExtent = file.ending?.outcome === 'partialAgreement' ? PARTIAL_AGREEMENT : FULL_AGREEMENT;
+  const extent = ofKind('choice', given('agreementExtent'))?.option ?? presumedExtent;
+
+  const open = extent === PARTIAL_AGREEMENT ? textsInColumn(given('openMatters'), 'claim').map(fold) : [];
+  const settled = presumedClaims(file, given).filter((claim) => !open.includes(fold(claim)));
+  const settledClaims =
+    given('settledClaims') ?? itemsValue(settled.map((claim) => ({ claim: textValue(claim) })));
+
+  return {
+    agreementExtent: choiceValue(extent),
+    settledClaims,
+    suitClaims: textValue(joinWithAnd(textsInColumn(settledClaims, 'claim'))),
+  };
+}
