@@ -38,6 +38,12 @@ function branchesOf(subTopic: SubTopic): Map<string, Branch> {
   );
 }
 
+function valuesIn(branch: Branch, { withOptional, byOption }: Scenario): Scenario['values'] {
+  return Object.values(branch).reduce((values, option) => ({ ...values, ...byOption?.[option] }), {
+    ...withOptional,
+  });
+}
+
 /** With a `branch`, the optional clauses are in as well. */
 function sampleAgreement(kind: FileKind, type: DisputeType, subTopic: SubTopic, branch?: Branch): Agreement {
   const scenarios = SCENARIOS[type];
@@ -54,7 +60,7 @@ function sampleAgreement(kind: FileKind, type: DisputeType, subTopic: SubTopic, 
   const values = {
     ...scenarios.values,
     ...own.values,
-    ...(branch && { ...scenarios.withOptional, ...own.withOptional, ...branch }),
+    ...(branch && { ...valuesIn(branch, scenarios), ...valuesIn(branch, own), ...branch }),
   };
   const { valueOf } = renderAgreement(seededDraft(dossier, values));
   const idsOf = (key: string) => ofKind('party', valueOf(key))?.partyIds ?? null;
@@ -69,7 +75,9 @@ export function sampleAgreements(type: DisputeType, { everyBranch = false } = {}
   return FILE_KINDS.flatMap((kind) =>
     subTopicsFor(type).flatMap((subTopic) => {
       const name = `${kind}-${type}-agreement-${subTopic.key}`;
-      const branches = everyBranch ? [...branchesOf(subTopic)] : [];
+      // A shared sub-topic's branches read the same in every type, so they are written for one.
+      const hasBranches = everyBranch && (type === 'other' || !sharedSubTopics.includes(subTopic));
+      const branches = hasBranches ? [...branchesOf(subTopic)] : [];
       return [
         { name, agreement: sampleAgreement(kind, type, subTopic) },
         ...branches.map(([suffix, branch]) => ({

@@ -22,6 +22,8 @@ export interface Scenario {
   values?: Record<string, Shorthand>;
   /** What changes once the optional clauses are in, such as a balance after deductions. */
   withOptional?: Record<string, Shorthand>;
+  /** What differs in the branch that an option brings in. */
+  byOption?: Partial<Record<string, Record<string, Shorthand>>>;
 }
 
 /** The invented facts of one type's samples. A sub-topic's own scenario is laid over the type's. */

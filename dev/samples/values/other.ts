@@ -3,11 +3,19 @@ import type { TypeScenarios } from '../scenario';
 export const other: TypeScenarios = {
   parties: [
     ['kemal', 'applicant', 'alacaklı'],
-    ['hasan', 'respondent', 'borçlu'],
+    ['zeynep', 'respondent', 'borçlu'],
+    ['murat', 'respondent', 'borçlu'],
   ],
   subject: 'Mart 2026’da ödünç verilen paranın geri ödenmesi',
   claims: ['ödünç alacağı'],
-  debtSubTopic: 'lumpSum',
-  values: { totalAmount: 100_000 },
+  debtSubTopic: 'instalments',
+  values: {
+    totalAmount: 100_000,
+    admittedAmount: 100_000,
+    debtorParts: [
+      { party: 'zeynep', amount: 60_000 },
+      { party: 'murat', amount: 40_000 },
+    ],
+  },
   bySubTopic: {},
 };

@@ -57,5 +57,6 @@ export function sharedValues(
     suitPetitionDate: '2027-06-30',
     suitCostBearer: debtor,
     interimMeasures: '35 ÖRN 035 plakalı araç üzerindeki 12.10.2026 tarihli ihtiyati haciz',
+    reservedRights: 'bu belgenin tarihinden sonra doğacak alacaklar',
   };
 }
