@@ -1,0 +1,42 @@
+export const calendar = {
+  views: { month: 'Ay', agenda: 'Ajanda' },
+  weekdays: ['Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt', 'Paz'],
+  previousMonth: 'Önceki ay',
+  nextMonth: 'Sonraki ay',
+  backToToday: 'Bugüne dön',
+  today: 'Bugün, {{day}}',
+  sessionCount: '{{sessions}} oturum',
+  deadlineCount: '{{deadlines}} son gün',
+  emptyDay: 'Bu tarihte oturum veya son gün yok.',
+  comingDeadlines: 'Yaklaşan son günler',
+  agenda: {
+    from: '{{day}} ve sonrası',
+    earlier: 'Önceki haftayı göster',
+    empty: 'Ajandanız boş',
+    emptyHint: 'Dosyalarınızın oturumları ve son günleri burada sıralanır.',
+  },
+  pickFile: {
+    title: 'Oturum hangi dosyada?',
+    noneActive: 'Aktif dosya yok',
+    noneActiveHint: 'Oturum eklemek için önce dosyasını açın.',
+    noMatch: 'Eşleşen aktif dosya yok',
+    noMatchHint: 'Dosya numarasını veya taraf adını kontrol edin.',
+    more: 'Diğer dosyalar için arama yapın.',
+  },
+  holiday: {
+    whole: '{{name}} · resmî tatil',
+    half: '{{name}} · öğleden sonra tatil',
+    unsettled: '{{name}} · tatil olabilir',
+  },
+  deadlineOn: {
+    weekend: 'Son gün hafta sonuna denk geliyor.',
+    whole: 'Son gün resmî tatile denk geliyor: {{name}}.',
+    half: 'Son gün yarım güne denk geliyor: {{name}}.',
+    unsettled: 'Son gün resmî tatile denk gelebilir: {{name}}.',
+    notMoved: 'Tarih kaydırılmadı.',
+  },
+  sessionWarnings: {
+    overlap: '{{fileNo}} dosyasının {{from}}–{{to}} oturumuyla çakışıyor.',
+    afterDeadline: 'Oturum, dosyanın son gününden ({{deadline}}) sonraya kalıyor.',
+  },
+} as const;
