@@ -52,14 +52,18 @@ export async function readPast(
 export function recordChanges(
   connection: Pick<SqlConnection, 'run'>,
   table: Table<Row>,
-  ids: string[],
-  { updatedAt, deleted }: { updatedAt: Instant; deleted: boolean },
+  change: 'saved' | 'deleted',
+  rows: Row[],
 ): Promise<void> {
-  return connection.run(
-    `INSERT INTO ledger (tableName, id, updatedAt, deleted) SELECT ?, value, ?, ? FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET updatedAt = excluded.updatedAt, deleted = excluded.deleted, unsent = 1`,
-    [table.name, updatedAt, Number(deleted), JSON.stringify(ids)],
-  );
+  const deleted = Number(change === 'deleted');
+  const lines = rows.map(({ id, updatedAt }) => ({
+    tableName: table.name,
+    id,
+    updatedAt,
+    deleted,
+    unsent: 1,
+  }));
+  return upsert(connection, 'ledger', lines);
 }
 
 type StoredEntry = Omit<LedgerEntry, 'table' | 'row' | 'unsent'> & { data: string | null; unsent: number };

@@ -1,6 +1,10 @@
 import type { Instant } from '../domain/row';
 
-/** `wanted`, or a millisecond after `last` if that is later. */
+export function justAfter(stamp: Instant): Instant {
+  return new Date(Date.parse(stamp) + 1).toISOString();
+}
+
+/** `wanted`, unless that is no later than `last`. */
 export function stampAfter(last: Instant | null, wanted: Instant): Instant {
-  return last === null || wanted > last ? wanted : new Date(Date.parse(last) + 1).toISOString();
+  return last === null || wanted > last ? wanted : justAfter(last);
 }

@@ -1,8 +1,8 @@
-import type { Instant, Row, Unstamped } from '../domain/row';
+import type { FileRow, Instant, Row, Unstamped } from '../domain/row';
 import type { Clock } from '../services/clock';
-import { PURGED_STAMP, readPast, recordChanges, type Revision } from './ledger';
+import { PURGED_STAMP, purgedAmong, readEntries, readPast, recordChanges, type Revision } from './ledger';
 import type { SqlConnection, SqlValue } from './sql';
-import { stampAfter } from './stamp';
+import { justAfter, stampAfter } from './stamp';
 import { findRow, type Table } from './table';
 import { upsert } from './upsert';
 
@@ -20,6 +20,12 @@ export interface Transaction extends Pick<SqlConnection, 'all' | 'run'> {
   save<T extends Row>(table: Table<T>, row: Unstamped<T>, bytes?: Uint8Array): Promise<T>;
   update<T extends Row>(table: Table<T>, id: string, fields: Partial<T>): Promise<T>;
   remove<T extends Row>(table: Table<T>, id: string): Promise<void>;
+  /**
+   * `seed` and `unseed` are for what the app does by itself, such as filling a draft from its template. They stamp as
+   * early as they can, so that whatever the mediator did to the same rows on another phone wins.
+   */
+  seed<T extends FileRow>(table: Table<T>, rows: Unstamped<T>[]): Promise<void>;
+  unseed(table: Table<Row>, ids: string[]): Promise<void>;
   /** Removes the rows of a file that is being purged. */
   purge(table: Table<Row>, ids: string[]): Promise<void>;
   /** Stores rows as another phone stamped them. The caller writes their lines in the ledger. */
@@ -48,6 +54,12 @@ export function createTransaction(
   /** Later than the row's last stamp even on a wrong clock, so that an edit always beats what it edited. */
   const nextStamp = (last: Instant | null) => stampAfter(last, clock.now().toISOString());
 
+  async function earliestStamps(table: Table<Row>, ids: string[]): Promise<(id: string) => Instant> {
+    const entries = await readEntries(connection, table, ids);
+    const lastStamps = new Map(entries.map(({ id, updatedAt }) => [id, updatedAt]));
+    return (id) => justAfter(lastStamps.get(id) ?? PURGED_STAMP);
+  }
+
   async function deleteRows({ name }: Table<Row>, ids: string[]) {
     if (ids.length === 0) return;
     await connection.run(`DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`, [
@@ -73,7 +85,7 @@ export function createTransaction(
     if (JSON.stringify(unchanged) === past.data && !bytes) return unchanged;
 
     const row = { ...unchanged, updatedAt: nextStamp(past.updatedAt) };
-    await recordChanges(connection, table, [row.id], { updatedAt: row.updatedAt, deleted: false });
+    await recordChanges(connection, table, 'saved', [row]);
     await writeRows(table, [{ row, bytes }]);
     return row;
   }
@@ -90,11 +102,35 @@ export function createTransaction(
     async remove(table, id) {
       const past = await readPast(connection, table, { id });
       if (past.data === null) return;
-      await recordChanges(connection, table, [id], { updatedAt: nextStamp(past.updatedAt), deleted: true });
+      await recordChanges(connection, table, 'deleted', [{ id, updatedAt: nextStamp(past.updatedAt) }]);
       await deleteRows(table, [id]);
     },
+    async seed(table, seeds) {
+      const [purgedFileId] = await purgedAmong(
+        connection,
+        seeds.map(({ fileId }) => fileId),
+      );
+      if (purgedFileId) throw new RowGoneError(`The file ${purgedFileId} is purged`);
+      const stampOf = await earliestStamps(
+        table,
+        seeds.map(({ id }) => id),
+      );
+      const rows = seeds.map((fields) => ({ ...fields, updatedAt: stampOf(fields.id) }));
+      await recordChanges(connection, table, 'saved', rows);
+      await writeRows(
+        table,
+        rows.map((row) => ({ row })),
+      );
+    },
+    async unseed(table, ids) {
+      const stampOf = await earliestStamps(table, ids);
+      const deletions = ids.map((id) => ({ id, updatedAt: stampOf(id) }));
+      await recordChanges(connection, table, 'deleted', deletions);
+      await deleteRows(table, ids);
+    },
     async purge(table, ids) {
-      await recordChanges(connection, table, ids, { updatedAt: PURGED_STAMP, deleted: true });
+      const deletions = ids.map((id) => ({ id, updatedAt: PURGED_STAMP }));
+      await recordChanges(connection, table, 'deleted', deletions);
       await deleteRows(table, ids);
     },
     async adopt(table, revisions) {

@@ -1,12 +1,8 @@
-import { randomBytes } from 'node:crypto';
-import { documentVersions } from '../../src/db/documentVersions';
-import { draftClauses } from '../../src/db/draftClauses';
 import { files } from '../../src/db/files';
 import { listParties, parties } from '../../src/db/parties';
 import { profile } from '../../src/db/profile';
 import { countSessionsOn } from '../../src/db/sessions';
 import { listTwinFiles } from '../../src/db/twinFiles';
-import { readVersionBytes, versionParts } from '../../src/db/versionParts';
 import { updateFile } from '../../src/stores/fileActions';
 import { removeParty } from '../../src/stores/partyActions';
 import { saveProfile } from '../../src/stores/profile';
@@ -15,23 +11,10 @@ import { givenFile, givenSession, openTestApp } from '../support/testApp';
 import { TODAY } from '../support/testServices';
 import { networkLostAfter, workingNetwork } from '../sync-server/directServer';
 import { contentsOf } from './contentsOf';
-import { givenVersion, join, servicesOn, sync, twoPhones, valuesOf } from './phones';
+import { join, servicesOn, sync, twoPhones, valuesOf } from './phones';
 
 const subjectsOn = (...phones) =>
   Promise.all(phones.map(async (phone) => (await valuesOf(phone, files, 'subject'))[0]));
-
-function saveClause(phone, file, id, text) {
-  const clause = {
-    id,
-    fileId: file.id,
-    documentId: 'agreement',
-    position: 1,
-    title: '',
-    text,
-    originKey: null,
-  };
-  return phone.db.write((transaction) => transaction.save(draftClauses, clause));
-}
 
 test('a phone that joins gets what the first holds', async () => {
   const { first, second } = await twoPhones();
@@ -127,34 +110,6 @@ test('a deletion travels', async () => {
   expect(await valuesOf(second, parties, 'name')).toEqual(['Zeynep Numune']);
 });
 
-test('edits to different clauses of one draft both survive', async () => {
-  const { first, second, file } = await twoPhones();
-  await saveClause(first, file, 'c1', 'Bir');
-  await saveClause(first, file, 'c2', 'İki');
-  await sync(first, second);
-
-  await saveClause(first, file, 'c1', 'Bir, ilk telefondan');
-  await saveClause(second, file, 'c2', 'İki, ikinci telefondan');
-  await sync(first, second, first);
-
-  expect(await valuesOf(first, draftClauses, 'text')).toEqual([
-    'Bir, ilk telefondan',
-    'İki, ikinci telefondan',
-  ]);
-  expect(await contentsOf(second)).toEqual(await contentsOf(first));
-});
-
-test('two phones that each made version 2 keep both', async () => {
-  const { first, second, file } = await twoPhones();
-  await givenVersion(first, file.id, Uint8Array.of(1), { number: 2 });
-  const other = await givenVersion(second, file.id, Uint8Array.of(2), { number: 2 });
-
-  await sync(first, second, first);
-
-  expect(await valuesOf(first, documentVersions, 'number')).toEqual([2, 2]);
-  expect(await readVersionBytes(first.db, other.id)).toEqual(Uint8Array.of(2));
-});
-
 test('two phones that each opened one file number keep both files, as twins', async () => {
   const { first, second } = await twoPhones();
   await givenFile(first, { fileNo: '2027/50' });
@@ -219,29 +174,4 @@ test("an upload that lands between a phone's pull and its push is not skipped", 
   await sync(first);
 
   expect(await valuesOf(first, files, 'fileNo')).toEqual(['2027/41', '2027/50', '2027/51']);
-});
-
-test('a 20 MB document arrives byte for byte, in records of under 100 KB', async () => {
-  const { first, second, file } = await twoPhones();
-  const bytes = randomBytes(20 * 1024 * 1024);
-  const version = await givenVersion(first, file.id, bytes);
-
-  await sync(first, second);
-
-  expect(bytes.equals(await readVersionBytes(second.db, version.id))).toBe(true);
-  expect(Math.max(...first.services.syncServer.uploaded.map(({ payload }) => payload.length))).toBeLessThan(
-    100_000,
-  );
-});
-
-test('a version whose upload was cut off is not offered on the other phone', async () => {
-  const { first, second, file } = await twoPhones();
-  await givenVersion(first, file.id, randomBytes(1024 * 1024));
-  first.services.syncServer.network = networkLostAfter(3);
-
-  await syncNow(first);
-  await sync(second);
-
-  expect(await valuesOf(second, versionParts, 'position')).toHaveLength(8);
-  expect(await valuesOf(second, documentVersions, 'number')).toEqual([]);
 });

@@ -62,6 +62,11 @@ export async function rowsOn(server) {
   return records.flatMap((record) => openRecord(deriveKeys(CODE), record).row ?? []);
 }
 
+export async function damageARecord(server, tableName) {
+  const { records } = await server.read(STORE, 0);
+  await server.write(STORE, [{ ...records.find(({ table }) => table === tableName), payload: '////' }]);
+}
+
 export function givenVersion(phone, fileId, bytes, fields = {}) {
   const version = {
     id: phone.services.random.uuid(),

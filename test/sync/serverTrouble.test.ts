@@ -6,17 +6,22 @@ import { givenFile } from '../support/testApp';
 import { noNetwork, workingNetwork } from '../sync-server/directServer';
 import { record } from '../sync-server/plainClient';
 import { contentsOf } from './contentsOf';
-import { givenVersion, newPhoneOn, rowsOn, statusOf, STORE, sync, twoPhones, valuesOf } from './phones';
+import {
+  damageARecord,
+  givenVersion,
+  newPhoneOn,
+  rowsOn,
+  statusOf,
+  STORE,
+  sync,
+  twoPhones,
+  valuesOf,
+} from './phones';
 
 async function trafficOf(phone) {
   const line = Object.assign(phone.services.syncServer, { requests: [], uploaded: [] });
   await sync(phone);
   return { requests: line.requests, uploaded: line.uploaded.length };
-}
-
-async function damageTheFileOn(server) {
-  const { records } = await server.read(STORE, 0);
-  await server.write(STORE, [{ ...records.find(({ table }) => table === 'files'), payload: '////' }]);
 }
 
 test('a sync with nothing new is one request', async () => {
@@ -117,7 +122,7 @@ describe('a record that cannot be opened', () => {
   test("leaves the phone's own copy of that row alone", async () => {
     const { server, first } = await twoPhones();
 
-    await damageTheFileOn(server);
+    await damageARecord(server, 'files');
     await sync(first);
 
     expect(await valuesOf(first, files, 'fileNo')).toEqual(['2027/41']);
@@ -125,7 +130,7 @@ describe('a record that cannot be opened', () => {
 
   test('is no longer counted once an edit has replaced it', async () => {
     const { server, first, second, file } = await twoPhones();
-    await damageTheFileOn(server);
+    await damageARecord(server, 'files');
     await sync(first, second);
     expect([statusOf(first).unreadable, statusOf(second).unreadable]).toEqual([1, 1]);
 

@@ -1,7 +1,7 @@
-import fc from 'fast-check';
 import { ServerUnreachableError } from '../../src/sync/httpSyncServer';
 import { deriveKeys } from '../../src/sync/keys';
 import { syncOnce } from '../../src/sync/syncOnce';
+import { pick as pickWith, seededRandom } from '../fuzz/mutate';
 import { openTestApp } from '../support/testApp';
 import { noNetwork, workingNetwork } from '../sync-server/directServer';
 import { createMemoryStorage } from '../sync-server/memoryStorage';
@@ -128,8 +128,8 @@ async function syncUntilQuiet(phones) {
 
 /** Three phones live through a rough time. Returns every write, and what each then holds, and a new phone too. */
 export async function simulate(seed) {
-  const [dice] = fc.sample(fc.infiniteStream(fc.noBias(fc.nat())), { seed, numRuns: 1 });
-  const pick = (items) => items[dice.next().value % items.length];
+  const random = seededRandom(seed);
+  const pick = (items) => pickWith(items, random);
   const server = createMemoryStorage({ pageBytes: pick([1, 4_000, 500_000]) });
   const [newPhone, ...phones] = await Promise.all(times(4, server).map(servicesOn).map(openTestApp));
   const world = {
