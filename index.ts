@@ -1,23 +1,31 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
+import { expoBackupFiles } from './src/services/backupFiles';
+import { expoClipboard } from './src/services/clipboard';
 import { systemClock } from './src/services/clock';
 import { systemDatePicker } from './src/services/datePicker';
 import { expoHaptics } from './src/services/haptics';
 import { appLifecycle } from './src/services/lifecycle';
 import { expoRandom } from './src/services/random';
+import { expoSecrets } from './src/services/secrets';
 import type { Services } from './src/services/services';
 import { openExpoSqlite } from './src/services/sqlite';
 import { asyncStorage } from './src/services/storage';
+import { releaseSyncServer } from './src/services/syncServer';
 
 const services: Services = {
   openSqlite: openExpoSqlite,
+  backupFiles: expoBackupFiles,
+  clipboard: expoClipboard,
   clock: systemClock,
   datePicker: systemDatePicker,
   haptics: expoHaptics,
   lifecycle: appLifecycle,
   random: expoRandom,
+  secrets: expoSecrets,
   storage: asyncStorage,
+  syncServer: releaseSyncServer(process.env.EXPO_PUBLIC_SYNC_URL),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,12 +1,17 @@
 import { Platform } from 'react-native';
+import { expoBackupFiles } from '../src/services/backupFiles';
+import { expoClipboard } from '../src/services/clipboard';
 import { systemDatePicker } from '../src/services/datePicker';
 import { expoHaptics } from '../src/services/haptics';
 import { appLifecycle } from '../src/services/lifecycle';
 import { expoRandom } from '../src/services/random';
+import { expoSecrets } from '../src/services/secrets';
 import type { Services } from '../src/services/services';
 import { openExpoSqlite } from '../src/services/sqlite';
 import { asyncStorage } from '../src/services/storage';
+import { browserBackupFiles } from './standIns/browserBackupFiles';
 import { browserDatePicker } from './standIns/browserDatePicker';
+import { devSyncServer } from './standIns/devSyncServer';
 import { createMovableClock } from './standIns/movableClock';
 
 const inBrowser = Platform.OS === 'web';
@@ -14,10 +19,14 @@ const inBrowser = Platform.OS === 'web';
 /** The phone's own services, with a stand-in wherever Expo Go or a browser lacks one. */
 export const devServices = {
   openSqlite: openExpoSqlite,
+  backupFiles: inBrowser ? browserBackupFiles : expoBackupFiles,
+  clipboard: expoClipboard,
   clock: createMovableClock(Date.now),
   datePicker: inBrowser ? browserDatePicker : systemDatePicker,
   haptics: expoHaptics,
   lifecycle: appLifecycle,
   random: expoRandom,
+  secrets: inBrowser ? asyncStorage : expoSecrets,
   storage: asyncStorage,
+  syncServer: devSyncServer,
 } satisfies Services;

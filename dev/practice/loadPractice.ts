@@ -1,4 +1,4 @@
-import { files } from '../../src/db/files';
+import { files, findTwin } from '../../src/db/files';
 import { profile, readProfile } from '../../src/db/profile';
 import { sessions } from '../../src/db/sessions';
 import type { Transaction } from '../../src/db/transaction';
@@ -8,6 +8,7 @@ import { dayOf, plusDays, toDate, type Day } from '../../src/domain/day';
 import { isProfileComplete, type Profile } from '../../src/domain/profile';
 import { derivedId } from '../../src/domain/row';
 import type { AppCore } from '../../src/stores/appCore';
+import { Refusal } from '../../src/stores/describeFailure';
 import { writeParty } from '../../src/stores/partyActions';
 import { INVENTED_FILES, type InventedFile } from './inventedFiles';
 
@@ -29,13 +30,14 @@ const ID_NUMBERS = {
   company: ['1234567890', '1111111114'],
 };
 
-/** Loading it twice leaves one copy. A profile that is already filled in stays. */
+/** A profile that is already filled in stays. */
 export function loadPractice({ db, services }: Pick<AppCore, 'db' | 'services'>): Promise<void> {
   const today = dayOf(services.clock.now());
   return db.write(async (transaction) => {
     if (!isProfileComplete(await readProfile(transaction))) await transaction.save(profile, INVENTED_PROFILE);
     for (const invented of INVENTED_FILES) {
-      const file = await writeFile(transaction, invented, today);
+      const file = await writeFile(transaction, invented, services.random.uuid(), today);
+      if (await findTwin(transaction, file)) throw new Refusal('Örnek büro zaten yüklü.');
       await writeParties(transaction, invented, file.id);
       for (const { inDays, time, remote } of invented.sessions) {
         await transaction.save(sessions, {
@@ -52,14 +54,19 @@ export function loadPractice({ db, services }: Pick<AppCore, 'db' | 'services'>)
   });
 }
 
-function writeFile(transaction: Transaction, invented: InventedFile, today: Day): Promise<CaseFile> {
+function writeFile(
+  transaction: Transaction,
+  invented: InventedFile,
+  id: string,
+  today: Day,
+): Promise<CaseFile> {
   const { serial, kind, type, subTopics, subject, assignedDaysAgo, closed, trashedDaysAgo } = invented;
   const instantOf = (daysAgo: number) => toDate(plusDays(today, -daysAgo)).toISOString();
   const assignmentDate = plusDays(today, -assignedDaysAgo);
   const year = assignmentDate.slice(0, 4);
   return transaction.save(files, {
     ...BLANK_FILE,
-    id: derivedId('practice', String(serial)),
+    id,
     fileNo: `${year}/${serial}`,
     kind,
     type,

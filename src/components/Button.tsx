@@ -14,6 +14,7 @@ interface ButtonProps {
   onPress(): unknown;
   variant?: Variant;
   icon?: IconName;
+  trailingIcon?: IconName;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,7 +28,15 @@ function looks(theme: Palette): Record<Variant, { backgroundColor: string; ink: 
   };
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  trailingIcon,
+  disabled,
+  style,
+}: ButtonProps) {
   const theme = useTheme();
   const { backgroundColor, ink } = looks(theme)[variant];
   return (
@@ -43,6 +52,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, st
           <Text variant="strong" ink={ink} style={[layout.shrink, layout.centredText]}>
             {label}
           </Text>
+          {trailingIcon && <Icon name={trailingIcon} ink={ink} />}
         </>
       )}
     </Touchable>

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../stores/appCore';
@@ -91,18 +91,38 @@ function SheetPanel({ title, subtitle, badge, footer, scrolls = true, onClose, c
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
       {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={[styles.inset, styles.body]}
-        >
-          {children}
-        </ScrollView>
+        <SheetBody keyboardIsUp={keyboardHeight > 0}>{children}</SheetBody>
       ) : (
         <View style={layout.fill}>{children}</View>
       )}
       {footer && <View style={[styles.inset, styles.footer]}>{footer}</View>}
     </View>
+  );
+}
+
+function SheetBody({ keyboardIsUp, children }: { keyboardIsUp: boolean; children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  /** The keyboard shrinks the body, which can push the field in use out of it. */
+  function revealFieldInUse({ nativeEvent }: LayoutChangeEvent) {
+    if (!keyboardIsUp || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, height) => {
+      scroller.current?.scrollTo({ y: Math.max(0, top + height + space.page - nativeEvent.layout.height) });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      onLayout={revealFieldInUse}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+    >
+      <View ref={content} collapsable={false} style={[styles.inset, styles.body]}>
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 

@@ -1,12 +1,16 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
+import { DocumentPickerScreen } from '../screens/documents/DocumentPickerScreen';
+import { DraftEditorScreen } from '../screens/drafts/DraftEditorScreen';
 import { ScreenGuard } from '../screens/failures/ScreenGuard';
 import { FileDetailScreen } from '../screens/files/FileDetailScreen';
 import { FileEditorScreen } from '../screens/files/FileEditorScreen';
 import { PartyEditorScreen } from '../screens/parties/PartyEditorScreen';
 import { SessionEditorScreen } from '../screens/sessions/SessionEditorScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { BackupScreen } from '../screens/sync/BackupScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { palettes } from '../theme/palettes';
 import { SchemeContext } from '../theme/useTheme';
 import type { StackRoutes } from './routes';
@@ -32,6 +36,10 @@ export function RootNavigator() {
         <Stack.Screen name="PartyEditor" component={PartyEditorScreen} />
         <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="DocumentPicker" component={DocumentPickerScreen} />
+        <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Day } from '../domain/day';
+import type { PartyRole } from '../domain/party';
 
 export type TabRoutes = {
   Files: undefined;
@@ -18,13 +19,15 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   FileEditor: { fileId: string } | undefined;
   FileDetail: { fileId: string };
-  PartyEditor: { fileId: string; partyId?: string };
+  PartyEditor: { fileId: string; partyId?: string; role?: PartyRole };
   SessionEditor: { fileId: string; sessionId?: string; day?: Day };
   DocumentPicker: { fileId: string };
   DraftEditor: { documentId: string };
   DocumentPreview: { documentId: string };
   FileFee: { fileId: string };
   Profile: undefined;
+  Sync: undefined;
+  Backup: undefined;
   ScheduledNotifications: undefined;
   Paywall: undefined;
 };

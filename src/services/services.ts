@@ -1,4 +1,7 @@
 import type { SqlConnection } from '../db/sql';
+import type { SyncServer } from '../sync/protocol';
+import type { BackupFiles } from './backupFiles';
+import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DatePicker } from './datePicker';
 import type { Haptics } from './haptics';
@@ -9,10 +12,15 @@ import type { Storage } from './storage';
 /** Everything that the app takes from the phone. An entry point builds these and hands them to `<App>`. */
 export interface Services {
   openSqlite(): Promise<SqlConnection>;
+  backupFiles: BackupFiles;
+  clipboard: Clipboard;
   clock: Clock;
   datePicker: DatePicker;
   haptics: Haptics;
   lifecycle: Lifecycle;
   random: Random;
+  secrets: Storage;
   storage: Storage;
+  /** Null in a release that was built with no server. */
+  syncServer: SyncServer | null;
 }

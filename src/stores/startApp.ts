@@ -4,6 +4,8 @@ import { createAppCore, type AppCore } from './appCore';
 import { purgeOldTrash } from './fileActions';
 import { followClock } from './nowStore';
 import { createPreferencesStore } from './preferencesStore';
+import { keepInSync } from './sync/syncRuns';
+import { createSyncStore, loadSyncStatus } from './sync/syncStore';
 import { reportFailure } from './toastStore';
 
 /** Everything that must be ready before the first screen. */
@@ -11,13 +13,17 @@ export async function openApp(services: Services): Promise<AppCore> {
   const db = await openDatabase(await services.openSqlite(), services.clock);
   const app = createAppCore(db, services);
   await app.store(createPreferencesStore).getState().load();
-  // On a full disk the mediator must still be able to read their files.
-  await purgeOldTrash(app).catch((error: unknown) => reportFailure(app, error));
+  await loadSyncStatus(app);
+  // With sync on, the purge follows the first run, which may show that another phone has restored a file.
+  if (!app.store(createSyncStore).getState().enabled) {
+    // On a full disk the mediator must still be able to read their files.
+    await purgeOldTrash(app).catch((error: unknown) => reportFailure(app, error));
+  }
   return app;
 }
 
 /** Starts what runs for as long as the app does. Returns the way to stop it. */
 export function startBackgroundWork(app: AppCore): () => void {
-  const stops = [followClock(app)];
+  const stops = [followClock(app), keepInSync(app)];
   return () => stops.forEach((stop) => stop());
 }

@@ -5,6 +5,8 @@ import { createMovableClock } from '../../dev/standIns/movableClock';
 import { toDate } from '../../src/domain/day';
 import type { DatePickerProps } from '../../src/services/datePicker';
 import type { Services } from '../../src/services/services';
+import { createDirectServer } from '../sync-server/directServer';
+import { createMemoryBackupFiles } from '../sync/memoryBackupFiles';
 import { openNodeSqlite } from './nodeSqlite';
 
 /** Every test begins on Thursday 7 January 2027 at 10:00, on a clock that stands still until it is moved. */
@@ -17,6 +19,8 @@ export function createTestServices(sqlite = openNodeSqlite()) {
   const clock = createMovableClock(() => toDate(TODAY, '10:00').getTime());
   const services = {
     openSqlite: async () => sqlite,
+    backupFiles: createMemoryBackupFiles(),
+    clipboard: createMemoryClipboard(),
     clock,
     datePicker: { presentation: 'dialog', View: TestDatePicker },
     haptics: { pickUp() {}, success() {}, error() {} },
@@ -25,7 +29,9 @@ export function createTestServices(sqlite = openNodeSqlite()) {
       uuid: (): string => randomUUID(),
       bytes: (count: number) => new Uint8Array(randomBytes(count)),
     },
+    secrets: createMemoryStorage(),
     storage: createMemoryStorage(),
+    syncServer: createDirectServer(),
   } satisfies Services;
   return { ...services, sqlite };
 }
@@ -51,4 +57,9 @@ function createMemoryStorage() {
     getItem: async (key: string) => items.get(key) ?? null,
     setItem: async (key: string, value: string) => void items.set(key, value),
   };
+}
+
+function createMemoryClipboard() {
+  const clipboard = { text: '', copy: async (text: string) => void (clipboard.text = text) };
+  return clipboard;
 }

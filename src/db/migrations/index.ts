@@ -1,5 +1,6 @@
 import { FILES } from './001-files';
 import { DOCUMENTS } from './002-documents';
+import { SYNC } from './003-sync';
 
 /** Only ever added to: a database's version is how many of these it has run. */
-export const MIGRATIONS = [FILES, DOCUMENTS];
+export const MIGRATIONS = [FILES, DOCUMENTS, SYNC];

@@ -15,6 +15,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import type { ListedFile } from '../../stores/fileListStore';
 import { useToday } from '../../stores/nowStore';
 import { space } from '../../theme/tokens';
+import { TwinFlag } from '../sync/TwinFlag';
 import { DeadlineBadge } from './DeadlineBadge';
 import { TYPE_LOOKS } from './typeLooks';
 import { usePurgeText } from './usePurgeText';
@@ -45,6 +46,7 @@ export function FileCard({ file, parties, nextSession }: ListedFile) {
         <Text ink={sides ? 'text' : 'secondary'} numberOfLines={3}>
           {sides || t('files.card.noParties')}
         </Text>
+        <TwinFlag fileId={file.id} />
         <Hairline />
         <View style={layout.row}>
           <Icon name={file.trashedAt ? 'trash-outline' : 'calendar-outline'} ink="secondary" size={14} />

@@ -18,6 +18,7 @@ import { unarchiveFile } from '../../stores/fileActions';
 import { useDossier } from '../../stores/useDossier';
 import { PartiesSection } from '../parties/PartiesSection';
 import { SessionsSection } from '../sessions/SessionsSection';
+import { TwinNotice } from '../sync/TwinNotice';
 import { DeadlineCard } from './DeadlineCard';
 import { FileMenu } from './FileMenu';
 import { FileSummary } from './FileSummary';
@@ -86,6 +87,7 @@ function FileSections({ dossier }: { dossier: Dossier }) {
   return (
     <>
       <DeadlineCard file={file} />
+      <TwinNotice fileId={file.id} />
       {file.status === 'archived' && (
         <Notice
           tone="blue"

@@ -10,6 +10,7 @@ import type { TabProps } from '../../navigation/routes';
 import { useAppStore } from '../../stores/appCore';
 import { createFileListStore } from '../../stores/fileListStore';
 import { radii, shadows, space } from '../../theme/tokens';
+import { SyncBanner } from '../sync/SyncBanner';
 import { FileCard } from './FileCard';
 import { FilesHeader } from './FilesHeader';
 import { NoFiles } from './NoFiles';
@@ -26,6 +27,7 @@ export function FilesScreen({ navigation }: TabProps<'Files'>) {
   return (
     <View style={layout.fill}>
       <FilesHeader />
+      <SyncBanner />
       <Loaded from={list}>
         {({ rows, counts }) =>
           rows.length === 0 ? (

@@ -8,6 +8,7 @@ import { useEditorForm } from '../../components/form/useEditorForm';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { Dossier } from '../../domain/dossier';
+import type { PartyRole } from '../../domain/party';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
 import { removeParty, saveParty } from '../../stores/partyActions';
@@ -21,13 +22,13 @@ import { RepresentativeFields } from './RepresentativeFields';
 
 export function PartyEditorScreen({ route }: ScreenProps<'PartyEditor'>) {
   const { t } = useTranslation();
-  const { fileId, partyId } = route.params;
+  const { fileId, partyId, role } = route.params;
   const formKey = `party/${fileId}/${partyId ?? 'new'}`;
   const loaded = together(useDossier(fileId), useUnsavedForm<TypedParty>(formKey));
   return (
     <LoadedScreen title={t('parties.one')} from={loaded}>
       {([dossier, unsaved]) => (
-        <PartyEditor dossier={dossier} partyId={partyId} formKey={formKey} unsaved={unsaved} />
+        <PartyEditor dossier={dossier} partyId={partyId} role={role} formKey={formKey} unsaved={unsaved} />
       )}
     </LoadedScreen>
   );
@@ -36,11 +37,12 @@ export function PartyEditorScreen({ route }: ScreenProps<'PartyEditor'>) {
 interface PartyEditorProps {
   dossier: Dossier;
   partyId: string | undefined;
+  role: PartyRole | undefined;
   formKey: string;
   unsaved: Partial<TypedParty>;
 }
 
-function PartyEditor({ dossier, partyId, formKey, unsaved }: PartyEditorProps) {
+function PartyEditor({ dossier, partyId, role, formKey, unsaved }: PartyEditorProps) {
   const { t } = useTranslation();
   const app = useApp();
   const navigation = useStackNavigation();
@@ -51,7 +53,7 @@ function PartyEditor({ dossier, partyId, formKey, unsaved }: PartyEditorProps) {
   const form: PartyForm = useEditorForm({
     id: { formKey, fileId },
     schema: partySchema,
-    initial: party ? typedParty(party, dossier) : blankTypedParty(dossier),
+    initial: party ? typedParty(party, dossier) : blankTypedParty(dossier, role),
     unsaved,
     isNew: !party,
     save: ({ representatives, ...fields }) => saveParty(app, { ...fields, id, fileId }, representatives),

@@ -11,6 +11,7 @@ import {
   representativesOf,
   withoutLawyerTitle,
   type Party,
+  type PartyRole,
   type Representative,
 } from '../../domain/party';
 import { i18n } from '../../i18n';
@@ -62,12 +63,14 @@ export function typedParty(party: Party, { representatives }: Dossier): TypedPar
 }
 
 /** The first party is the applicant; the next ones answer it, a tenant to a landlord. */
-export function blankTypedParty({ file, parties }: Dossier): TypedParty {
-  const applicant = parties.find(({ role }) => role === 'applicant');
+export function blankTypedParty({ file, parties }: Dossier, wantedRole?: PartyRole): TypedParty {
+  const role =
+    wantedRole ?? (parties.some((party) => party.role === 'applicant') ? 'respondent' : 'applicant');
+  const opponent = parties.find((party) => party.role !== role);
   return {
     ...BLANK_PARTY,
-    role: applicant ? 'respondent' : 'applicant',
-    capacity: applicant?.capacity ? counterpartOf(applicant.capacity, file.type) : null,
+    role,
+    capacity: opponent?.capacity ? counterpartOf(opponent.capacity, file.type) : null,
     name: '',
     phones: '',
     representatives: [],
