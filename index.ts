@@ -7,12 +7,15 @@ import { systemClock } from './src/services/clock';
 import { systemDatePicker } from './src/services/datePicker';
 import { expoHaptics } from './src/services/haptics';
 import { appLifecycle } from './src/services/lifecycle';
+import { createExpoNotifications } from './src/services/notifications';
 import { expoRandom } from './src/services/random';
+import { reloadOnNewTimeZone } from './src/services/reloadOnNewTimeZone';
 import { expoSecrets } from './src/services/secrets';
 import type { Services } from './src/services/services';
 import { openExpoSqlite } from './src/services/sqlite';
 import { asyncStorage } from './src/services/storage';
 import { releaseSyncServer } from './src/services/syncServer';
+import { expoSystemLook } from './src/services/systemLook';
 
 const services: Services = {
   openSqlite: openExpoSqlite,
@@ -22,10 +25,13 @@ const services: Services = {
   datePicker: systemDatePicker,
   haptics: expoHaptics,
   lifecycle: appLifecycle,
+  notifications: createExpoNotifications(asyncStorage, systemClock),
   random: expoRandom,
   secrets: expoSecrets,
   storage: asyncStorage,
   syncServer: releaseSyncServer(process.env.EXPO_PUBLIC_SYNC_URL),
+  systemLook: expoSystemLook,
 };
 
+reloadOnNewTimeZone(appLifecycle);
 registerRootComponent(() => createElement(App, { services }));

@@ -4,29 +4,37 @@ import { expoClipboard } from '../src/services/clipboard';
 import { systemDatePicker } from '../src/services/datePicker';
 import { expoHaptics } from '../src/services/haptics';
 import { appLifecycle } from '../src/services/lifecycle';
+import { createExpoNotifications } from '../src/services/notifications';
 import { expoRandom } from '../src/services/random';
 import { expoSecrets } from '../src/services/secrets';
 import type { Services } from '../src/services/services';
 import { openExpoSqlite } from '../src/services/sqlite';
 import { asyncStorage } from '../src/services/storage';
+import { expoSystemLook } from '../src/services/systemLook';
 import { browserBackupFiles } from './standIns/browserBackupFiles';
 import { browserDatePicker } from './standIns/browserDatePicker';
 import { devSyncServer } from './standIns/devSyncServer';
+import { createMemoryNotifications } from './standIns/memoryNotifications';
 import { createMovableClock } from './standIns/movableClock';
 
 const inBrowser = Platform.OS === 'web';
+const clock = createMovableClock(Date.now);
+
+export const notificationStandIn = inBrowser ? createMemoryNotifications(clock) : null;
 
 /** The phone's own services, with a stand-in wherever Expo Go or a browser lacks one. */
 export const devServices = {
   openSqlite: openExpoSqlite,
   backupFiles: inBrowser ? browserBackupFiles : expoBackupFiles,
   clipboard: expoClipboard,
-  clock: createMovableClock(Date.now),
+  clock,
   datePicker: inBrowser ? browserDatePicker : systemDatePicker,
   haptics: expoHaptics,
   lifecycle: appLifecycle,
+  notifications: notificationStandIn ?? createExpoNotifications(asyncStorage, clock),
   random: expoRandom,
   secrets: inBrowser ? asyncStorage : expoSecrets,
   storage: asyncStorage,
   syncServer: devSyncServer,
+  systemLook: inBrowser ? { ...expoSystemLook, setScheme() {} } : expoSystemLook,
 } satisfies Services;

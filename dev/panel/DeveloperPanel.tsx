@@ -12,8 +12,9 @@ import { formatDayInFull } from '../../src/domain/day';
 import { useApp } from '../../src/stores/appCore';
 import { createNowStore, useToday } from '../../src/stores/nowStore';
 import { useTheme } from '../../src/theme/useTheme';
-import { devServices } from '../devServices';
+import { devServices, notificationStandIn } from '../devServices';
 import { loadPractice } from '../practice/loadPractice';
+import { NotificationControls } from './NotificationControls';
 
 export function DeveloperPanel({ relaunch }: { relaunch(): void }) {
   const app = useApp();
@@ -52,6 +53,9 @@ export function DeveloperPanel({ relaunch }: { relaunch(): void }) {
             />
           </RowGroup>
           <ClockControls />
+          {notificationStandIn && (
+            <NotificationControls standIn={notificationStandIn} closePanel={() => setOpen(false)} />
+          )}
         </Sheet>
       )}
     </>

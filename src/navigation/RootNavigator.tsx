@@ -6,6 +6,8 @@ import { DraftEditorScreen } from '../screens/drafts/DraftEditorScreen';
 import { ScreenGuard } from '../screens/failures/ScreenGuard';
 import { FileDetailScreen } from '../screens/files/FileDetailScreen';
 import { FileEditorScreen } from '../screens/files/FileEditorScreen';
+import { NotificationTaps } from '../screens/notifications/NotificationTaps';
+import { ScheduledNotificationsScreen } from '../screens/notifications/ScheduledNotificationsScreen';
 import { PartyEditorScreen } from '../screens/parties/PartyEditorScreen';
 import { SessionEditorScreen } from '../screens/sessions/SessionEditorScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
@@ -40,7 +42,9 @@ export function RootNavigator() {
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="DocumentPicker" component={DocumentPickerScreen} />
         <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />
+        <Stack.Screen name="ScheduledNotifications" component={ScheduledNotificationsScreen} />
       </Stack.Navigator>
+      <NotificationTaps />
     </NavigationContainer>
   );
 }

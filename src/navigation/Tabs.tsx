@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ScreenGuard } from '../screens/failures/ScreenGuard';
 import { FilesScreen } from '../screens/files/FilesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabRoutes } from './routes';
 
@@ -14,6 +16,8 @@ export function Tabs() {
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tab.Screen name="Files" component={FilesScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

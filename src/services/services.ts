@@ -6,8 +6,10 @@ import type { Clock } from './clock';
 import type { DatePicker } from './datePicker';
 import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
+import type { Notifications } from './notifications';
 import type { Random } from './random';
 import type { Storage } from './storage';
+import type { SystemLook } from './systemLook';
 
 /** Everything that the app takes from the phone. An entry point builds these and hands them to `<App>`. */
 export interface Services {
@@ -18,9 +20,11 @@ export interface Services {
   datePicker: DatePicker;
   haptics: Haptics;
   lifecycle: Lifecycle;
+  notifications: Notifications;
   random: Random;
   secrets: Storage;
   storage: Storage;
   /** Null in a release that was built with no server. */
   syncServer: SyncServer | null;
+  systemLook: SystemLook;
 }

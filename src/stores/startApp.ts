@@ -4,6 +4,7 @@ import { createAppCore, type AppCore } from './appCore';
 import { purgeOldTrash } from './fileActions';
 import { followClock } from './nowStore';
 import { createPreferencesStore } from './preferencesStore';
+import { followReminders } from './reminders/followReminders';
 import { keepInSync } from './sync/syncRuns';
 import { createSyncStore, loadSyncStatus } from './sync/syncStore';
 import { reportFailure } from './toastStore';
@@ -24,6 +25,6 @@ export async function openApp(services: Services): Promise<AppCore> {
 
 /** Starts what runs for as long as the app does. Returns the way to stop it. */
 export function startBackgroundWork(app: AppCore): () => void {
-  const stops = [followClock(app), keepInSync(app)];
+  const stops = [followClock(app), followReminders(app), keepInSync(app)];
   return () => stops.forEach((stop) => stop());
 }

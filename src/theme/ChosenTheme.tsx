@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { useAppStore } from '../stores/appCore';
-import { createPreferencesStore } from '../stores/preferencesStore';
+import { useApp } from '../stores/appCore';
+import { usePreferences } from '../stores/preferencesStore';
+import { palettes } from './palettes';
 import { SchemeContext } from './useTheme';
 
 export function useSystemScheme() {
@@ -9,7 +10,11 @@ export function useSystemScheme() {
 }
 
 export function ChosenTheme({ children }: { children: ReactNode }) {
-  const choice = useAppStore(createPreferencesStore, ({ preferences }) => preferences.theme);
+  const { systemLook } = useApp().services;
+  const choice = usePreferences().theme;
   const system = useSystemScheme();
-  return <SchemeContext value={choice === 'system' ? system : choice}>{children}</SchemeContext>;
+  const scheme = choice === 'system' ? system : choice;
+  useEffect(() => systemLook.setScheme(choice), [systemLook, choice]);
+  useEffect(() => systemLook.setBackground(palettes[scheme].page), [systemLook, scheme]);
+  return <SchemeContext value={scheme}>{children}</SchemeContext>;
 }

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 import type { AppStateStatus } from 'react-native';
+import { createMemoryNotifications } from '../../dev/standIns/memoryNotifications';
 import { createMovableClock } from '../../dev/standIns/movableClock';
 import { toDate } from '../../src/domain/day';
 import type { DatePickerProps } from '../../src/services/datePicker';
@@ -25,6 +26,7 @@ export function createTestServices(sqlite = openNodeSqlite()) {
     datePicker: { presentation: 'dialog', View: TestDatePicker },
     haptics: { pickUp() {}, success() {}, error() {} },
     lifecycle: createTestLifecycle(),
+    notifications: createMemoryNotifications(clock),
     random: {
       uuid: (): string => randomUUID(),
       bytes: (count: number) => new Uint8Array(randomBytes(count)),
@@ -32,6 +34,7 @@ export function createTestServices(sqlite = openNodeSqlite()) {
     secrets: createMemoryStorage(),
     storage: createMemoryStorage(),
     syncServer: createDirectServer(),
+    systemLook: { setScheme() {}, setBackground() {} },
   } satisfies Services;
   return { ...services, sqlite };
 }

@@ -13,6 +13,8 @@ import { useApp } from '../../stores/appCore';
 import { setExtended } from '../../stores/fileActions';
 import { useToday } from '../../stores/nowStore';
 import { space, TOUCH_SIZE } from '../../theme/tokens';
+import { DeadlineDayNotice } from '../calendar/DeadlineDayNotice';
+import { NextReminder } from '../notifications/NextReminder';
 import { DeadlineBadge } from './DeadlineBadge';
 
 export function DeadlineCard({ file }: { file: CaseFile }) {
@@ -49,6 +51,8 @@ export function DeadlineCard({ file }: { file: CaseFile }) {
         </Text>
         <DeadlineAction file={file} />
       </View>
+      {running && <DeadlineDayNotice deadline={running} style={styles.notice} />}
+      {running && <NextReminder file={file} />}
     </Card>
   );
 }
@@ -84,5 +88,6 @@ function DeadlineAction({ file }: { file: CaseFile }) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: space.xs },
   head: { marginBottom: space.sm, rowGap: space.xs },
+  notice: { marginBottom: space.md },
   foot: { minHeight: TOUCH_SIZE },
 });

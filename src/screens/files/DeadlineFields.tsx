@@ -9,6 +9,7 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { formatDayInFull } from '../../domain/day';
 import { deadlineOf, statutoryPeriod } from '../../domain/deadline';
+import { DeadlineDayNotice } from '../calendar/DeadlineDayNotice';
 import type { FileForm } from './fileForm';
 
 /** The statutory deadline as the dates are picked, or a voluntary file's own. */
@@ -21,11 +22,14 @@ export function DeadlineFields({ form }: { form: FileForm }) {
 
   if (kind === 'voluntary') {
     return (
-      <Bound form={form} name="manualDeadline">
-        {(field) => (
-          <DateField {...field} label={t('files.deadline.title')} onClear={() => field.onChange(null)} />
-        )}
-      </Bound>
+      <>
+        <Bound form={form} name="manualDeadline">
+          {(field) => (
+            <DateField {...field} label={t('files.deadline.title')} onClear={() => field.onChange(null)} />
+          )}
+        </Bound>
+        {manualDeadline && <DeadlineDayNotice deadline={manualDeadline} />}
+      </>
     );
   }
 
@@ -33,21 +37,24 @@ export function DeadlineFields({ form }: { form: FileForm }) {
   if (!type || !deadline) return null;
   const { weeks, extensionWeeks } = statutoryPeriod({ type, subTopics });
   return (
-    <View style={layout.spread}>
-      <View style={[layout.row, layout.shrink]}>
-        <Icon name="hourglass-outline" ink="brand" size={14} />
-        <Text variant="label" ink="brand" aria-live="polite" style={layout.shrink}>
-          {t('files.deadline.preview', {
-            day: formatDayInFull(deadline),
-            weeks: extended ? `${weeks} + ${extensionWeeks}` : weeks,
-          })}
-        </Text>
+    <>
+      <View style={layout.spread}>
+        <View style={[layout.row, layout.shrink]}>
+          <Icon name="hourglass-outline" ink="brand" size={14} />
+          <Text variant="label" ink="brand" aria-live="polite" style={layout.shrink}>
+            {t('files.deadline.preview', {
+              day: formatDayInFull(deadline),
+              weeks: extended ? `${weeks} + ${extensionWeeks}` : weeks,
+            })}
+          </Text>
+        </View>
+        <Chip
+          label={t('files.deadline.extend', { weeks: extensionWeeks })}
+          selected={extended}
+          onPress={() => form.setValue('extended', !extended)}
+        />
       </View>
-      <Chip
-        label={t('files.deadline.extend', { weeks: extensionWeeks })}
-        selected={extended}
-        onPress={() => form.setValue('extended', !extended)}
-      />
-    </View>
+      <DeadlineDayNotice deadline={deadline} />
+    </>
   );
 }

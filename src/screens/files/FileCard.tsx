@@ -10,13 +10,13 @@ import { Touchable } from '../../components/Touchable';
 import { KIND_NAMES, OUTCOME_NAMES, TYPE_NAMES } from '../../content/names';
 import { dayOf, daysBetween, formatDay, formatDayWeekday } from '../../domain/day';
 import { runningDeadlineOf, urgencyOf } from '../../domain/deadline';
-import type { PartyRole } from '../../domain/party';
 import { useStackNavigation } from '../../navigation/routes';
 import type { ListedFile } from '../../stores/fileListStore';
 import { useToday } from '../../stores/nowStore';
 import { space } from '../../theme/tokens';
 import { TwinFlag } from '../sync/TwinFlag';
 import { DeadlineBadge } from './DeadlineBadge';
+import { sidesOf } from './sidesOf';
 import { TYPE_LOOKS } from './typeLooks';
 import { usePurgeText } from './usePurgeText';
 
@@ -24,7 +24,7 @@ export function FileCard({ file, parties, nextSession }: ListedFile) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const footnote = useFootnote({ file, nextSession });
-  const sides = [sideName(parties, 'applicant'), sideName(parties, 'respondent')].filter(Boolean).join(' / ');
+  const sides = sidesOf(parties);
 
   return (
     <Touchable onPress={() => navigation.navigate('FileDetail', { fileId: file.id })} style={styles.item}>
@@ -58,12 +58,6 @@ export function FileCard({ file, parties, nextSession }: ListedFile) {
       </Card>
     </Touchable>
   );
-}
-
-function sideName(parties: ListedFile['parties'], side: PartyRole): string {
-  const [first, ...others] = parties.filter(({ role }) => role === side);
-  if (!first) return '';
-  return others.length > 0 ? `${first.name} +${others.length}` : first.name;
 }
 
 function StatusBadge({ file }: Pick<ListedFile, 'file'>) {

@@ -16,6 +16,7 @@ import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
 import { unarchiveFile } from '../../stores/fileActions';
 import { useDossier } from '../../stores/useDossier';
+import { PermissionOffer } from '../notifications/PermissionOffer';
 import { PartiesSection } from '../parties/PartiesSection';
 import { SessionsSection } from '../sessions/SessionsSection';
 import { TwinNotice } from '../sync/TwinNotice';
@@ -99,6 +100,7 @@ function FileSections({ dossier }: { dossier: Dossier }) {
       <QuickActions fileId={file.id} />
       <PartiesSection dossier={dossier} />
       <SessionsSection dossier={dossier} />
+      <PermissionOffer dossier={dossier} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Watch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Card } from '../../components/Card';
@@ -24,6 +25,7 @@ import { removeSession, saveSession } from '../../stores/sessionActions';
 import { useUnsavedForm } from '../../stores/unsavedForms';
 import { useDossier } from '../../stores/useDossier';
 import { together } from '../../stores/useLiveQuery';
+import { SessionWarnings } from '../calendar/SessionWarnings';
 
 const MINUTES_IN_A_DAY = 1440;
 const USUAL_TIME = '10:00';
@@ -111,6 +113,17 @@ function SessionEditor({ fileId, sessionId, day, dossier, formKey, unsaved }: Se
           )}
         </Bound>
       </Card>
+      <Watch
+        control={form.control}
+        name={['day', 'time', 'durationMin']}
+        render={([day, time, minutes]) => (
+          <SessionWarnings
+            file={dossier.file}
+            sessionId={id}
+            slot={{ day, time, durationMin: Number(minutes) }}
+          />
+        )}
+      />
       <Card>
         <Bound form={form} name="mode">
           {(field) => (
