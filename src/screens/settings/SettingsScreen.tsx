@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import appConfig from '../../../app.json';
-import { Card } from '../../components/Card';
+import { Card, RowGroup } from '../../components/Card';
 import { GradientScreen } from '../../components/GradientScreen';
 import { layout } from '../../components/layout';
 import { optionsOf } from '../../components/options';
@@ -10,6 +10,8 @@ import { Text } from '../../components/Text';
 import { useApp } from '../../stores/appCore';
 import { changePreferences, THEME_CHOICES, usePreferences } from '../../stores/preferencesStore';
 import { NotificationSettings } from '../notifications/NotificationSettings';
+import { BackupRow } from '../sync/BackupRow';
+import { SyncRow } from '../sync/SyncRow';
 import { ProfileHeader } from './ProfileHeader';
 
 export function SettingsScreen() {
@@ -19,6 +21,11 @@ export function SettingsScreen() {
   return (
     <GradientScreen header={<ProfileHeader />}>
       <NotificationSettings />
+      <SectionHeader title={t('settings.data')} />
+      <RowGroup>
+        {app.services.syncServer && <SyncRow />}
+        <BackupRow />
+      </RowGroup>
       <SectionHeader title={t('settings.look')} />
       <Card>
         <Segmented

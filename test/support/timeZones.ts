@@ -1,0 +1,15 @@
+// For test files that begin with `@jest-environment ./test/support/timeZoneEnvironment.js`.
+
+/** Home, a zone west of UTC with summer time, and one whose summer time skips a midnight. */
+export const TIME_ZONES = ['Europe/Istanbul', 'America/Los_Angeles', 'America/Havana'];
+
+export function travelTo(zone: string) {
+  globalThis.setTimeZone(zone);
+}
+
+export function inEachTimeZone(tests: () => void) {
+  describe.each(TIME_ZONES)('in %s', (zone) => {
+    beforeEach(() => travelTo(zone));
+    tests();
+  });
+}
