@@ -7,7 +7,7 @@ import { fold } from '../../src/domain/turkishText';
 import { ofKind } from '../../src/domain/value';
 import { sampleDossier } from './sampleDossier';
 import { seededDraft, withBlanksFilled, withOptionalClauses } from './sampleDraft';
-import type { Scenario } from './scenario';
+import type { Scenario, TypeScenarios } from './scenario';
 import { SCENARIOS } from './values';
 import { sharedValues, SURETY_AND_SPOUSE } from './values/shared';
 
@@ -29,13 +29,18 @@ function branchesWhere(conditions: readonly Condition[]): Branch[] {
   );
 }
 
-/** Enough branches to show every clause of the sub-topic, by the suffix of their file names. */
-function branchesOf(subTopic: SubTopic): Map<string, Branch> {
-  const clauses = withBases([subTopic]).flatMap((set) => set.clauses);
-  const suffixOf = (branch: Branch) => fold(['all', ...Object.values(branch)].join(' ')).replace(/\W+/g, '-');
-  return new Map(
-    clauses.flatMap(({ when = [] }) => branchesWhere(when)).map((branch) => [suffixOf(branch), branch]),
-  );
+/** Enough branches to show every clause of the sub-topic, and those of its base that no scenario shows already. */
+function branchesOf({ clauses, base }: SubTopic, scenarios: TypeScenarios): Branch[] {
+  const branchesIn = (some: SubTopic['clauses']) => some.flatMap(({ when = [] }) => branchesWhere(when));
+  const isShown = (branch: Branch) =>
+    [scenarios, ...Object.values(scenarios.bySubTopic)].some((scenario) =>
+      Object.entries(branch).every(([key, option]) => scenario?.values?.[key] === option),
+    );
+  return [...branchesIn(clauses), ...branchesIn(base?.clauses ?? []).filter((branch) => !isShown(branch))];
+}
+
+function suffixOf(branch: Branch): string {
+  return fold(['all', ...Object.values(branch)].join(' ')).replace(/\W+/g, '-');
 }
 
 function valuesIn(branch: Branch, { withOptional, byOption }: Scenario): Scenario['values'] {
@@ -77,10 +82,11 @@ export function sampleAgreements(type: DisputeType, { everyBranch = false } = {}
       const name = `${kind}-${type}-agreement-${subTopic.key}`;
       // A shared sub-topic's branches read the same in every type, so they are written for one.
       const hasBranches = everyBranch && (type === 'other' || !sharedSubTopics.includes(subTopic));
-      const branches = hasBranches ? [...branchesOf(subTopic)] : [];
+      const branches = hasBranches ? [{}, ...branchesOf(subTopic, SCENARIOS[type])] : [];
+      const bySuffix = new Map(branches.map((branch) => [suffixOf(branch), branch]));
       return [
         { name, agreement: sampleAgreement(kind, type, subTopic) },
-        ...branches.map(([suffix, branch]) => ({
+        ...[...bySuffix].map(([suffix, branch]) => ({
           name: `${name}-${suffix}`,
           agreement: sampleAgreement(kind, type, subTopic, branch),
         })),

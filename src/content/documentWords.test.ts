@@ -1,10 +1,10 @@
-import { mediationName } from './documentWords';
+import { titleOpening } from './documentWords';
 
 test.each([
-  ['precondition', 'rent', ['eviction', 'condoDues'], 'Kira uyuşmazlığında dava şartı arabuluculuk'],
-  ['precondition', 'rent', ['lumpSum', 'condoDues'], 'Kat mülkiyeti uyuşmazlığında dava şartı arabuluculuk'],
-  ['voluntary', 'rent', ['boundaryPassage'], 'Komşu hakkı uyuşmazlığında ihtiyari arabuluculuk'],
-  ['voluntary', 'commercial', [], 'Ticari uyuşmazlıkta ihtiyari arabuluculuk'],
+  ['precondition', 'rent', ['eviction', 'condoDues'], 'Kira uyuşmazlığında dava şartı'],
+  ['precondition', 'rent', ['lumpSum', 'condoDues'], 'Kat mülkiyeti uyuşmazlığında dava şartı'],
+  ['voluntary', 'rent', ['boundaryPassage'], 'Komşu hakkı uyuşmazlığında ihtiyari'],
+  ['voluntary', 'commercial', [], 'Ticari uyuşmazlıkta ihtiyari'],
 ])('a %s %s file on %j is headed "%s"', (kind, type, subTopics, name) => {
-  expect(mediationName({ kind, type, subTopics })).toBe(name);
+  expect(titleOpening({ kind, type, subTopics })).toBe(name);
 });

@@ -43,8 +43,8 @@ export function disputeName(matter: Pick<CaseFile, 'type' | 'subTopics'>): strin
   return special?.name ?? DISPUTE_NAMES[matter.type];
 }
 
-/** The line above a document's name: `Kira uyuşmazlığında dava şartı arabuluculuk`. */
-export function mediationName(file: Pick<CaseFile, 'kind' | 'type' | 'subTopics'>): string {
+/** The first line of a title, which goes on with "arabuluculuk": `Kira uyuşmazlığında dava şartı`. */
+export function titleOpening(file: Pick<CaseFile, 'kind' | 'type' | 'subTopics'>): string {
   const dispute = disputeName(file);
-  return `${dispute}${dispute.endsWith('k') ? 'ta' : 'nda'} ${lowerTr(KIND_NAMES[file.kind])} arabuluculuk`;
+  return `${dispute}${dispute.endsWith('k') ? 'ta' : 'nda'} ${lowerTr(KIND_NAMES[file.kind])}`;
 }

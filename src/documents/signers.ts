@@ -28,7 +28,7 @@ export interface Signer {
 }
 
 /** The ids of those who came for a party. */
-export function attendeeIds(partyId: string, attendance: Attendance | undefined): string[] {
+function attendeeIds(partyId: string, attendance: Attendance | undefined): string[] {
   switch (attendance?.presence) {
     case 'inPerson':
       return [partyId];
@@ -42,11 +42,7 @@ export function attendeeIds(partyId: string, attendance: Attendance | undefined)
 }
 
 /** Through these a party acts itself; a lawyer or an employee only acts for it. */
-export const OWN_ORGANS: readonly Signer['kind'][] = [
-  'legalRepresentative',
-  'companyOfficer',
-  'commissionMember',
-];
+const OWN_ORGANS: readonly Signer['kind'][] = ['legalRepresentative', 'companyOfficer', 'commissionMember'];
 
 /**
  * Those who last came for the party, or else the party alone. A lawyer is never presumed to sign, since that

@@ -39,7 +39,7 @@ export function sharedValues(
     securityKind,
     securityGiver: securityKind === 'kefalet' ? 'orhan' : debtor,
     securityAmount: 250_000,
-    securityDate: securityKind === 'kefalet' ? '2027-01-07' : '2027-01-22',
+    securityDate: '2027-01-22',
     securityItems: SECURITY_ITEMS[securityKind] ?? null,
     securityReturnDays: 15,
     mortgageRank: 1,

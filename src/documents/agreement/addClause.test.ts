@@ -1,4 +1,11 @@
-import { newDraft, shownIn, withBundledClause, withValues } from '../../../test/support/agreements';
+import {
+  newDraft,
+  printedClause,
+  shownIn,
+  withBundledClause,
+  withText,
+  withValues,
+} from '../../../test/support/agreements';
 
 const neighboursOf = (originKey, draft) => {
   const shown = shownIn(withBundledClause(draft, originKey));
@@ -31,4 +38,12 @@ test('a branch added against a made choice shows beside the chosen one', () => {
     'security.mortgage',
     'security.pledge',
   ]);
+});
+
+test('adding a clause that the draft holds keeps its edits', () => {
+  const edited = withText(security, 'security.mortgage', 'İpotek birinci derecede kurulur.');
+
+  expect(printedClause(withBundledClause(edited, 'security.mortgage'), 'security.mortgage')).toBe(
+    'İpotek birinci derecede kurulur.',
+  );
 });

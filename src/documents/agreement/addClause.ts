@@ -17,7 +17,7 @@ export function positionForNewClause(rows: readonly ClauseRow[]): number {
 }
 
 export interface Addition {
-  /** It has the id of any hidden row of the same origin, and so replaces that row. */
+  /** A new row, or the draft's own row of that origin with its edits kept. */
   row: Unstamped<DraftClause>;
   /** The choices that adding the clause makes. */
   values: Record<string, Value>;
@@ -43,5 +43,6 @@ export function addClause(
 
   const [inItsSet] = placedRows([clause], document, rows, document.seededSets);
   const row = inItsSet ?? rowFrom(clause, document, positionForNewClause(rows));
-  return { row: { ...row, pinned }, values: pinned ? {} : Object.fromEntries(choices) };
+  const existing = rows.find(({ originKey }) => originKey === clause.originKey);
+  return { row: { ...row, ...existing, pinned }, values: pinned ? {} : Object.fromEntries(choices) };
 }

@@ -14,8 +14,8 @@ const eviction = newDraft({ subTopics: ['eviction'] });
 
 test('the title is centred, in capitals', () => {
   expect(bodyOf(eviction).blocks.slice(0, 2)).toMatchObject([
-    { align: 'center', runs: [{ text: 'KİRA UYUŞMAZLIĞINDA DAVA ŞARTI ARABULUCULUK', bold: true }] },
-    { align: 'center', runs: [{ text: 'ANLAŞMA BELGESİ', bold: true }] },
+    { align: 'center', runs: [{ text: 'KİRA UYUŞMAZLIĞINDA DAVA ŞARTI', bold: true }] },
+    { align: 'center', runs: [{ text: 'ARABULUCULUK ANLAŞMA BELGESİ', bold: true }] },
   ]);
 });
 

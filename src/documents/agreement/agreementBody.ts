@@ -1,4 +1,4 @@
-import { mediationName } from '../../content/documentWords';
+import { titleOpening } from '../../content/documentWords';
 import { DOCUMENT_NAMES } from '../../content/names';
 import { upperTr } from '../../domain/turkishText';
 import { ofKind } from '../../domain/value';
@@ -27,7 +27,7 @@ export function agreementBody({ dossier, clauses, signers, values, valueOf }: Ag
 
   return {
     blocks: spaced([
-      titleBlocks(mediationName(file), DOCUMENT_NAMES.agreement),
+      titleBlocks(titleOpening(file), `Arabuluculuk ${DOCUMENT_NAMES.agreement}`),
       fileBlock(file),
       mediatorBlock(profile),
       partiesBlock(dossier),

@@ -1,7 +1,8 @@
 import { findPayment, placeholderOf } from '../../content/templates/catalogue';
 import { impliedKeys, type KeyedPayment } from '../../content/templates/impliedPlaceholders';
 import type { Day } from '../../domain/day';
-import { ofKind, type Item, type Money, type Value } from '../../domain/value';
+import { lowerTr } from '../../domain/turkishText';
+import { ofKind, textValue, type Item, type Money, type Value } from '../../domain/value';
 import type { ShownClause } from '../draft/shownClauses';
 import { singleTotalOf } from '../values/totals';
 import type { ValueOf } from '../values/valueLookup';
@@ -18,7 +19,7 @@ export interface Debt {
   payeeIds: string[];
   /** Also null where it is owed in several currencies. */
   amount: Money | null;
-  /** The rows of the lists that it is the plain sum of. */
+  /** The rows, or the several sums, that add up to it. None once anything is deducted. */
   items: Item[];
   /** Under instalments, the last one's day. */
   dueDay: Day | null;
@@ -57,10 +58,16 @@ function paymentOf({ template, keys }: ShownClause): KeyedPayment | undefined {
     .find((payment) => keys.includes(impliedKeys(payment).terms));
 }
 
+function partsOf(inputs: readonly string[], valueOf: ValueOf): Item[] {
+  return inputs.flatMap((key) => {
+    const amount = ofKind('money', valueOf(key));
+    if (amount && inputs.length > 1) return { claim: textValue(lowerTr(placeholderOf(key).label)), amount };
+    return ofKind('items', valueOf(key))?.items ?? [];
+  });
+}
+
 /** The debts as their own clauses state them, before a lump sum or instalments cover any. */
 export function statedDebts(clauses: readonly ShownClause[], valueOf: ValueOf): Debt[] {
-  const itemsOf = (key: string) => ofKind('items', valueOf(key))?.items;
-
   return clauses.flatMap((clause): Debt[] => {
     const payment = paymentOf(clause);
     if (!payment) return [];
@@ -79,7 +86,7 @@ export function statedDebts(clauses: readonly ShownClause[], valueOf: ValueOf): 
     const list = debtListOf(payment);
     if (list) {
       const unfilledRow: Item = {};
-      return (itemsOf(list) ?? [unfilledRow]).map((row) => ({
+      return (ofKind('items', valueOf(list))?.items ?? [unfilledRow]).map((row) => ({
         ...common,
         payerIds: partyIdsIn(row.payer),
         payeeIds: partyIdsIn(row.payee),
@@ -90,14 +97,14 @@ export function statedDebts(clauses: readonly ShownClause[], valueOf: ValueOf): 
     }
 
     const { totals, inputs } = paymentTotal(payment, clauses, valueOf);
-    const isSumOfLists = inputs.every((key) => payment.amounts.includes(key) && itemsOf(key));
+    const isPlainSum = inputs.every((key) => payment.amounts.includes(key));
     return [
       {
         ...common,
         payerIds: partyIdsIn(valueOf(keys.payer)),
         payeeIds: partyIdsIn(valueOf(keys.payee)),
         amount: singleTotalOf(totals),
-        items: isSumOfLists ? inputs.flatMap((key) => itemsOf(key) ?? []) : [],
+        items: isPlainSum ? partsOf(inputs, valueOf) : [],
         iban: ibanIn(valueOf(keys.iban)),
       },
     ];

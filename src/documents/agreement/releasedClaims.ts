@@ -9,8 +9,10 @@ import { isBetween, type Debt } from './debts';
 function claimsBehind({ name, amount, items }: Debt): Item[] {
   const named = items.flatMap((row) => {
     const claim = ofKind('text', row.item ?? row.claim)?.text;
-    const period = ofKind('text', row.period)?.text;
-    return claim ? { claim: textValue(period ? `${claim} (${period})` : claim), amount: row.amount } : [];
+    const details = [ofKind('text', row.period)?.text, ofKind('choice', row.basis)?.option]
+      .filter(Boolean)
+      .join(', ');
+    return claim ? { claim: textValue(details ? `${claim} (${details})` : claim), amount: row.amount } : [];
   });
   if (named.length > 0 && named.length === items.length) return named;
   return [{ claim: textValue(name), amount: amount ? moneyValue(amount) : undefined }];

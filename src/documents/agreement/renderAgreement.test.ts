@@ -10,7 +10,6 @@ import {
   withText,
   withValues,
 } from '../../../test/support/agreements';
-import { renderAgreement } from './renderAgreement';
 
 const withDossier = (draft, changes) => ({ ...draft, dossier: { ...draft.dossier, ...changes } });
 const withSigning = (draft, methods) => ({
@@ -146,6 +145,22 @@ test("an employee's release starts with each claim and its amount", () => {
 
   expect(printedClause(draft, 'release.release')).toContain(
     '| kıdem tazminatı | 90.000,00 TL |\n| ihbar tazminatı | 30.000,00 TL |',
+  );
+});
+
+test('a released claim keeps its period and its net or gross mark', () => {
+  const wageItems = [{ item: 'ücret', period: 'Temmuz 2026', basis: 'net', amount: 40_000 }];
+  const draft = newDraft({ type: 'labour', subTopics: ['unpaidWages', 'release'] }, { wageItems });
+
+  expect(printedClause(draft, 'release.release')).toContain('| ücret (Temmuz 2026, net) | 40.000,00 TL |');
+});
+
+test('two sums that one clause pays are released one by one', () => {
+  const sums = { idlePeriodPay: 160_000, nonRestartCompensation: 200_000 };
+  const draft = newDraft({ type: 'labour', subTopics: ['noReinstatement', 'release'] }, sums);
+
+  expect(printedClause(draft, 'release.release')).toContain(
+    '| 160.000,00 TL |\n| işe başlatmama tazminatı | 200.000,00 TL |',
   );
 });
 

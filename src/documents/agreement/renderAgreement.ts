@@ -9,6 +9,7 @@ import { renderDraft, type DraftSource, type RenderedDraft } from '../draft/rend
 import { shownClauses } from '../draft/shownClauses';
 import { signersOf, type Signer } from '../signers';
 import { partiesById, valueLookup } from '../values/valueLookup';
+import { PLANNED_FOR } from './debtorAndCreditor';
 import type { Debt } from './debts';
 import { enforceabilityFacts, partiesNotBound } from './enforceabilityFacts';
 import { releasedClaims } from './releasedClaims';
@@ -45,39 +46,24 @@ export function renderAgreement(source: DraftSource): Agreement {
 
   // Payments cite clauses by number, which is final only once the enforceability clause shows.
   const clauses = shownClauses(source.clauses, lookUpWith(fromSigners));
-  const {
-    debts,
-    values: fromDebts,
-    phrases,
-    inputs,
-  } = settlePayments(clauses, lookUpWith, dossier.file.agreedAmount);
+  const payments = settlePayments(clauses, lookUpWith, dossier.file.agreedAmount);
+  const released = releasedClaims(dossier.file, payments.debts, lookUpWith(payments.values));
 
-  const valueOf = lookUpWith({
-    ...fromSigners,
-    ...fromDebts,
-    releasedClaims: releasedClaims(dossier.file, debts, lookUpWith(fromDebts)),
-  });
   const draft = renderDraft(source.clauses, {
-    valueOf,
+    valueOf: lookUpWith({ ...fromSigners, ...payments.values, releasedClaims: released }),
     parties: partiesById(dossier.parties),
-    phrases,
-    inputs,
+    phrases: payments.phrases,
+    inputs: payments.inputs,
   });
-  return { ...draft, dossier, debts, signers, enforceability };
+  return { ...draft, dossier, debts: payments.debts, signers, enforceability };
 }
 
 const SCHEDULE_KEYS = ['totalAmount', 'dueDate', 'plan', 'creditorIban'];
 
-/**
- * What to store when the mediator fills a placeholder. A plan or an account is entered for the debtor and creditor
- * then shown, so they are stored with it: a larger debt added later in the other direction must not swap them.
- */
+/** What to store when the mediator fills a placeholder: its value, and with a plan or an account, whom it is for. */
 export function valuesToStore(agreement: Agreement, key: string, value: Value): Record<string, Value> {
-  const fixed = SCHEDULE_KEYS.includes(key) ? ['debtor', 'creditor'] : [];
-  const stored = { [key]: value };
-  for (const partyKey of fixed) {
-    const parties = agreement.valueOf(partyKey);
-    if (parties) stored[partyKey] = parties;
-  }
-  return stored;
+  const debtor = agreement.valueOf('debtor');
+  const creditor = agreement.valueOf('creditor');
+  if (!SCHEDULE_KEYS.includes(key) || !debtor || !creditor) return { [key]: value };
+  return { [key]: value, [PLANNED_FOR.debtor]: debtor, [PLANNED_FOR.creditor]: creditor };
 }

@@ -1,3 +1,4 @@
+import { sampleParty } from '../../../dev/samples/sampleDossier';
 import {
   clauseIn,
   newDraft,
@@ -72,16 +73,23 @@ describe('instalments', () => {
     expect(coveredIn(withValues(draft, { debtor: 'kemal', creditor: 'zeynep' }))).toEqual(['depositReturn']);
   });
 
-  test('keep their debtor once the account is entered, though a larger debt then runs the other way', () => {
-    const stored = valuesToStore(renderAgreement(draft), 'creditorIban', {
-      kind: 'iban',
-      iban: 'TR80',
-      bank: '',
-      holder: '',
-    });
-    const later = withValues({ ...draft, values: { ...draft.values, ...stored } }, { depositRefund: 90_000 });
+  describe('whose account has been entered', () => {
+    const account = { kind: 'iban', iban: 'TR80', bank: '', holder: '' };
+    const stored = valuesToStore(renderAgreement(draft), 'creditorIban', account);
+    const entered = { ...draft, values: { ...draft.values, ...stored } };
 
-    expect(valueIn(later, 'debtor').partyIds).toEqual(['zeynep']);
+    test('keep their debtor, though a larger debt then runs the other way', () => {
+      expect(valueIn(withValues(entered, { depositRefund: 90_000 }), 'debtor').partyIds).toEqual(['zeynep']);
+    });
+
+    test('still cover their debts after a second tenant joins the file', () => {
+      const parties = [...entered.dossier.parties, sampleParty(['murat', 'respondent', 'kiracı'], 2)];
+
+      expect(coveredIn({ ...entered, dossier: { ...entered.dossier, parties } })).toEqual([
+        'rentArrears',
+        'premisesDamage',
+      ]);
+    });
   });
 
   test('do not cover a clause rewritten with a day of its own', () => {

@@ -3,11 +3,12 @@ import { impliedKeys } from '../../content/templates/impliedPlaceholders';
 import { amountInFigures, amountInFiguresAndWords } from '../../domain/amountInWords';
 import type { Kurus } from '../../domain/money';
 import { joinWithAnd } from '../../domain/turkishText';
-import { moneyValue, partyValue, textValue, type Money, type Value, type Values } from '../../domain/value';
+import { moneyValue, textValue, type Money, type Value, type Values } from '../../domain/value';
 import type { ShownClause } from '../draft/shownClauses';
 import type { Wording } from '../draft/placePieces';
 import { singleTotalOf } from '../values/totals';
 import type { ValueOf } from '../values/valueLookup';
+import { debtorAndCreditor } from './debtorAndCreditor';
 import { statedDebts, type Debt } from './debts';
 import { paymentTerms } from './paymentTerms';
 import { paymentTotal } from './paymentTotal';
@@ -19,13 +20,6 @@ export interface Payments extends Pick<Wording, 'phrases' | 'inputs'> {
 }
 
 const OUTSTANDING = { amounts: ['totalAmount'], deductions: ['paidAmount'] };
-
-/** Where money goes both ways, the shared clauses start from the largest debt. */
-function mainParties(debts: readonly Debt[]): Values {
-  const [main] = [...debts].sort((a, b) => (b.amount?.amount ?? 0) - (a.amount?.amount ?? 0));
-  const ifAny = (partyIds: string[] = []) => (partyIds.length > 0 ? partyValue(partyIds) : undefined);
-  return { debtor: ifAny(main?.payerIds), creditor: ifAny(main?.payeeIds) };
-}
 
 /** `4. maddesindeki kira borcu (45.000,00 TL) ve 6. maddesindeki ...`; a lone debt's amount is the total itself. */
 function mentionsOf(covered: readonly Debt[]): string {
@@ -66,7 +60,7 @@ export function settlePayments(
   agreedAmount: Kurus | null,
 ): Payments {
   const stated = statedDebts(clauses, lookUpWith({}));
-  const parties = mainParties(stated);
+  const parties = debtorAndCreditor(stated, lookUpWith({}));
 
   const schedule = scheduleIn(clauses, lookUpWith(parties));
   const debts = schedule ? coverDebts(stated, schedule, lookUpWith(parties)) : stated;

@@ -1,14 +1,6 @@
 import { referencesOn } from '../../content/references';
 import type { Party } from '../../domain/party';
-import {
-  choiceValue,
-  dateValue,
-  itemsValue,
-  partyValue,
-  textValue,
-  type Value,
-  type Values,
-} from '../../domain/value';
+import { choiceValue, dateValue, itemsValue, partyValue, textValue, type Values } from '../../domain/value';
 import type { DraftSource } from '../draft/renderDraft';
 import type { Signer } from '../signers';
 import type { ValueOf } from '../values/valueLookup';

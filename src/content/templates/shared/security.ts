@@ -44,10 +44,9 @@ export const security: SubTopic = {
       key: 'undertaking',
       title: 'Teminat',
       text:
-        'Bu belge uyarınca {{debtor.titled}} tarafından {{creditor.titled}} lehine ödenecek borç, {{securityKind}} ile ' +
-        'teminat altına alınacaktır. {{securityGiver.titled}}, {{securityAmount}} tutarındaki bu teminatı en geç ' +
-        '{{securityDate}} tarihine kadar vermeyi kabul ve taahhüt eder. Teminat verilmesi borcun yenilenmesi ' +
-        'sayılmaz.',
+        'Bu belge uyarınca {{debtor.titled}} tarafından {{creditor.titled}} lehine ödenecek borç, ' +
+        '{{securityKind}} ile teminat altına alınacaktır. {{securityGiver.titled}}, {{securityAmount}} ' +
+        'tutarındaki bu teminatı vermeyi kabul ve taahhüt eder. Teminat verilmesi borcun yenilenmesi sayılmaz.',
     },
     {
       key: 'surety',
@@ -88,9 +87,10 @@ export const security: SubTopic = {
       when: [{ key: 'securityKind', is: ['ipotek'] }],
       conveysLand: true,
       text:
-        '{{securityGiver.titled}}, {{mortgagedParcel}} taşınmaz üzerinde {{creditor.titled}} lehine {{mortgageRank}}. derecede ' +
-        '{{securityAmount}} tutarında ipotek kurulmasını ve tapu siciline tescilini malik sıfatıyla kabul eder. ' +
-        'Tescil harç ve giderleri {{mortgageCostBearer.titled}} tarafından karşılanacaktır.',
+        '{{securityGiver.titled}}, {{mortgagedParcel}} taşınmaz üzerinde {{creditor.titled}} lehine ' +
+        '{{mortgageRank}}. derecede {{securityAmount}} tutarında ipotek kurulmasını malik sıfatıyla kabul eder ' +
+        've ipoteği en geç {{securityDate}} tarihine kadar tapu siciline tescil ettirmeyi taahhüt eder. Tescil ' +
+        'harç ve giderleri {{mortgageCostBearer.titled}} tarafından karşılanacaktır.',
       note: 'İpotek tutarı Türk lirası olarak gösterilir (TMK 851).',
     },
     {
