@@ -16,7 +16,12 @@ export const commercialBase: ClauseSet = {
       columns: [
         { key: 'party', label: 'Temsil edilen', kind: 'party' },
         { key: 'name', label: 'İmzalayan', kind: 'text' },
-        { key: 'authority', label: 'Yetkinin dayanağı', kind: 'text' },
+        {
+          key: 'authority',
+          label: 'Yetkinin dayanağı',
+          kind: 'text',
+          options: ['imza sirküleri', 'vekâletname', 'yönetim kurulu kararı', 'ticaret sicili yetki belgesi'],
+        },
       ],
     },
   },
@@ -36,6 +41,7 @@ export const commercialBase: ClauseSet = {
     {
       key: 'signatories',
       title: 'Temsil ve imza yetkisi',
+      when: [{ key: 'legalEntityParties', filled: true }],
       text:
         'Bu belgeyi tüzel kişi adına imzalayan {{signatories|kişi ve yetkisinin|kişiler ve yetkilerinin}} ' +
         'dayanağı aşağıda gösterilmiştir:\n' +
@@ -44,7 +50,7 @@ export const commercialBase: ClauseSet = {
         'eder.',
       note:
         'İmza sirkülerinde birlikte imza veya tutar sınırı olup olmadığına bakın; birlikte imzada her ' +
-        'yetkiliyi ayrı satıra yazın. Tarafların hepsi gerçek kişiyse bu maddeyi silin.',
+        'yetkiliyi ayrı satıra yazın.',
     },
   ],
 };

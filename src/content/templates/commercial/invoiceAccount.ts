@@ -13,12 +13,12 @@ export const invoiceAccount: SubTopic = {
     accountCreditor: {
       kind: 'party',
       label: 'Hesabın alacaklısı',
-      capacities: ['alacaklı', 'satıcı', 'yüklenici', 'taşıyıcı'],
+      capacities: ['alacaklı', 'satıcı', 'yüklenici'],
     },
     accountDebtor: {
       kind: 'party',
       label: 'Hesabın borçlusu',
-      capacities: ['borçlu', 'alıcı', 'iş sahibi', 'gönderen'],
+      capacities: ['borçlu', 'alıcı', 'iş sahibi'],
     },
     accountBasis: { kind: 'choice', label: 'Alacağın dayanağı', options: ['fatura', 'cari hesap'] },
     invoices: {

@@ -1,21 +1,21 @@
+import { CAPACITIES_BY_TYPE } from '../../../domain/capacity';
 import type { ClauseSet } from '../template';
 
 export const consumerBase: ClauseSet = {
   key: 'consumerBase',
   placeholders: {
     consumer: { kind: 'party', label: 'Tüketici', capacities: ['tüketici'] },
+    businessParties: {
+      kind: 'party',
+      label: 'Tüketicinin karşısındaki taraflar',
+      capacities: CAPACITIES_BY_TYPE.consumer.filter((capacity) => capacity !== 'tüketici'),
+    },
+    // Not all of the business parties, or a lender or an importer in the file would undertake the seller's duties.
     trader: {
       kind: 'party',
       label: 'Satıcı veya sağlayıcı',
-      capacities: [
-        'satıcı',
-        'sağlayıcı',
-        'üretici',
-        'ithalatçı',
-        'kredi veren',
-        'sigortacı',
-        'paket tur düzenleyicisi',
-      ],
+      capacities: ['satıcı', 'sağlayıcı', 'paket tur düzenleyicisi'],
+      defaultFrom: 'businessParties',
     },
     purchaseDescription: {
       kind: 'text',
@@ -39,8 +39,8 @@ export const consumerBase: ClauseSet = {
       key: 'purchase',
       title: 'Tüketici işlemi',
       text:
-        '{{consumer.titled}} ile {{trader.titled}} arasındaki uyuşmazlık, konusu {{purchaseDescription}} ' +
-        'olan {{purchaseDate}} tarihli sözleşmeden doğmuştur[[ (belge no: ' +
+        '{{consumer.titled}} ile {{businessParties.titled}} arasındaki uyuşmazlık, konusu ' +
+        '{{purchaseDescription}} olan {{purchaseDate}} tarihli sözleşmeden doğmuştur[[ (belge no: ' +
         '{{purchaseRef}})]].[[ {{consumer|Tüketici|Tüketiciler}} bu sözleşme için anlaşma tarihine kadar ' +
         '{{pricePaid}} ödemiştir.]]',
     },

@@ -1,5 +1,6 @@
 import type { Payment, SubTopic } from '../template';
 import { consumerBase } from './consumerBase';
+import { workColumns } from './workColumns';
 
 const pay: Payment = {
   debt: 'ayıplı hizmet alacağı',
@@ -30,10 +31,7 @@ export const defectiveService: SubTopic = {
     serviceWorks: {
       kind: 'items',
       label: 'Yeniden görülecek veya onarılacak işler',
-      columns: [
-        { key: 'work', label: 'Yapılacak iş', kind: 'text' },
-        { key: 'lastDay', label: 'Son gün', kind: 'date' },
-      ],
+      columns: workColumns,
     },
     serviceItems: {
       kind: 'items',
@@ -54,43 +52,26 @@ export const defectiveService: SubTopic = {
     {
       key: 'defect',
       title: 'Hizmetteki ayıp ve çözüm yolu',
-      text:
-        'Bu anlaşmaya konu olan hizmetteki ayıp şudur: {{serviceDefect}}. Taraflar, hizmete ilişkin ' +
-        'uyuşmazlığın {{serviceRemedy}} yoluyla çözülmesinde anlaşmıştır.',
+      text: 'Bu anlaşmaya konu olan hizmetteki ayıp şudur: {{serviceDefect}}. Taraflar, hizmete ilişkin uyuşmazlığın {{serviceRemedy}} yoluyla çözülmesinde anlaşmıştır.',
     },
     {
       key: 'rescission',
       title: 'Hizmete ilişkin sözleşmeden dönme',
       when: [{ key: 'serviceRemedy', is: ['dönme'] }],
-      text:
-        'Hizmete ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{trader.titled}}, hizmet bedelinin henüz ' +
-        'ödenmemiş kısmını {{consumer|tüketiciden|tüketicilerden}} istememeyi kabul ve taahhüt eder.',
+      text: 'Hizmete ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{trader.titled}}, hizmet bedelinin henüz ödenmemiş kısmını {{consumer|tüketiciden|tüketicilerden}} istememeyi kabul ve taahhüt eder.',
     },
     {
       key: 'works',
       title: 'Hizmetteki ayıbın giderilmesi',
       when: [{ key: 'serviceRemedy', is: ['yeniden görme', 'onarım'] }],
-      text:
-        '{{trader.titled}}, aşağıdaki {{serviceWorks|işi|işlerin her birini}} {{servicePlace}} adresinde, ' +
-        'ücret istemeksizin ve malzeme dahil bütün masrafları karşılayarak, karşısında yazılı son güne ' +
-        'kadar tamamlamayı kabul ve taahhüt eder:\n' +
-        '{{serviceWorks}}\n' +
-        '{{consumer.titled}}, bu süre içinde hizmetin görülmesine imkân vermeyi kabul ve taahhüt eder. ' +
-        'Yapılacak işteki ayıplardan doğan haklar saklıdır.',
-      note:
-        'Kanun, hizmetin yeniden görülmesi ve onarım için tüketicinin talebinden başlayarak en çok otuz iş ' +
-        'günü tanır (TKHK 15/4).',
+      text: '{{trader.titled}}, aşağıdaki {{serviceWorks|işi|işlerin her birini}} {{servicePlace}} adresinde, ücret istemeksizin ve malzeme dahil bütün masrafları karşılayarak, karşısında yazılı son güne kadar tamamlamayı kabul ve taahhüt eder:\n{{serviceWorks}}\n{{consumer.titled}}, bu süre içinde hizmetin görülmesine imkân vermeyi kabul ve taahhüt eder. Yapılacak işteki ayıplardan doğan haklar saklıdır.',
+      note: 'Kanun, hizmetin yeniden görülmesi ve onarım için tüketicinin talebinden başlayarak en çok otuz iş günü tanır (TKHK 15/4).',
     },
     {
       key: 'refund',
       title: 'Hizmet bedelinin iadesi',
       when: [{ key: 'serviceRemedy', is: ['indirim', 'dönme'] }],
-      text:
-        'Taraflar, hizmetin ayıplı görülmesi nedeniyle ödenecek {{serviceItems|alacağı|alacakları}} şöyle ' +
-        'belirlemiştir:\n' +
-        '{{serviceItems}}\n' +
-        '{{defectiveServicePayer.titled}}, {{serviceItems.total}} tutarındaki bu borcu ' +
-        '{{defectiveServicePayee.titled}} tarafına {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder.',
+      text: 'Taraflar, hizmetin ayıplı görülmesi nedeniyle ödenecek {{serviceItems|alacağı|alacakları}} şöyle belirlemiştir:\n{{serviceItems}}\n{{defectiveServicePayer.titled}}, {{serviceItems.total}} tutarındaki bu borcu {{defectiveServicePayee.titled}} tarafına {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {
@@ -98,11 +79,7 @@ export const defectiveService: SubTopic = {
       title: 'Ayıplı hizmetten doğan zararın ödenmesi',
       optional: true,
       when: [{ key: 'serviceRemedy', is: ['yeniden görme', 'onarım'] }],
-      text:
-        '{{defectiveServicePayer.titled}}, ayıbı giderme borcuna ek olarak, dökümü aşağıda verilen ' +
-        '{{serviceItems.total}} tutarındaki tazminatı {{defectiveServicePayee.titled}} tarafına ' +
-        '{{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder:\n' +
-        '{{serviceItems}}',
+      text: '{{defectiveServicePayer.titled}}, ayıbı giderme borcuna ek olarak, dökümü aşağıda verilen {{serviceItems.total}} tutarındaki tazminatı {{defectiveServicePayee.titled}} tarafına {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder:\n{{serviceItems}}',
       pay,
     },
   ],

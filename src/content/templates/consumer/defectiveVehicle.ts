@@ -36,7 +36,6 @@ export const defectiveVehicle: SubTopic = {
       hint: 'Ayıpsız aracın bugünkü değeri.',
     },
     vehicleAmount: { kind: 'money', label: 'Araç için ödenecek tutar' },
-    vehicleTransferee: { kind: 'party', label: 'Ayıplı aracı devralacak taraf', capacities: ['satıcı'] },
     vehicleNotary: { kind: 'text', label: 'Devrin yapılacağı noterlik', hint: 'Örnek: İzmir 5. Noterliği' },
     notaryDate: { kind: 'date', label: 'Noterde devir tarihi' },
     notaryCostBearer: { kind: 'party', label: 'Noter ve tescil giderini ödeyen', defaultFrom: 'trader' },
@@ -77,8 +76,8 @@ export const defectiveVehicle: SubTopic = {
       title: 'Aracın ücretsiz onarımı',
       when: [{ key: 'vehicleRemedy', is: ['onarım'] }],
       text:
-        'Araçta yapılacak onarım şudur: {{vehicleRemedyDetails}}. {{trader.titled}}, parça, servis ve ' +
-        'çekici giderlerini karşılayarak bu onarımı yapmayı ve aracı ayıbı giderilmiş olarak en geç ' +
+        'Araçta yapılacak onarım şudur: {{vehicleRemedyDetails}}. {{remedyParties.titled}}, parça, servis ' +
+        've çekici giderlerini karşılayarak bu onarımı yapmayı ve aracı ayıbı giderilmiş olarak en geç ' +
         '{{vehicleRemedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına ' +
         'teslim etmeyi kabul ve taahhüt eder. Ayıbın yinelenmesinden ve garantiden doğan haklar saklıdır.',
     },
@@ -87,11 +86,11 @@ export const defectiveVehicle: SubTopic = {
       title: 'Aracın ayıpsız misliyle değiştirilmesi',
       when: [{ key: 'vehicleRemedy', is: ['değişim'] }],
       text:
-        'Ayıplı aracın yerine verilecek araç şudur: {{vehicleRemedyDetails}}. {{trader.titled}}, fiyat ' +
-        'farkı istemeksizin, vergi ve tescil giderlerini de karşılayarak bu aracı en geç ' +
-        '{{vehicleRemedyDate}} tarihine kadar {{consumer.titled}} adına tescil ettirmeyi ve ' +
-        '{{remedyPlace}} adresinde {{consumer|ona|onlara}} ayıpsız olarak teslim etmeyi kabul ve taahhüt ' +
-        'eder.',
+        'Ayıplı aracın yerine verilecek araç şudur: {{vehicleRemedyDetails}}. {{remedyParties.titled}}, ' +
+        'fiyat farkı istemeksizin, vergi ve tescil giderlerini de karşılayarak bu aracı en geç ' +
+        '{{vehicleRemedyDate}} tarihine kadar {{consumer.titled}} {{consumer|adına|adlarına}} tescil ' +
+        'ettirmeyi ve {{remedyPlace}} adresinde {{consumer|ona|onlara}} ayıpsız olarak teslim etmeyi kabul ' +
+        've taahhüt eder.',
     },
     {
       key: 'value',
@@ -100,8 +99,8 @@ export const defectiveVehicle: SubTopic = {
       text:
         '{{consumer|Tüketiciye|Tüketicilere}} teslim edilecek aracın ayıpsız değeri {{vehicleValue}} ' +
         'olarak belirlenmiştir. Araç teslim edilmez ve icra sırasında teslim ' +
-        '{{trader|borçlusunun|borçlularının}} elinde bulunamazsa bu değer ' +
-        '{{trader|ondan|onlardan müteselsilen}} tahsil edilir.',
+        '{{remedyParties|borçlusunun|borçlularının}} elinde bulunamazsa bu değer ' +
+        '{{remedyParties|ondan|onlardan müteselsilen}} tahsil edilir.',
     },
     {
       key: 'damages',
@@ -121,10 +120,10 @@ export const defectiveVehicle: SubTopic = {
       text:
         '{{consumer.titled}}, {{vehiclePlate}} plakalı aracı rehin, haciz ve tedbirden arınmış, vergi ve ' +
         'trafik cezası borçları ödenmiş olarak {{notaryDate}} tarihinde {{vehicleNotary}} nezdinde ' +
-        'devretmeyi ve aynı gün anahtarları ve belgeleriyle birlikte ' +
-        '{{vehicleTransferee|devralanın|devralanların}} bu belgede yazılı adresinde teslim etmeyi; ' +
-        '{{vehicleTransferee.titled}} ise aracı aynı gün devir ve teslim almayı kabul ve taahhüt eder. Bu ' +
-        'devrin noter ve tescil giderlerini {{notaryCostBearer.titled}} karşılar.',
+        'devretmeyi ve aynı gün anahtarları ve belgeleriyle birlikte {{trader|devralanın|devralanların}} ' +
+        'bu belgede yazılı adresinde teslim etmeyi; {{trader.titled}} ise aracı aynı gün devir ve teslim ' +
+        'almayı kabul ve taahhüt eder. Bu devrin noter ve tescil giderlerini {{notaryCostBearer.titled}} ' +
+        'karşılar.',
       note:
         'Devri, bedelin ödendiği veya yeni aracın teslim edildiği güne koyun; iki borç birbirinden ' +
         'bağımsız icraya konabilir. Araçta kredi rehni varsa devirden önce kaldırılmalıdır.',

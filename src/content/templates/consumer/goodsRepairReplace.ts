@@ -11,6 +11,13 @@ export const goodsRepairReplace: SubTopic = {
   conflicts: ['goodsRefund', 'defectiveVehicle'],
   placeholders: {
     goodsRemedy: { kind: 'choice', label: 'Ayıplı malda çözüm yolu', options: ['onarım', 'değişim'] },
+    remedyParties: {
+      kind: 'party',
+      label: 'Onarımı veya değişimi üstlenen',
+      hint: 'Satıcı, üretici ve ithalatçı müteselsilen sorumludur (TKHK 11/2).',
+      capacities: ['satıcı', 'üretici', 'ithalatçı'],
+      defaultFrom: 'trader',
+    },
     remedyDescription: {
       kind: 'text',
       label: 'Yapılacak onarım veya verilecek yeni mal',
@@ -41,8 +48,8 @@ export const goodsRepairReplace: SubTopic = {
       title: 'Malın ücretsiz onarımı',
       when: [{ key: 'goodsRemedy', is: ['onarım'] }],
       text:
-        'Malda yapılacak onarım şudur: {{remedyDescription}}. {{trader.titled}}, bu onarımı yaparak ayıbı ' +
-        'gidermeyi ve malı en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde ' +
+        'Malda yapılacak onarım şudur: {{remedyDescription}}. {{remedyParties.titled}}, bu onarımı yaparak ' +
+        'ayıbı gidermeyi ve malı en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde ' +
         '{{consumer.titled}} tarafına kullanıma hazır olarak teslim etmeyi kabul ve taahhüt eder.',
     },
     {
@@ -50,8 +57,8 @@ export const goodsRepairReplace: SubTopic = {
       title: 'Malın ayıpsız misliyle değiştirilmesi',
       when: [{ key: 'goodsRemedy', is: ['değişim'] }],
       text:
-        'Ayıplı malın yerine verilecek mal şudur: {{remedyDescription}}. {{trader.titled}}, bu malı en geç ' +
-        '{{remedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına ' +
+        'Ayıplı malın yerine verilecek mal şudur: {{remedyDescription}}. {{remedyParties.titled}}, bu malı ' +
+        'en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına ' +
         'kullanılmamış ve ayıpsız olarak teslim etmeyi kabul ve taahhüt eder. ' +
         '{{consumer|Tüketici|Tüketiciler}}, ayıplı malı en geç bu teslim sırasında geri verir.',
     },
@@ -60,15 +67,15 @@ export const goodsRepairReplace: SubTopic = {
       title: 'Teslim edilecek malın değeri',
       text:
         'Taraflar, teslim edilecek malın ayıpsız değerini {{goodsValue}} olarak belirlemiştir. Mal teslim ' +
-        'edilmez ve icra sırasında teslim {{trader|borçlusunun|borçlularının}} elinde bulunamazsa bu değer ' +
-        '{{trader|ondan|onlardan müteselsilen}} tahsil edilir.',
+        'edilmez ve icra sırasında teslim {{remedyParties|borçlusunun|borçlularının}} elinde bulunamazsa ' +
+        'bu değer {{remedyParties|ondan|onlardan müteselsilen}} tahsil edilir.',
     },
     {
       key: 'costsAndGuarantee',
       title: 'Masraflar ve garanti',
       text:
-        '{{trader.titled}}, {{goodsRemedy}} için gereken parça, servis, nakliye ve kurulum dahil bütün ' +
-        'masrafları karşılamayı kabul ve taahhüt eder. Teslim edilecek malın garantisi ' +
+        '{{remedyParties.titled}}, {{goodsRemedy}} için gereken parça, servis, nakliye ve kurulum dahil ' +
+        'bütün masrafları karşılamayı kabul ve taahhüt eder. Teslim edilecek malın garantisi ' +
         '{{guaranteeEndDate}} tarihine kadar sürer. Mevzuatın tanıdığı daha uzun garanti süresi ile ayıbın ' +
         'yinelenmesinden veya yeni bir ayıptan doğan haklar saklıdır.',
     },

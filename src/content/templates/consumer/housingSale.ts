@@ -1,6 +1,7 @@
 import type { Payment, SubTopic } from '../template';
 import { consumerBase } from './consumerBase';
 import { notesReturnClause } from './notesReturnClause';
+import { workColumns } from './workColumns';
 
 const pay: Payment = {
   debt: 'konut satışından doğan alacak',
@@ -31,10 +32,7 @@ export const housingSale: SubTopic = {
     dwellingWorks: {
       kind: 'items',
       label: 'Konuttaki eksik ve ayıplı işler',
-      columns: [
-        { key: 'work', label: 'Yapılacak iş', kind: 'text' },
-        { key: 'lastDay', label: 'Son gün', kind: 'date' },
-      ],
+      columns: workColumns,
     },
     housingItems: {
       kind: 'items',
@@ -72,11 +70,7 @@ export const housingSale: SubTopic = {
       key: 'delivery',
       title: 'Konutun teslimi',
       when: [{ key: 'housingOutcome', is: ['teslim'] }],
-      text:
-        '{{trader.titled}}, tapu bilgileri bu belgede yazılı konutu en geç {{dwellingDeliveryDate}} ' +
-        'tarihine kadar, sözleşmeye ve onaylı projesine uygun, boş ve oturmaya elverişli olarak, ' +
-        'anahtarlarıyla birlikte {{consumer.titled}} tarafına yerinde teslim etmeyi kabul ve taahhüt eder. ' +
-        'Bu belgede ayrıca düzenlenmeyen gecikme zararından, eksik işten ve ayıptan doğan haklar saklıdır.',
+      text: '{{trader.titled}}, tapu bilgileri bu belgede yazılı konutu en geç {{dwellingDeliveryDate}} tarihine kadar, sözleşmeye ve onaylı projesine uygun, boş ve oturmaya elverişli olarak, anahtarlarıyla birlikte {{consumer.titled}} tarafına yerinde teslim etmeyi kabul ve taahhüt eder. Bu belgede ayrıca düzenlenmeyen gecikme zararından, eksik işten ve ayıptan doğan haklar saklıdır.',
       asks: ['isPrepaid'],
     },
     {
@@ -84,62 +78,35 @@ export const housingSale: SubTopic = {
       title: 'Konutun mülkiyetinin devri',
       conveysLand: true,
       when: [{ key: 'housingOutcome', is: ['teslim'] }],
-      text:
-        '{{trader.titled}}, aynı konutun mülkiyetini ipotek, haciz ve tedbirden arınmış olarak en geç ' +
-        '{{dwellingDeliveryDate}} tarihine kadar devretmeyi kabul ve taahhüt eder; konutun ' +
-        '{{consumer.titled}} {{consumer|adına|adlarına eşit paylarla}} tapuya tesciline rıza gösterir. ' +
-        'Tapu harç ve giderlerini {{dwellingCostBearer.titled}} karşılar.',
-      note:
-        'Güncel tapu kaydını görün: konut arsa sahibi veya başkası adına kayıtlıysa o kişi de taraf olmalı ' +
-        've devri üstlenmelidir. Şerhten sonra tüketici tek başına tescil isteyebilir; bedelin ödenmemiş ' +
-        'kısmı varsa ödemesini ve teminatını ayrıca yazın. Tapu daha önce devredilmişse bu maddeyi silin.',
+      text: '{{trader.titled}}, aynı konutun mülkiyetini ipotek, haciz ve tedbirden arınmış olarak en geç {{dwellingDeliveryDate}} tarihine kadar devretmeyi kabul ve taahhüt eder; konutun {{consumer.titled}} {{consumer|adına|adlarına eşit paylarla}} tapuya tesciline rıza gösterir. Tapu harç ve giderlerini {{dwellingCostBearer.titled}} karşılar.',
+      note: 'Güncel tapu kaydını görün: konut arsa sahibi veya başkası adına kayıtlıysa o kişi de taraf olmalı ve devri üstlenmelidir. Şerhten sonra tüketici tek başına tescil isteyebilir; bedelin ödenmemiş kısmı varsa ödemesini ve teminatını ayrıca yazın. Tapu daha önce devredilmişse bu maddeyi silin.',
     },
     {
       key: 'rescission',
       title: 'Konut satışından dönme',
       when: [{ key: 'housingOutcome', is: ['dönme'] }],
-      text:
-        'Konutun satışına ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{consumer.titled}}, konutun ' +
-        'teslimini ve devrini istememeyi; {{trader.titled}} ise satış bedelinin ödenmemiş kısmını ' +
-        'istememeyi ve dönme nedeniyle ayrıca masraf veya tazminat almamayı kabul ve taahhüt eder.',
-      note:
-        'Konut tüketiciye teslim edilmiş, tapusu devredilmiş veya satış vaadi tapuya şerh edilmişse geri ' +
-        'teslimi, geri devri veya şerhin silinmesini tarihiyle birlikte bu maddeye ekleyin. Geri devirde ' +
-        'icra edilebilirlik şerhi zorunludur (6325 md. 17/B).',
+      text: 'Konutun satışına ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{consumer.titled}}, konutun teslimini ve devrini istememeyi; {{trader.titled}} ise satış bedelinin ödenmemiş kısmını istememeyi ve dönme nedeniyle ayrıca masraf veya tazminat almamayı kabul ve taahhüt eder.',
+      note: 'Konut tüketiciye teslim edilmiş, tapusu devredilmiş veya satış vaadi tapuya şerh edilmişse geri teslimi, geri devri veya şerhin silinmesini tarihiyle birlikte bu maddeye ekleyin. Geri devirde icra edilebilirlik şerhi zorunludur (6325 md. 17/B).',
     },
     {
       key: 'saleStands',
       title: 'Konut satışının devamı',
       when: [{ key: 'housingOutcome', is: ['yalnız tazminat'] }],
-      text:
-        'Konutun satışına ilişkin sözleşme yürürlükte kalır. {{consumer|Tüketicinin|Tüketicilerin}} ' +
-        'konutun teslimine ve mülkiyetine ilişkin hakları ile sonradan ortaya çıkacak gizli ayıplardan ' +
-        'doğan hakları bu anlaşmanın dışındadır.',
+      text: 'Konutun satışına ilişkin sözleşme yürürlükte kalır. {{consumer|Tüketicinin|Tüketicilerin}} konutun teslimine ve mülkiyetine ilişkin hakları ile sonradan ortaya çıkacak gizli ayıplardan doğan hakları bu anlaşmanın dışındadır.',
     },
     {
       key: 'works',
       title: 'Konuttaki eksik ve ayıplı işler',
       optional: true,
       when: [{ key: 'housingOutcome', is: ['teslim', 'yalnız tazminat'] }],
-      text:
-        '{{trader.titled}}, satılan konuta ilişkin aşağıdaki {{dwellingWorks|işi|işlerin her birini}}, ' +
-        'bütün masraflarını karşılayarak, sözleşmeye ve onaylı projeye uygun biçimde, karşısında yazılı ' +
-        'son güne kadar tamamlamayı kabul ve taahhüt eder:\n' +
-        '{{dwellingWorks}}',
-      note:
-        'Kanun, konuttaki ayıbın onarımı için tüketicinin talebinden başlayarak en çok altmış iş günü ' +
-        'tanır (TKHK 11/4).',
+      text: '{{trader.titled}}, satılan konuta ilişkin aşağıdaki {{dwellingWorks|işi|işlerin her birini}}, bütün masraflarını karşılayarak, sözleşmeye ve onaylı projeye uygun biçimde, karşısında yazılı son güne kadar tamamlamayı kabul ve taahhüt eder:\n{{dwellingWorks}}',
+      note: 'Kanun, konuttaki ayıbın onarımı için tüketicinin talebinden başlayarak en çok altmış iş günü tanır (TKHK 11/4).',
     },
     {
       key: 'payment',
       title: 'Konut satışından doğan alacağın ödenmesi',
       when: [{ key: 'housingOutcome', is: ['dönme', 'yalnız tazminat'] }],
-      text:
-        'Taraflar, konut satışı nedeniyle {{consumer|tüketiciye|tüketicilere}} ödenecek ' +
-        '{{housingItems|alacağı|alacakları}} şöyle belirlemiştir:\n' +
-        '{{housingItems}}\n' +
-        '{{housingSalePayer.titled}}, {{housingItems.total}} tutarındaki bu borcu ' +
-        '{{housingSalePayee.titled}} tarafına {{housingSaleTerms}} ödemeyi kabul ve taahhüt eder.',
+      text: 'Taraflar, konut satışı nedeniyle {{consumer|tüketiciye|tüketicilere}} ödenecek {{housingItems|alacağı|alacakları}} şöyle belirlemiştir:\n{{housingItems}}\n{{housingSalePayer.titled}}, {{housingItems.total}} tutarındaki bu borcu {{housingSalePayee.titled}} tarafına {{housingSaleTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {
@@ -147,12 +114,7 @@ export const housingSale: SubTopic = {
       title: 'Konutun teslimine ek tazminat',
       optional: true,
       when: [{ key: 'housingOutcome', is: ['teslim'] }],
-      text:
-        '{{housingSalePayer.titled}}, konutu teslim borcuna ek olarak, dökümü aşağıda verilen ' +
-        '{{housingItems.total}} tutarındaki tazminatı {{housingSalePayee.titled}} tarafına ' +
-        '{{housingSaleTerms}} ödemeyi kabul ve taahhüt eder:\n' +
-        '{{housingItems}}\n' +
-        'Bu tazminat, bu belgede kararlaştırılan teslim gününden sonraki gecikmeyi kapsamaz.',
+      text: '{{housingSalePayer.titled}}, konutu teslim borcuna ek olarak, dökümü aşağıda verilen {{housingItems.total}} tutarındaki tazminatı {{housingSalePayee.titled}} tarafına {{housingSaleTerms}} ödemeyi kabul ve taahhüt eder:\n{{housingItems}}\nBu tazminat, bu belgede kararlaştırılan teslim gününden sonraki gecikmeyi kapsamaz.',
       pay,
     },
     { ...notesReturnClause, when: [{ key: 'housingOutcome', is: ['dönme'] }] },
