@@ -53,7 +53,12 @@ export const DRAFTING_NOTES: readonly DraftingNote[] = [
   {
     id: 'C05',
     article: '6325 md. 18/3',
-    beside: ['paymentDefault.acceleration', 'paymentDefault.penalty', 'reinstatement.compensation'],
+    beside: [
+      'paymentDefault.acceleration',
+      'paymentDefault.penalty',
+      'reinstatement.compensation',
+      'holidayContract.substitute',
+    ],
     rule:
       'Bu borç bir koşulun gerçekleşmesine bağlıdır. Şerh alınsa da ilam gibi icra edilememesi ve ayrıca ' +
       'istenmesinin gerekmesi riski vardır; tarafları bilgilendirin.',

@@ -9,6 +9,7 @@ export const INDEFINITE_DUTY = {
   paysItself: (debt: string) => `${debt} için aynı taraf hem borçlu hem alacaklı gösterilmiş.`,
   badIban: (label: string) => `“${label}” alanındaki IBAN geçerli değil.`,
   unidentifiedParcel: (label: string) => `“${label}” alanında il, ilçe, mahalle veya parsel eksik.`,
+  noEviction: 'Tahliye maddesi belgeden çıkarılmış.',
   missing: fieldMissing,
 };
 

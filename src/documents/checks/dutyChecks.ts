@@ -75,7 +75,8 @@ export function checkParcels({ agreement }: AgreementReader): Finding[] {
 
 export function checkEviction(read: AgreementReader): Finding[] {
   const vacate = read.clause('eviction.vacate');
-  if (!vacate && !read.hasSubTopic('eviction')) return [];
+  if (!vacate)
+    return read.hasSubTopic('eviction') ? warning(trap, trap.noEviction, read.firstClauseOf('eviction')) : [];
 
   const empty = (['evictionDate', 'premisesAddress'] as const).filter((key) => !read.value(key));
   if (empty.length === 0) return passed(trap, vacate);
