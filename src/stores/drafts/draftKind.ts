@@ -2,6 +2,7 @@ import type { BundledClause } from '../../content/templates/catalogue';
 import type { Reader } from '../../db/sql';
 import type { Transaction } from '../../db/transaction';
 import type { LibraryEntry } from '../../documents/agreement/searchLibrary';
+import type { Finding } from '../../documents/checks/finding';
 import type { DocumentBody } from '../../documents/documentBody';
 import type { DraftSource, RenderedDraft } from '../../documents/draft/renderDraft';
 import type { Reseeding } from '../../documents/draft/reseed';
@@ -9,17 +10,6 @@ import type { ClauseRow } from '../../documents/draft/shownClauses';
 import type { Signer } from '../../documents/signers';
 import type { CaseDocument } from '../../domain/caseDocument';
 import type { Value, Values } from '../../domain/value';
-
-/** Something that the mediator should know about a draft. It never blocks, and is never printed. */
-export interface Remark {
-  level: 'warning' | 'note' | 'reassurance';
-  text: string;
-  article?: string;
-  /** The clause that it stands beside. Without one, it stands above them all. */
-  clauseId?: string;
-  /** The value that would mend it. */
-  key?: string;
-}
 
 /** Values that a draft takes from tables beyond the dossier. */
 export interface KnownValues {
@@ -40,7 +30,8 @@ export interface DraftKind<Rendered extends RenderedDraft = RenderedDraft> {
   body(rendered: Rendered): DocumentBody;
   positionForNewClause(rows: readonly ClauseRow[]): number;
 
-  remarks?(rendered: Rendered): Remark[];
+  /** One that belongs to no clause stands above them all. */
+  findings?(rendered: Rendered): Finding[];
   /** Left out where only the mediator signs. */
   signers?(rendered: Rendered): Signer[];
   /** What follows in law from who signs, as a sentence. */

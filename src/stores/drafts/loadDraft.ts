@@ -7,10 +7,14 @@ import type { Reader } from '../../db/sql';
 import { findRow } from '../../db/table';
 import type { Transaction } from '../../db/transaction';
 import type { DraftSource, RenderedDraft } from '../../documents/draft/renderDraft';
+import type { Reseeding } from '../../documents/draft/reseed';
 import type { CaseDocument } from '../../domain/caseDocument';
 import { dayOf, type Day } from '../../domain/day';
+import { isSameData } from '../../domain/isSameData';
 import type { Values } from '../../domain/value';
+import { i18n } from '../../i18n';
 import type { AppCore } from '../appCore';
+import { showToast } from '../toastStore';
 import type { DraftKind } from './draftKind';
 import { DRAFT_KINDS } from './draftKinds';
 
@@ -50,24 +54,31 @@ async function readDraft(reader: Reader, documentId: string, today: Day): Promis
   return { document, kind, source: { dossier, today, known, ...(await readDraftRows(reader, documentId)) } };
 }
 
-async function seed(transaction: Transaction, { document, kind, source }: StoredDraft): Promise<StoredDraft> {
-  const { add, removeIds, seededSets } = kind.seed(document, source);
-  if (seededSets.join() === document.seededSets.join()) return { document, kind, source };
-
-  for (const id of removeIds) await transaction.remove(draftClauses, id);
-  for (const row of add) await transaction.save(draftClauses, row);
-  return {
-    document: await transaction.update(documents, document.id, { seededSets }),
-    kind,
-    source: { ...source, clauses: await rowsOfDocument(transaction, draftClauses, document.id) },
-  };
+async function applySeeding(
+  transaction: Transaction,
+  { document, kind, source }: StoredDraft,
+  { add, removeIds, seededSets }: Reseeding,
+): Promise<StoredDraft> {
+  const seeded = { ...document, seededSets };
+  await transaction.unseed(draftClauses, removeIds);
+  await transaction.seed(draftClauses, add);
+  await transaction.seed(documents, [seeded]);
+  const clauses = await rowsOfDocument(transaction, draftClauses, document.id);
+  return { document: seeded, kind, source: { ...source, clauses } };
 }
 
 /** Reads a draft, and brings its clauses in step with its file. Null once the document is gone. */
-export async function loadDraft({ db, services }: AppCore, documentId: string): Promise<Draft | null> {
-  const stored = await db.write(async (transaction) => {
-    const found = await readDraft(transaction, documentId, dayOf(services.clock.now()));
-    return found && seed(transaction, found);
+export async function loadDraft(app: AppCore, documentId: string): Promise<Draft | null> {
+  const stored = await app.db.write(async (transaction) => {
+    const found = await readDraft(transaction, documentId, dayOf(app.services.clock.now()));
+    if (!found) return null;
+
+    const seeding = found.kind.seed(found.document, found.source);
+    if (isSameData(seeding.seededSets, found.document.seededSets)) return found;
+
+    const count = seeding.keptIds.length;
+    if (count > 0) showToast(app, { message: i18n.t('drafts.keptClauses', { count }) });
+    return applySeeding(transaction, found, seeding);
   });
   return stored && renderedFrom(stored, stored.source);
 }

@@ -19,15 +19,16 @@ export async function findOrCreateDocument(
   wanted: WantedDocument,
   now: Date,
 ): Promise<CaseDocument> {
-  const { fileId, docType, outcome = null, addressee = null } = wanted;
+  const { fileId, docType, outcome, addressee = null } = wanted;
   const id = documentIdOf(wanted);
 
-  const found = await findRow(transaction, documents, id);
-  if (found)
-    return outcome && outcome !== found.outcome ? transaction.update(documents, id, { outcome }) : found;
-
-  const createdAt = now.toISOString();
-  return transaction.save(documents, { id, fileId, docType, outcome, addressee, seededSets: [], createdAt });
+  if (!(await findRow(transaction, documents, id))) {
+    const createdAt = now.toISOString();
+    await transaction.seed(documents, [
+      { id, fileId, docType, outcome: null, addressee, seededSets: [], createdAt },
+    ]);
+  }
+  return transaction.update(documents, id, outcome ? { outcome } : {});
 }
 
 /** The document to open in the draft editor, which seeds its clauses. */

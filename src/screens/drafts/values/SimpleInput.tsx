@@ -1,0 +1,21 @@
+import { EntryField } from './EntryField';
+import type { EntryProps } from './useEntryText';
+import { InputCard } from './InputCard';
+import { useValueForm, type InputProps } from './useValueForm';
+import { simpleFormat } from './valueFormat';
+
+export function SimpleInput({ column, ...props }: InputProps & Pick<EntryProps, 'column'>) {
+  const { typed, change, form } = useValueForm(props, simpleFormat(column.kind));
+  return (
+    <InputCard question={props.question}>
+      <EntryField
+        alone
+        column={column}
+        entry={typed}
+        form={form}
+        onChange={(fields) => change((entry) => ({ ...entry, ...fields }))}
+        onSubmit={props.onSubmit}
+      />
+    </InputCard>
+  );
+}
