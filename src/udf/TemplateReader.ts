@@ -72,6 +72,7 @@ export class TemplateReader {
   private readBlock(element: XmlElement, record?: XmlElement): Block[] {
     switch (element.name) {
       case 'paragraph':
+        if (!this.data) return this.readParagraph(element);
         return this.recordsFor(element, record).flatMap((each) => this.readParagraph(element, each));
       case 'table':
         return this.readTable(element, record);

@@ -9,6 +9,9 @@ export const MAX_UNPACKED_BYTES = 50 * MB;
  */
 export const MAX_PIECES = 500_000;
 
+/** The XML parser keeps a scrap of text in memory at each line end, entity, quote or bracket. */
+export const MAX_MARKUP_CHARACTERS = 2_000_000;
+
 /** A table in a table in a table is 13 deep. Far deeper nesting would overflow the stack. */
 export const MAX_DEPTH = 100;
 

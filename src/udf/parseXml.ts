@@ -1,5 +1,5 @@
 import { SaxesParser } from 'saxes';
-import { MAX_DEPTH, MAX_PIECES } from './limits';
+import { MAX_DEPTH, MAX_MARKUP_CHARACTERS, MAX_PIECES } from './limits';
 import { UdfError } from './UdfError';
 
 export type Attributes = Readonly<Record<string, string | undefined>>;
@@ -14,15 +14,26 @@ export interface XmlElement {
   size: number;
 }
 
+function hasTooMuchMarkup(xml: string): boolean {
+  if (xml.length <= MAX_MARKUP_CHARACTERS) return false;
+  const markup = /[<&"'[\]?\t\n\r\u0085\u2028-]/g;
+  let count = 0;
+  while (count <= MAX_MARKUP_CHARACTERS && markup.test(xml)) count += 1;
+  return count > MAX_MARKUP_CHARACTERS;
+}
+
 /**
  * Returns the document, whose one child is the root. saxes loads no DTD, and its time is linear on Hermes, where a
  * parser that slices off "the rest of the input" at each step is quadratic.
  */
 export function parseXml(xml: string): XmlElement {
+  if (hasTooMuchMarkup(xml)) throw new UdfError('contentTooLarge');
+
   const document: XmlElement = { name: '', attributes: {}, children: [], text: '', size: 0 };
   const ancestors: XmlElement[] = [];
   const starts: number[] = [];
   let current = document;
+  let endOfLastTag = 0;
   let pieces = 0;
 
   function countPiece() {
@@ -35,7 +46,6 @@ export function parseXml(xml: string): XmlElement {
   }
 
   const parser = new SaxesParser();
-  parser.on('opentagstart', ({ name }) => starts.push(parser.position - name.length));
   parser.on('attribute', countPiece);
   parser.on('opentag', ({ name, attributes }) => {
     countPiece();
@@ -44,9 +54,12 @@ export function parseXml(xml: string): XmlElement {
     current.children.push(element);
     ancestors.push(current);
     current = element;
+    starts.push(endOfLastTag);
+    endOfLastTag = parser.position;
   });
   parser.on('closetag', () => {
-    current.size = parser.position - (starts.pop() ?? 0);
+    endOfLastTag = parser.position;
+    current.size = endOfLastTag - (starts.pop() ?? 0);
     current = ancestors.pop() ?? document;
   });
   parser.on('text', addText);

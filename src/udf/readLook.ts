@@ -4,7 +4,6 @@ import type { Attributes } from './parseXml';
 
 export type Look = Omit<Run, 'text' | 'picture'>;
 
-const FLAGS = ['bold', 'italic', 'underline', 'strikethrough'] as const;
 const LARGEST_TEXT_SIZE = 200;
 const INK = '#000000';
 const PAPER = '#ffffff';
@@ -16,11 +15,15 @@ function hexColour(argb: string): string {
 
 /** Only what the element itself states, so that it can be spread over an inherited look. */
 export function readLook(attributes: Attributes): Look {
-  const { subscript, superscript, foreground, background } = attributes;
+  const { bold, italic, underline, strikethrough, subscript, superscript, foreground, background } =
+    attributes;
   const size = Number(attributes.size);
   const look: Look = {};
 
-  for (const flag of FLAGS) if (attributes[flag]) look[flag] = attributes[flag] === 'true';
+  if (bold) look.bold = bold === 'true';
+  if (italic) look.italic = italic === 'true';
+  if (underline) look.underline = underline === 'true';
+  if (strikethrough) look.strikethrough = strikethrough === 'true';
   if (subscript === 'true') look.script = 'sub';
   if (superscript === 'true') look.script = 'super';
   if (size >= 1 && size <= LARGEST_TEXT_SIZE) look.size = size;
@@ -33,7 +36,10 @@ export function readLook(attributes: Attributes): Look {
 /** A run that holds only what differs from plain body text. */
 export function styledRun(text: string, look: Look): Run {
   const run: Run = { text };
-  for (const flag of FLAGS) if (look[flag]) run[flag] = true;
+  if (look.bold) run.bold = true;
+  if (look.italic) run.italic = true;
+  if (look.underline) run.underline = true;
+  if (look.strikethrough) run.strikethrough = true;
   if (look.script) run.script = look.script;
   if (look.size && look.size !== BODY_TEXT_SIZE) run.size = look.size;
   if (look.colour && look.colour !== INK) run.colour = look.colour;

@@ -95,6 +95,10 @@ describe('too large', () => {
     await expectRefusal(udfOf(contentXml('', '<a/>'.repeat(500_000))), 'contentTooLarge');
   });
 
+  test('over two million entities', async () => {
+    await expectRefusal(udfOf(contentXml('', '&lt;'.repeat(2_000_000))), 'contentTooLarge');
+  });
+
   test('over half a million lines', async () => {
     await expectRefusal(udfOf(contentXml('\n'.repeat(500_001), paragraphXml(0, 500_001))), 'contentTooLarge');
   });

@@ -10,7 +10,7 @@ export function splitIntoLines(runs: readonly Run[]): Run[][] {
         line = [];
         lines.push(line);
       }
-      if (text !== '' || run.picture) line.push({ ...run, text });
+      if (text !== '' || run.picture) line.push(text === run.text ? run : { ...run, text });
     });
   }
   return lines;
