@@ -82,7 +82,12 @@ function writeFile(
     ...(closed && {
       status: 'archived',
       archivedAt: instantOf(closed.daysAgo - 1),
-      ending: { outcome: closed.outcome, day: plusDays(today, -closed.daysAgo), sentToMinistry: true },
+      ending: {
+        outcome: closed.outcome,
+        day: plusDays(today, -closed.daysAgo),
+        recordDay: plusDays(today, -closed.daysAgo),
+        sentToMinistry: true,
+      },
     }),
     ...(trashedDaysAgo !== undefined && { status: 'trashed', trashedAt: instantOf(trashedDaysAgo) }),
   });

@@ -33,6 +33,8 @@ export type Outcome = (typeof OUTCOMES)[number];
 export interface Ending {
   outcome: Outcome;
   day: Day;
+  /** The day on which the final record was drawn up, which can be later. */
+  recordDay: Day;
   /** The final record's copy has gone to the Ministry (6325 md. 17/4). */
   sentToMinistry: boolean;
 }

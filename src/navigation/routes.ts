@@ -22,6 +22,8 @@ export type StackRoutes = {
   PartyEditor: { fileId: string; partyId?: string; role?: PartyRole };
   SessionEditor: { fileId: string; sessionId?: string; day?: Day };
   DocumentPicker: { fileId: string };
+  RecordQuestions: { documentId: string };
+  InvitationLetters: { fileId: string };
   DraftEditor: { documentId: string };
   DocumentPreview: { documentId: string };
   FileFee: { fileId: string };

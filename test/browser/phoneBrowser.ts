@@ -9,7 +9,9 @@ interface PhoneOptions {
 }
 
 function chromiumPath(): string {
-  const onPath = (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, 'chromium'));
+  const onPath = String(process.env.PATH)
+    .split(delimiter)
+    .map((folder) => join(folder, 'chromium'));
   const found = process.env.CHROMIUM_PATH ?? onPath.find((candidate) => existsSync(candidate));
   if (!found) throw new Error('Put chromium on the PATH, or its full path in CHROMIUM_PATH');
   return found;

@@ -58,12 +58,13 @@ export const rent: TypeScenarios = {
         leaseEndDate: '2027-03-31',
         evictionDate: '2027-03-31',
         interimRent: 28_000,
-        isFamilyHome: 'evet',
+        isFamilyHome: 'hayır',
         tenantSpouse: 'murat',
         movingContribution: 35_000,
         evictionDueDate: '2027-03-31',
       },
     },
+    withOptional: { isFamilyHome: 'evet' },
     rentDetermination: {
       subject: 'Bornova’daki taşınmazın yeni dönem kira bedeli',
       values: {

@@ -6,6 +6,8 @@ import { Text } from '../Text';
 
 export interface FieldProps {
   label: string;
+  /** Where a sheet's title already says it. A screen reader still hears it. */
+  labelHidden?: boolean;
   /** Blocks saving, and says how to mend it. */
   error?: string;
   /** Does not block. */
@@ -14,12 +16,21 @@ export interface FieldProps {
 }
 
 /** The label above a control, and its message below. */
-export function Field({ label, error, warning, hint, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  labelHidden,
+  error,
+  warning,
+  hint,
+  children,
+}: FieldProps & { children: ReactNode }) {
   return (
     <View style={styles.field}>
-      <Text variant="label" ink="secondary">
-        {label}
-      </Text>
+      {!labelHidden && (
+        <Text variant="label" ink="secondary">
+          {label}
+        </Text>
+      )}
       {children}
       <FieldMessage error={error} warning={warning} hint={hint} />
     </View>

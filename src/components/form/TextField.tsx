@@ -33,6 +33,7 @@ export interface TextFieldProps extends FieldProps, InputProps {
 /** The native input owns its text while it is in use: setting it again would stop the keyboard's dictation. */
 export function TextField({
   label,
+  labelHidden,
   error,
   warning,
   hint,
@@ -74,7 +75,7 @@ export function TextField({
   };
 
   return (
-    <Field label={label} error={error} warning={warning} hint={hint}>
+    <Field label={label} labelHidden={labelHidden} error={error} warning={warning} hint={hint}>
       <View style={box}>
         <TextInput
           key={shown.generation}

@@ -10,6 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
+import { isSameData } from '../../domain/isSameData';
 import { useApp } from '../../stores/appCore';
 import { Refusal } from '../../stores/describeFailure';
 import { reportFailure } from '../../stores/toastStore';
@@ -121,6 +122,6 @@ export function useEditorForm<Typed extends FieldValues, Parsed extends FieldVal
 /** Fields that were left alone are not kept, so that they follow the record and today's date. */
 function changedFields(typed: FieldValues, initial: FieldValues): FieldValues {
   return Object.fromEntries(
-    Object.entries(typed).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initial[name])),
+    Object.entries(typed).filter(([name, value]) => !isSameData(value, initial[name])),
   );
 }
