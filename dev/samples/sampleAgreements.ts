@@ -1,4 +1,4 @@
-import { placeholderOf, subTopicsFor, withBases } from '../../src/content/templates/catalogue';
+import { placeholderOf, subTopicsFor } from '../../src/content/templates/catalogue';
 import { sharedSubTopics } from '../../src/content/templates/shared';
 import type { Condition, SubTopic } from '../../src/content/templates/template';
 import { renderAgreement, type Agreement } from '../../src/documents/agreement/renderAgreement';
