@@ -10,19 +10,33 @@ const BATCH_BYTES = 250_000;
 /** About what sealing and labelling add to a row. */
 const ENTRY_OVERHEAD_BYTES = 250;
 
-/** The first entries that match `clause`, by id, until `room` is used up. Room left over means that no more match. */
+interface Selection {
+  from: string;
+  where: string;
+  param: SqlValue;
+}
+
+/** Left to itself, SQLite walks the whole ledger for each batch. */
+function unsent(deleted: boolean): Selection {
+  return { from: 'ledger INDEXED BY ledgerUnsent', where: 'unsent AND deleted = ?', param: Number(deleted) };
+}
+
+function after(id: string): Selection {
+  return { from: 'ledger', where: 'id > ?', param: id };
+}
+
+/** The first entries of a selection, by id, until `room` is used up. Room left over means that there are no more. */
 async function takeEntries(
   reader: Reader,
   table: Table<Row>,
-  clause: string,
-  params: SqlValue[],
+  { from, where, param }: Selection,
   room: number,
 ) {
   const candidates = await reader.all<{ id: string; size: number | null }>(
     `SELECT id, length(data) + ${table.hasBytes ? 'length(bytes)' : 0} AS size
-     FROM ledger LEFT JOIN ${table.name} USING (id)
-     WHERE tableName = ? AND ${clause} ORDER BY id LIMIT ?`,
-    [table.name, ...params, Math.ceil(room / ENTRY_OVERHEAD_BYTES)],
+     FROM ${from} LEFT JOIN ${table.name} USING (id)
+     WHERE tableName = ? AND ${where} ORDER BY id LIMIT ?`,
+    [table.name, param, Math.ceil(room / ENTRY_OVERHEAD_BYTES)],
   );
   const ids: string[] = [];
   let roomLeft = room;
@@ -39,7 +53,7 @@ async function takeUnsent(reader: Reader, deleted: boolean): Promise<LedgerEntry
   let room = BATCH_BYTES;
   for (const table of SYNCED_TABLES) {
     if (room <= 0) break;
-    const taken = await takeEntries(reader, table, 'unsent AND deleted = ?', [Number(deleted)], room);
+    const taken = await takeEntries(reader, table, unsent(deleted), room);
     batch.push(...taken.entries);
     room = taken.roomLeft;
   }
@@ -59,7 +73,7 @@ export async function forEachBatch(
   for (const table of SYNCED_TABLES) {
     let lastId: string | undefined = '';
     while (lastId !== undefined) {
-      const { entries } = await takeEntries(reader, table, 'id > ?', [lastId], BATCH_BYTES);
+      const { entries } = await takeEntries(reader, table, after(lastId), BATCH_BYTES);
       if (entries.length > 0) await use(entries);
       lastId = entries.at(-1)?.id;
     }

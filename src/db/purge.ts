@@ -1,7 +1,7 @@
 import type { Instant } from '../domain/row';
 import { files } from './files';
 import { FILE_TABLES } from './fileTables';
-import type { Transaction } from './transaction';
+import type { Change, Transaction } from './transaction';
 
 export async function purgeRowsOfFile(transaction: Transaction, fileId: string): Promise<void> {
   for (const table of FILE_TABLES) {
@@ -18,10 +18,21 @@ export async function purgeFile(transaction: Transaction, fileId: string): Promi
   await transaction.purge(files, [fileId]);
 }
 
+/** Another phone's trash gets its 30 days here too, or a wrong clock on either would purge it on both at once. */
+export function noteTrashArrivals(transaction: Transaction, arrived: Change[], now: Date): Promise<void> {
+  const fileIds = arrived.filter(({ table }) => table === files.name).map(({ id }) => id);
+  return transaction.run(
+    `INSERT OR REPLACE INTO trashArrivals
+     SELECT id, ? FROM files WHERE status = 'trashed' AND id IN (SELECT value FROM json_each(?))`,
+    [now.toISOString(), JSON.stringify(fileIds)],
+  );
+}
+
 export async function purgeTrashedUpTo(transaction: Transaction, cutOff: Instant): Promise<void> {
   const due = await transaction.all<{ id: string }>(
-    `SELECT id FROM files WHERE status = 'trashed' AND statusSince <= ?`,
-    [cutOff],
+    `SELECT id FROM files WHERE status = 'trashed' AND statusSince <= ?
+       AND id NOT IN (SELECT fileId FROM trashArrivals WHERE arrivedAt > ?)`,
+    [cutOff, cutOff],
   );
   for (const { id } of due) await purgeFile(transaction, id);
 }

@@ -35,7 +35,7 @@ async function mergeIntoTable(
   table: Table<Row>,
   arrivals: OpenedRecord[],
   source: Source,
-): Promise<number> {
+): Promise<Revision[]> {
   const ownEntries = await readEntries(
     transaction,
     table,
@@ -64,24 +64,25 @@ async function mergeIntoTable(
   }
 
   await transaction.adopt(table, changed);
+  // After the rows, so that a restore which only arrived here is not counted a second time.
   await writeEntries(transaction, entries);
   if (table === files) for (const file of changed) await followFile(transaction, ownById.get(file.id), file);
-  return changed.length;
+  return changed;
 }
 
 /**
- * Returns how many rows changed. A row that comes before its file is stored like any other, and waits there unseen,
+ * Returns the rows that changed. A row that comes before its file is stored like any other, and waits there unseen,
  * since the app reaches every row through its file.
  */
 export async function mergeArrivals(
   transaction: Transaction,
   arrivals: OpenedRecord[],
   source: Source,
-): Promise<number> {
-  let changes = 0;
+): Promise<Revision[]> {
+  const changed: Revision[] = [];
   for (const table of SYNCED_TABLES) {
     const ofTable = arrivals.filter(({ revision }) => revision.table === table.name);
-    if (ofTable.length > 0) changes += await mergeIntoTable(transaction, table, ofTable, source);
+    if (ofTable.length > 0) changed.push(...(await mergeIntoTable(transaction, table, ofTable, source)));
   }
-  return changes;
+  return changed;
 }

@@ -82,7 +82,7 @@ export async function restoreBackup(
 
       const { opened, unreadable } = await openInSlices(keys, records);
       if (unreadable.length > 0) throw new BackupError('damaged');
-      changes += await mergeArrivals(transaction, opened, 'backup');
+      changes += (await mergeArrivals(transaction, opened, 'backup')).length;
       onProgress?.(share);
     });
 

@@ -1,9 +1,10 @@
 import type { Database } from '../db/database';
 import type { LedgerEntry } from '../db/ledger';
 import { countEntries, nextUnsentBatch } from '../db/ledgerBatches';
+import { noteTrashArrivals } from '../db/purge';
 import { changeSyncState, forgetServer, markSent, readSyncState } from '../db/syncState';
 import { clearUnreadable, noteUnreadable, retryUnreadableAfterUpdate } from '../db/unreadableRecords';
-import type { Random } from '../services/random';
+import type { Services } from '../services/services';
 import { openInSlices, sealInSlices } from './inSlices';
 import type { Keys } from './keys';
 import { mergeArrivals } from './mergeArrivals';
@@ -13,16 +14,16 @@ import { outgoingStamp } from './sealing';
 export type SyncProgress =
   { step: 'receiving'; done: number } | { step: 'sending'; done: number; total: number };
 
-export interface SyncRun {
+interface SyncRun {
   db: Database;
+  services: Pick<Services, 'clock' | 'random'>;
   server: SyncServer;
   keys: Keys;
-  random: Random;
   /** Called before each request. It may throw, to end the run there. */
   beforeRequest?(progress: SyncProgress): void;
 }
 
-async function pull({ db, server, keys, beforeRequest }: SyncRun): Promise<void> {
+async function pull({ db, services, server, keys, beforeRequest }: SyncRun): Promise<void> {
   let done = 0;
   let position = await readSyncState(db);
   for (;;) {
@@ -35,7 +36,8 @@ async function pull({ db, server, keys, beforeRequest }: SyncRun): Promise<void>
     const { opened, unreadable } = await openInSlices(keys, records);
     position = await db.write(async (transaction) => {
       await changeSyncState(transaction, { cursor, checkpoint });
-      await mergeArrivals(transaction, opened, 'server');
+      const changed = await mergeArrivals(transaction, opened, 'server');
+      await noteTrashArrivals(transaction, changed, services.clock.now());
       await clearUnreadable(transaction, records);
       await noteUnreadable(transaction, unreadable);
       return readSyncState(transaction);
@@ -48,9 +50,11 @@ async function pull({ db, server, keys, beforeRequest }: SyncRun): Promise<void>
 }
 
 /** Returns false if another phone has uploaded since the last pull. */
-async function push({ db, server, keys, random }: SyncRun, batch: LedgerEntry[]): Promise<boolean> {
-  const records = await sealInSlices(keys, random, batch);
+async function push(run: SyncRun, batch: LedgerEntry[], progress: SyncProgress): Promise<boolean> {
+  const { db, services, server, keys, beforeRequest } = run;
+  const records = await sealInSlices(keys, services.random, batch);
   const position = await readSyncState(db);
+  beforeRequest?.(progress);
   const { previousCursor, cursor, checkpoint } = await server.push(keys.token, position.checkpoint, records);
   const isUpToDate = previousCursor === position.cursor;
   const sent = batch.map((entry) => ({
@@ -71,16 +75,16 @@ async function push({ db, server, keys, random }: SyncRun, batch: LedgerEntry[])
 /** Pulling first means that the phone never sends what has already lost, such as a file that was purged meanwhile. */
 async function pullThenPush(run: SyncRun): Promise<void> {
   await pull(run);
-  const total = await countEntries(run.db, 'unsent');
-  if (total === 0) return;
+  const unsentAtFirst = await countEntries(run.db, 'unsent');
+  if (unsentAtFirst === 0) return;
 
   let done = 0;
   for (;;) {
     // Read in a transaction, so that a version saved just now cannot be taken without its bytes.
     const batch = await run.db.write(nextUnsentBatch);
     if (batch.length === 0) return;
-    run.beforeRequest?.({ step: 'sending', done, total: Math.max(total, done + batch.length) });
-    const isUpToDate = await push(run, batch);
+    const total = Math.max(unsentAtFirst, done + batch.length);
+    const isUpToDate = await push(run, batch, { step: 'sending', done, total });
     if (!isUpToDate) await pull(run);
     done += batch.length;
   }

@@ -60,6 +60,29 @@ test('with sync on, old trash is purged once a run has shown that nobody restore
   expect(await rowsOf(later)).toEqual([]);
 });
 
+test.each([
+  ['behind on the phone that trashes', -60, 0],
+  ['ahead on the other phone', 0, 60],
+])('a clock two months %s does not cut the 30 days short', async (_where, firstDays, secondDays) => {
+  const { first, second, file } = await twoPhones();
+  first.services.clock.advanceDays(firstDays);
+  second.services.clock.advanceDays(secondDays);
+
+  await trashFile(first, file);
+  await sync(first, second);
+
+  expect(await valuesOf(second, files, 'status')).toEqual(['trashed']);
+});
+
+test("another phone's trash is purged 30 days after it arrived", async () => {
+  const { second } = await twoPhonesWithTrash();
+
+  second.services.clock.advanceDays(31);
+  await sync(second);
+
+  expect(await rowsOf(second)).toEqual([]);
+});
+
 test('a phone that was offline for months does not bring a purged file back, though it worked on it', async () => {
   const { server, first, second, file } = await twoPhones();
   await deleteForGood(first, file.id);

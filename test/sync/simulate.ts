@@ -19,7 +19,7 @@ class AppKilled extends Error {}
 const times = (count, item) => Array(count).fill(item);
 
 function runSync({ db, services }) {
-  return syncOnce({ db, keys, random: services.random, server: services.syncServer });
+  return syncOnce({ db, services, keys, server: services.syncServer });
 }
 
 /** Makes the phone's database fail after so many more writes. Returns the way to mend it. */

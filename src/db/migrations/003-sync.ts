@@ -3,4 +3,9 @@ export const SYNC = `
   INSERT INTO syncState VALUES ('{}');
 
   CREATE TABLE unreadableRecords (label TEXT PRIMARY KEY, databaseVersion INTEGER NOT NULL) WITHOUT ROWID;
+
+  CREATE TABLE trashArrivals (
+    fileId TEXT PRIMARY KEY REFERENCES files (id) ON DELETE CASCADE,
+    arrivedAt TEXT NOT NULL
+  );
 `;

@@ -43,7 +43,7 @@ async function run(app: AppCore): Promise<void> {
   }
 
   try {
-    await syncOnce({ db, random: services.random, beforeRequest, ...(await serverAccess(app)) });
+    await syncOnce({ db, services, beforeRequest, ...(await serverAccess(app)) });
     // Only now is it known that no other phone has restored these files.
     await purgeOldTrash(app);
     await saveSyncStatus(app, { syncedAt: services.clock.now().toISOString() });
