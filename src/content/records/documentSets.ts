@@ -1,0 +1,22 @@
+import type { DocumentType } from '../../domain/caseDocument';
+import { OUTCOMES, type FileKind, type Outcome } from '../../domain/caseFile';
+
+/** A record or a letter: any document but the agreement. */
+export type RecordType = Exclude<DocumentType, 'agreement'>;
+
+/** The documents of each kind of file, in working order. */
+export const DOCUMENT_SETS: Record<FileKind, readonly DocumentType[]> = {
+  voluntary: ['determinationRecord', 'informationRecord', 'finalRecord', 'agreement'],
+  precondition: ['invitationLetter', 'firstSessionRecord', 'finalRecord', 'agreement', 'receiptCoverLetter'],
+};
+
+/** A voluntary file has no bureau whose authority could be contested. */
+export const OUTCOMES_BY_KIND: Record<FileKind, readonly Outcome[]> = {
+  voluntary: OUTCOMES.filter((outcome) => outcome !== 'lackOfAuthority'),
+  precondition: OUTCOMES,
+};
+
+/** In law a partial agreement is an agreement (Yön. 25/6). */
+export function isAgreement(outcome: Outcome | null | undefined): boolean {
+  return outcome === 'agreement' || outcome === 'partialAgreement';
+}

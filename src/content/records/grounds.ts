@@ -1,0 +1,32 @@
+import type { FileKind } from '../../domain/caseFile';
+
+/** Why a mediation ended with no agreement, as the mediator chooses it. Drafts store these words. */
+export const GROUND_NAMES = {
+  talksFailed: 'görüşüldü, anlaşılamadı',
+  absence: 'ilk toplantıya gelmeyen oldu',
+  notReached: 'tarafa ulaşılamadı',
+  respondentWithdrew: 'karşı taraf süreçten çekildi',
+  endedTogether: 'taraflar süreci birlikte bitirdi',
+  periodOver: 'yasal süre doldu',
+  unfit: 'arabuluculuğa elverişli değil',
+  mistakenEntry: 'sehven kayıt',
+  duplicateEntry: 'mükerrer kayıt',
+} as const;
+
+export type Ground = keyof typeof GROUND_NAMES;
+
+export const GROUNDS = Object.keys(GROUND_NAMES) as Ground[];
+
+export const GROUNDS_BY_KIND: Record<FileKind, readonly Ground[]> = {
+  precondition: GROUNDS,
+  voluntary: ['talksFailed', 'absence', 'endedTogether', 'unfit'],
+};
+
+/** The placeholder that asks for the ground. Each kind has its own, since their options differ. */
+export const GROUND_KEYS: Record<FileKind, string> = {
+  precondition: 'preconditionGround',
+  voluntary: 'voluntaryGround',
+};
+
+/** For these the Ministry pays no fee (Yön. 26/3), and the ground itself is the record's result. */
+export const UNPAID_GROUNDS: readonly (Ground | undefined)[] = ['unfit', 'mistakenEntry', 'duplicateEntry'];
