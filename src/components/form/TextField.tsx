@@ -14,6 +14,7 @@ type InputProps = Pick<
   | 'autoCorrect'
   | 'autoFocus'
   | 'multiline'
+  | 'numberOfLines'
   | 'onSelectionChange'
 >;
 
