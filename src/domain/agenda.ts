@@ -2,6 +2,7 @@ import type { DisputeType } from './caseFile';
 import type { Day } from './day';
 import type { Session } from './session';
 
+/** A day that matters to a file: its deadline, or that of a session. */
 export interface FileDay {
   fileId: string;
   fileNo: string;

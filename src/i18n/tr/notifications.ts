@@ -3,7 +3,7 @@ export const notifications = {
   toggles: {
     deadline: { title: 'Süre hatırlatmaları', when: '14 ve 7 gün kala, 09:00' },
     dayBefore: { title: 'Bir gün kala', when: 'Son günden önceki gün, 09:00' },
-    briefing: { title: 'Sabah özeti', when: 'Oturum günlerinde {{time}}' },
+    briefing: { title: 'Sabah özeti', when: 'Oturum olan günlerde' },
     weekly: { title: 'Haftalık özet', when: 'Pazartesi 08:30' },
   },
   briefingTime: 'Sabah özeti saati',
@@ -48,7 +48,7 @@ export const notifications = {
     more: '+{{hidden}} daha',
     unnumbered: 'Numarasız dosya',
     renewalTitle: 'Hatırlatmalar için Mutabık’ı açın',
-    renewalBody: '{{day}} ve sonrasının hatırlatmaları, uygulamayı açtığınızda kurulur.',
+    renewalBody: '{{when}} sonrasının hatırlatmaları, uygulamayı açtığınızda kurulur.',
     testTitle: 'Deneme bildirimi',
     testBody: 'Bildirimler çalışıyor. Hatırlatmalarınız böyle görünecek.',
   },

@@ -13,9 +13,10 @@ import { DAYS_IN_WEEK } from '../../domain/month';
 import { useAgenda } from '../../stores/calendarQueries';
 import { useToday } from '../../stores/nowStore';
 import { space } from '../../theme/tokens';
-import { DueCard, SessionCard } from './agendaCards';
 import type { CalendarViewProps } from './calendarView';
 import { DayHeading } from './DayHeading';
+import { DueCard } from './DueCard';
+import { SessionCard } from './SessionCard';
 
 type Row = { key: string } & (
   | { type: 'day'; day: Day }

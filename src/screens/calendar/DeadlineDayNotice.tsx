@@ -21,7 +21,7 @@ export function DeadlineDayNotice({ deadline, style }: DeadlineDayNoticeProps) {
     <View style={style}>
       <Notice
         icon="calendar"
-        text={`${t(`calendar.deadlineOn.${reason}`, { name: holiday?.name })} ${t('calendar.deadlineOn.notMoved')}`}
+        text={`${t(`calendar.deadlineOn.${reason}`, { name: holiday?.name ?? '' })} ${t('calendar.deadlineOn.notMoved')}`}
       />
     </View>
   );

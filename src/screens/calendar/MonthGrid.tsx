@@ -33,7 +33,9 @@ export function MonthGrid({ month, days, selected, onSelect }: MonthGridProps) {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => turn(translationX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, completed) => {
+      if (completed) turn(translationX < 0 ? 1 : -1);
+    });
 
   return (
     <Card style={styles.card}>

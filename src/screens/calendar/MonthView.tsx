@@ -11,10 +11,11 @@ import type { Day } from '../../domain/day';
 import { monthOf } from '../../domain/month';
 import { useAgenda, useNearestDeadlines } from '../../stores/calendarQueries';
 import { useToday } from '../../stores/nowStore';
-import { DueCard, SessionCard } from './agendaCards';
 import type { CalendarViewProps } from './calendarView';
 import { DayHeading } from './DayHeading';
+import { DueCard } from './DueCard';
 import { MonthGrid } from './MonthGrid';
+import { SessionCard } from './SessionCard';
 
 const COMING_DEADLINES = 5;
 

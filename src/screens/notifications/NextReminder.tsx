@@ -13,7 +13,7 @@ import { useNow } from '../../stores/nowStore';
 import { chooseReminders, usePreferences } from '../../stores/preferencesStore';
 import { useSchedule } from '../../stores/reminders/scheduleStore';
 import type { Tone } from '../../theme/palettes';
-import { space } from '../../theme/tokens';
+import { space, TOUCH_SIZE } from '../../theme/tokens';
 import { useTrouble } from './useTrouble';
 
 interface Status {
@@ -29,7 +29,7 @@ export function NextReminder({ file }: { file: CaseFile }) {
   return (
     <>
       <Hairline />
-      <View style={layout.spread}>
+      <View style={[layout.spread, styles.line]}>
         <View style={[layout.row, styles.status]}>
           <Icon name={icon} ink={tone} size={14} />
           <Text variant="caption" ink={tone} style={layout.shrink}>
@@ -68,5 +68,6 @@ function useStatus(file: CaseFile): Status {
 }
 
 const styles = StyleSheet.create({
-  status: { flexShrink: 1, paddingVertical: space.md },
+  line: { justifyContent: 'flex-end' },
+  status: { flexGrow: 1, flexBasis: '60%', minHeight: TOUCH_SIZE, paddingVertical: space.xs },
 });

@@ -45,13 +45,13 @@ function ToggleRow({ toggle }: { toggle: ReminderToggle }) {
 
   const usual = {
     ...TOGGLE_LOOKS[toggle],
-    subtitle: t(`notifications.toggles.${toggle}.when`, { time: choices.briefingTime }),
+    subtitle: t(`notifications.toggles.${toggle}.when`),
   };
   const blocked = {
     icon: 'notifications-off',
     tone: 'neutral',
     subtitle: t(permission === 'refused' ? 'notifications.permission.off' : 'notifications.channelOff'),
-    onPress: app.services.notifications.openSystemSettings,
+    onPress: () => app.services.notifications.openSystemSettings(),
   } as const;
 
   function change(on: boolean) {

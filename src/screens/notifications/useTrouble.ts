@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import type { Action } from '../../components/LinkButton';
-import { REMINDER_KINDS, type ReminderKind } from '../../domain/reminders/reminder';
+import { kindOf, REMINDER_KINDS, REMINDER_TOGGLES, type ReminderKind } from '../../domain/reminders/reminder';
 import { useApp } from '../../stores/appCore';
+import { usePreferences } from '../../stores/preferencesStore';
 import { askForPermission } from '../../stores/reminders/notificationActions';
 import { useSchedule } from '../../stores/reminders/scheduleStore';
 import type { Tone } from '../../theme/palettes';
@@ -19,8 +20,10 @@ export function useTrouble(kinds: readonly ReminderKind[] = REMINDER_KINDS): Tro
   const { t } = useTranslation();
   const app = useApp();
   const { permission, mutedChannels, failed, refresh } = useSchedule();
+  const { reminders: choices } = usePreferences();
+  const wanted = REMINDER_TOGGLES.filter((toggle) => choices[toggle]).map(kindOf);
   const mutedNames = kinds
-    .filter((kind) => mutedChannels.includes(kind))
+    .filter((kind) => wanted.includes(kind) && mutedChannels.includes(kind))
     .map((kind) => t(`notifications.toggles.${kind}.title`));
 
   if (failed) {
@@ -28,7 +31,7 @@ export function useTrouble(kinds: readonly ReminderKind[] = REMINDER_KINDS): Tro
       icon: 'alert-circle',
       tone: 'red',
       text: t('notifications.trouble.failed'),
-      action: { label: t('common.retry'), onPress: refresh },
+      action: { icon: 'refresh', label: t('common.retry'), onPress: refresh },
     };
   }
   if (permission === 'unasked') {
@@ -36,7 +39,11 @@ export function useTrouble(kinds: readonly ReminderKind[] = REMINDER_KINDS): Tro
       icon: 'notifications',
       tone: 'blue',
       text: t('notifications.trouble.unasked'),
-      action: { label: t('notifications.permission.allow'), onPress: () => askForPermission(app) },
+      action: {
+        icon: 'checkmark-circle-outline',
+        label: t('notifications.permission.allow'),
+        onPress: () => askForPermission(app),
+      },
     };
   }
   if (permission === 'refused' || mutedNames.length > 0) {
@@ -48,8 +55,9 @@ export function useTrouble(kinds: readonly ReminderKind[] = REMINDER_KINDS): Tro
           ? t('notifications.trouble.refused')
           : t('notifications.trouble.muted', { names: mutedNames.join(', ') }),
       action: {
+        icon: 'open-outline',
         label: t('notifications.openSystemSettings'),
-        onPress: app.services.notifications.openSystemSettings,
+        onPress: () => app.services.notifications.openSystemSettings(),
       },
     };
   }

@@ -67,7 +67,7 @@ test('a weekly summary lists deadlines and then sessions, and opens its week', (
   expect(plan(agenda, 'weekly')).toMatchObject([
     {
       channel: 'weekly',
-      title: '11 Ocak haftası: 1 oturum, 1 son gün',
+      title: '11 Ocak haftası: 1 son gün, 1 oturum',
       body: '2026/48213 · son gün 15 Ocak Cuma\n2027/2 · 12 Ocak Salı 10:30',
       target: { screen: 'calendar', day: '2027-01-11', view: 'agenda' },
     },
@@ -92,13 +92,13 @@ test('a plan of exactly 64 is kept whole', () => {
   expect(briefingsFor(64).slice(63)).toMatchObject([{ id: 'briefing-2027-03-12' }]);
 });
 
-test('a longer plan keeps the nearest 63, and asks to be opened when the next would have come', () => {
+test('a longer plan keeps the nearest 63, and then asks for the app to be opened', () => {
   expect(briefingsFor(65).slice(62)).toMatchObject([
     { id: 'briefing-2027-03-11' },
     {
-      at: toDate('2027-03-12', '08:00').toISOString(),
+      at: toDate('2027-03-11', '08:01').toISOString(),
       title: 'Hatırlatmalar için Mutabık’ı açın',
-      body: '12 Mart Cuma ve sonrasının hatırlatmaları, uygulamayı açtığınızda kurulur.',
+      body: '11 Mart Perşembe 08:00 sonrasının hatırlatmaları, uygulamayı açtığınızda kurulur.',
     },
   ]);
 });

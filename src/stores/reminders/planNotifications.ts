@@ -1,5 +1,6 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Agenda } from '../../domain/agenda';
-import { formatDayWeekday } from '../../domain/day';
+import { formatDayWeekday, timeOf } from '../../domain/day';
 import type { PhoneNotification } from '../../domain/reminders/notification';
 import { planReminders } from '../../domain/reminders/planReminders';
 import type { Reminder, ReminderChoices } from '../../domain/reminders/reminder';
@@ -11,14 +12,14 @@ const MOST_PENDING = 64;
 
 export const RENEWAL_ID = 'renewal';
 
-/** Goes off in place of the first reminder that did not fit, so that nothing is missed before it. */
-function renewalInsteadOf({ kind, day, at }: Reminder): PhoneNotification {
+/** Follows the last reminder that fitted at once, to leave all the time there is before the first that did not. */
+function renewalAfter({ kind, day, at }: Reminder): PhoneNotification {
   return {
     id: RENEWAL_ID,
     channel: kind,
-    at: at.toISOString(),
+    at: addMinutes(at, 1).toISOString(),
     title: i18n.t('notifications.texts.renewalTitle'),
-    body: i18n.t('notifications.texts.renewalBody', { day: formatDayWeekday(day) }),
+    body: i18n.t('notifications.texts.renewalBody', { when: `${formatDayWeekday(day)} ${timeOf(at)}` }),
     target: { screen: 'schedule' },
   };
 }
@@ -26,7 +27,7 @@ function renewalInsteadOf({ kind, day, at }: Reminder): PhoneNotification {
 /** What the phone should have pending, nearest first. */
 export function planNotifications(agenda: Agenda, choices: ReminderChoices, now: Date): PhoneNotification[] {
   const reminders = planReminders(agenda, choices, now);
-  const firstLeftOut = reminders.length > MOST_PENDING ? reminders[MOST_PENDING - 1] : undefined;
-  if (!firstLeftOut) return reminders.map(wordReminder);
-  return [...reminders.slice(0, MOST_PENDING - 1).map(wordReminder), renewalInsteadOf(firstLeftOut)];
+  if (reminders.length <= MOST_PENDING) return reminders.map(wordReminder);
+  const fitting = reminders.slice(0, MOST_PENDING - 1);
+  return [...fitting.map(wordReminder), ...fitting.slice(-1).map(renewalAfter)];
 }
