@@ -29,6 +29,6 @@ export function Notice({ text, tone = 'amber', icon = 'alert-circle', action }: 
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: radii.control, paddingHorizontal: space.md },
-  message: { flexShrink: 1, paddingVertical: space.md },
+  notice: { justifyContent: 'flex-end', borderRadius: radii.control, paddingHorizontal: space.md },
+  message: { flexGrow: 1, flexBasis: '60%', paddingVertical: space.md },
 });
