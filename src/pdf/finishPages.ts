@@ -1,11 +1,12 @@
-import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
+import { ParseSpeeds, PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { PAGE } from '../documents/documentBody';
 
 const NUMBER_SIZE = 10;
 
 /** Centres each printed page on an A4 sheet and numbers it, `2 / 5`. */
 export async function finishPages(printed: Uint8Array): Promise<Uint8Array> {
-  const pdf = await PDFDocument.load(printed, { updateMetadata: false });
+  // By default pdf-lib waits for a timer after every few objects, which on a phone is a whole frame each time.
+  const pdf = await PDFDocument.load(printed, { updateMetadata: false, parseSpeed: ParseSpeeds.Fastest });
   const font = await pdf.embedFont(StandardFonts.TimesRoman);
   const pages = pdf.getPages();
 
@@ -24,5 +25,5 @@ export async function finishPages(printed: Uint8Array): Promise<Uint8Array> {
       y: PAGE.margin / 2,
     });
   });
-  return pdf.save();
+  return pdf.save({ objectsPerTick: Infinity });
 }
