@@ -3,6 +3,7 @@ import { readApplicationForm } from '../../src/domain/applicationForm/readApplic
 import { documentHtml } from '../../src/pdf/documentHtml';
 import { readUdf } from '../../src/udf/readUdf';
 import { UdfError } from '../../src/udf/UdfError';
+import { readBackup } from './readBackup';
 
 /** Each returns `read`, or the reason for a clear refusal. Whatever one throws ends the worker and fails the test. */
 const READERS = {
@@ -21,6 +22,8 @@ const READERS = {
     const reading = readApplicationForm(text);
     return reading.ok ? 'read' : reading.reason;
   },
+
+  backup: readBackup,
 };
 
 parentPort.on('message', async (input) => parentPort.postMessage(await READERS[workerData](input)));
