@@ -2,15 +2,36 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { agreementBody } from '../../src/documents/agreement/agreementBody';
-import { DISPUTE_TYPES } from '../../src/domain/caseFile';
+import type { DocumentBody } from '../../src/documents/documentBody';
+import { recordBody } from '../../src/documents/records/recordBody';
+import { DISPUTE_TYPES, type DisputeType } from '../../src/domain/caseFile';
 import { writeUdf } from '../../src/udf/writeUdf';
 import { readableText } from './readableText';
+import { MATTERS, sampleRecords } from './records/sampleRecords';
 import { sampleAgreements } from './sampleAgreements';
 
 const USAGE = `Usage: npm run samples -- DIR [--text] [--all] [--type TYPE]
   --text  write a .txt beside each .udf
-  --all   also write each branch of each sub-topic, with its optional clauses
+  --all   also write each branch of each sub-topic and record, with its optional clauses
   --type  only one of: ${DISPUTE_TYPES.join(', ')}`;
+
+function samplesOf(type: DisputeType, everyBranch?: boolean): { name: string; body: DocumentBody }[] {
+  const agreements = sampleAgreements(type, { everyBranch }).map(({ name, agreement }) => ({
+    name,
+    body: agreementBody(agreement),
+  }));
+  const records = sampleRecords(type, { everyBranch }).map(({ name, record }) => ({
+    name,
+    body: recordBody(record),
+  }));
+
+  // The agreement of the records' own file completes each set.
+  const suffix = `-${MATTERS[type].subTopic}`;
+  const ofTheSets = agreements
+    .filter(({ name }) => name.endsWith(suffix))
+    .map(({ name, body }) => ({ name: name.replace(suffix, ''), body }));
+  return [...agreements, ...records, ...ofTheSets];
+}
 
 async function main() {
   const { values: flags, positionals } = parseArgs({
@@ -21,9 +42,7 @@ async function main() {
   const types = DISPUTE_TYPES.filter((type) => !flags.type || type === flags.type);
   if (!directory || types.length === 0) throw new Error(USAGE);
 
-  const samples = types
-    .flatMap((type) => sampleAgreements(type, { everyBranch: flags.all }))
-    .map(({ name, agreement }) => ({ name, body: agreementBody(agreement) }));
+  const samples = types.flatMap((type) => samplesOf(type, flags.all));
 
   await mkdir(directory, { recursive: true });
   for (const { name, body } of samples) {

@@ -28,7 +28,7 @@ export interface Signer {
 }
 
 /** The ids of those who came for a party. */
-function attendeeIds(partyId: string, attendance: Attendance | undefined): string[] {
+export function attendeeIds(partyId: string, attendance: Attendance | undefined): string[] {
   switch (attendance?.presence) {
     case 'inPerson':
       return [partyId];

@@ -1,4 +1,5 @@
 import { DISPUTE_TYPES, type CaseFile, type DisputeType } from '../../domain/caseFile';
+import { RECORD_SETS } from '../records/recordSets';
 import { agriculturalSubTopics } from './agricultural';
 import { commercialSubTopics } from './commercial';
 import { consumerSubTopics } from './consumer';
@@ -51,7 +52,7 @@ export const AGREEMENT_SETS: readonly ClauseSet[] = [
 ];
 
 /** The sets of every document. A set listed here can be seeded, edited and rendered. */
-export const CLAUSE_SETS: readonly ClauseSet[] = [...AGREEMENT_SETS];
+export const CLAUSE_SETS: readonly ClauseSet[] = [...AGREEMENT_SETS, ...RECORD_SETS];
 
 function bundle(set: ClauseSet): BundledClause[] {
   return set.clauses.map((clause) => ({

@@ -1,0 +1,76 @@
+import type { RecordType } from '../../content/records/documentSets';
+import { RECORD_WARNINGS as WARNINGS } from '../../content/records/recordWarnings';
+import { placeholderOf } from '../../content/templates/catalogue';
+import { formatDay } from '../../domain/day';
+import type { Finding } from '../checks/finding';
+import { checkFinalRecord, type Fault } from './checkFinalRecord';
+import { isSettled, lacksOfficer, partiesWho, turnoutOf, type Meeting } from './meeting';
+import { dayIn, namesOf } from './recordFacts';
+import type { RenderedRecord } from './renderRecord';
+import { ministryPays } from './resultOf';
+
+/** What a document tells of as having happened. */
+const PAST_DATE_KEYS = [
+  'processStartDate',
+  'processEndDate',
+  'withdrawalDate',
+  'venueObjectionDate',
+  'rulingDate',
+  'finalRecordDate',
+  'receiptDate',
+];
+
+function attendanceFaults(meeting: Meeting): Fault[] {
+  const { session, participations } = meeting;
+  if (!session) return [WARNINGS.noSession];
+  if (!isSettled(meeting)) return [WARNINGS.attendanceUnknown(formatDay(session.day))];
+
+  const present = participations.filter(({ status }) => status === 'present');
+  const allInTheRoom = present.length > 0 && !present.some(({ remote }) => remote);
+  return [session.mode === 'mixed' && allInTheRoom && WARNINGS.nobodyRemote(formatDay(session.day))];
+}
+
+function commonFaults({ type, source, meetings, values, valueOf }: RenderedRecord): Fault[] {
+  const { file } = source.dossier;
+  const recordDay = dayIn(valueOf('recordDate')) ?? source.today;
+  const isLater = (day = '') => day > recordDay;
+  const firstMeetingDay = meetings[0]?.session?.day;
+  const unnamed = namesOf(partiesWho(lacksOfficer, meetings));
+  return [
+    ...meetings.flatMap(attendanceFaults),
+    unnamed && WARNINGS.officerUnnamed(unnamed),
+    type !== 'invitationLetter' && isLater(meetings.at(-1)?.session?.day) && WARNINGS.meetingAfterRecord,
+    ...PAST_DATE_KEYS.map(
+      (key) => isLater(dayIn(values[key])) && WARNINGS.laterThanRecord(placeholderOf(key).label),
+    ),
+    firstMeetingDay && (dayIn(values.venueObjectionDate) ?? '') > firstMeetingDay && WARNINGS.lateObjection,
+    file.kind === 'precondition' && !file.bureau && WARNINGS.bureauUnknown,
+  ];
+}
+
+const OWN_FAULTS: Partial<Record<RecordType, (record: RenderedRecord) => Fault[]>> = {
+  informationRecord: ({ meetings }) =>
+    meetings.map((meeting) => turnoutOf(meeting) !== 'bothSides' && WARNINGS.notStarted),
+  invitationLetter({ meetings, source }) {
+    const session = meetings[0]?.session;
+    if (!session) return [];
+    return [
+      session.day < source.today && WARNINGS.meetingPassed(formatDay(session.day)),
+      session.mode !== 'remote' && !session.place && WARNINGS.placeUnknown,
+    ];
+  },
+  finalRecord: checkFinalRecord,
+  receiptCoverLetter: ({ result, source }) => [
+    result
+      ? !ministryPays(result, source.dossier.file) && WARNINGS.ministryDoesNotPay
+      : WARNINGS.noFinalRecord,
+  ],
+};
+
+/** What a judge would find missing or contradictory. */
+export function checkRecord(record: RenderedRecord): Finding[] {
+  return [...commonFaults(record), ...(OWN_FAULTS[record.type]?.(record) ?? [])].flatMap(
+    (message): Finding[] =>
+      message ? [{ level: 'warning', id: 'record', message, article: '', clauseId: null }] : [],
+  );
+}

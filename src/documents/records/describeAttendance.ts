@@ -1,0 +1,70 @@
+import { REPRESENTATIVE_RELATIONS, ROLE_PLURALS } from '../../content/documentWords';
+import { ROLE_NAMES } from '../../content/names';
+import { MEETING_MODES } from '../../content/records/recordWords';
+import { formatDay } from '../../domain/day';
+import { titledName, type Party } from '../../domain/party';
+import { joinWithAnd, tidyLine } from '../../domain/turkishText';
+import { dottedBlank } from '../values/dottedBlank';
+import { lacksOfficer, type Meeting, type Participation } from './meeting';
+
+function wayOfAttending(part: Participation): string {
+  const agents = part.representatives.map(
+    (person) => `${REPRESENTATIVE_RELATIONS[person.kind]} ${titledName(person)}`,
+  );
+  if (lacksOfficer(part))
+    return `${joinWithAnd([`yetkilisi ${dottedBlank('Adı soyadı')}`, ...agents])} aracılığıyla`;
+  if (!part.inPerson) return `${joinWithAnd(agents)} aracılığıyla`;
+  return agents.length > 0 ? `${joinWithAnd(agents)} ile birlikte bizzat` : 'bizzat';
+}
+
+function predicate(part: Participation): string {
+  switch (part.status) {
+    case 'present':
+      return `toplantıya ${wayOfAttending(part)}${part.remote ? ', telekonferansla' : ''} katılmıştır.`;
+    case 'absent':
+      return 'toplantıya katılmamış ve mazeret bildirmemiştir.';
+    case 'excused':
+      return `mazeret bildirerek toplantıya katılmamıştır (mazeret: ${tidyLine(part.excuse) || dottedBlank('Mazeret')}).`;
+    case 'notReached':
+      return 'ulaşılamadığı için toplantıda yer almamıştır.';
+    case 'unknown':
+      return `${dottedBlank('Katılım durumu')}.`;
+  }
+}
+
+/** A sentence for each party, but one for all on a side who took part in the same way. */
+export function describeAttendance({ participations }: Meeting): string {
+  const groups = new Map<string, { role: Party['role']; names: string[]; said: string }>();
+  for (const part of participations) {
+    const { role, name } = part.party;
+    const said = predicate(part);
+    const group = groups.get(role + said) ?? { role, names: [], said };
+    group.names.push(name);
+    groups.set(role + said, group);
+  }
+  return [...groups.values()]
+    .map(
+      ({ role, names, said }) =>
+        `${(names.length > 1 ? ROLE_PLURALS : ROLE_NAMES)[role]} ${joinWithAnd(names)}, ${said}`,
+    )
+    .join(' ');
+}
+
+/** A teleconference's link stays out of a record that goes to court. */
+function whenAndWhere({ session }: Meeting): string {
+  if (!session) return dottedBlank('Tarih, saat ve yer');
+  const { day, time, mode, place } = session;
+  const address = mode !== 'remote' && place ? ` (${place})` : '';
+  return `${formatDay(day)}, saat ${time}, ${MEETING_MODES[mode]}${address}`;
+}
+
+/** A paragraph for each meeting. */
+export function describeMeetings(meetings: readonly Meeting[]): string {
+  if (meetings.length === 0) return 'Süreçte toplantı yapılmamıştır.';
+  return meetings
+    .map((meeting, index) => {
+      const name = index === 0 ? 'İlk toplantı' : `${index + 1}. toplantı`;
+      return `${name}: ${whenAndWhere(meeting)}. ${describeAttendance(meeting)}`;
+    })
+    .join('\n');
+}
