@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { layout } from '../../components/layout';
+import { LinkButton } from '../../components/LinkButton';
+import { Loaded } from '../../components/Loaded';
+import { LoadedScreen } from '../../components/LoadedScreen';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { DOCUMENT_NAMES } from '../../content/names';
+import type { CaseDocument } from '../../domain/caseDocument';
+import { isTwin, type LabelledVersion } from '../../domain/labelVersions';
+import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
+import {
+  useVersionBody,
+  useVersionedDocument,
+  type VersionedDocument,
+} from '../../stores/documents/documentQueries';
+import { documentIdOf } from '../../stores/drafts/openDraft';
+import { space } from '../../theme/tokens';
+import { Paper } from './paper/Paper';
+import { PreviewFooter } from './PreviewFooter';
+import { VersionChooser } from './VersionChooser';
+import { versionDay } from './versionDay';
+
+export function DocumentPreviewScreen({ route }: ScreenProps<'DocumentPreview'>) {
+  const { t } = useTranslation();
+  const versioned = useVersionedDocument(route.params.documentId);
+  return (
+    <LoadedScreen title={t('documents.one')} from={versioned}>
+      {(loaded) => {
+        const [current] = loaded.versions;
+        // The key makes a new version take the place of an old one that was being read.
+        return current ? (
+          <Preview key={current.id} {...loaded} current={current} />
+        ) : (
+          <NotGenerated document={loaded.document} />
+        );
+      }}
+    </LoadedScreen>
+  );
+}
+
+function useEditDraft({ fileId, docType }: CaseDocument): () => void {
+  const navigation = useStackNavigation();
+  return () => {
+    // With no addressee, since a file's invitation letters share one draft.
+    const draft = { documentId: documentIdOf({ fileId, docType }) };
+    if (navigation.getState().routes.at(-2)?.name === 'DraftEditor') navigation.popTo('DraftEditor', draft);
+    else navigation.navigate('DraftEditor', draft);
+  };
+}
+
+function Preview({ document, fileNo, versions, current }: VersionedDocument & { current: LabelledVersion }) {
+  const { t } = useTranslation();
+  const editDraft = useEditDraft(document);
+  const [shownId, setShownId] = useState(current.id);
+  const shown = versions.find(({ id }) => id === shownId) ?? current;
+  const isOld = shown.number < current.number;
+
+  return (
+    <Screen
+      title={DOCUMENT_NAMES[document.docType]}
+      subtitle={`${document.addressee?.name ?? fileNo} · ${versionDay(shown)}`}
+      actions={<VersionChooser versions={versions} shown={shown} onChoose={setShownId} />}
+      footer={<PreviewFooter document={document} version={shown} />}
+      scrolls={false}
+    >
+      <View style={[layout.spread, styles.origin]}>
+        <Text variant="caption" ink="secondary">
+          {t(`documents.version.source.${shown.source}`)}
+        </Text>
+        <LinkButton icon="create-outline" label={t('documents.editDraft')} onPress={editDraft} />
+      </View>
+      {(isOld || isTwin(shown)) && (
+        <View style={styles.warning}>
+          {isOld ? (
+            <Notice
+              icon="time"
+              text={t('documents.version.old')}
+              action={{ label: t('documents.version.openCurrent'), onPress: () => setShownId(current.id) }}
+            />
+          ) : (
+            <Notice text={t('documents.version.twins')} />
+          )}
+        </View>
+      )}
+      <VersionPaper key={shown.id} versionId={shown.id} />
+    </Screen>
+  );
+}
+
+function VersionPaper({ versionId }: { versionId: string }) {
+  return <Loaded from={useVersionBody(versionId)}>{(body) => <Paper body={body} />}</Loaded>;
+}
+
+function NotGenerated({ document }: { document: CaseDocument }) {
+  const { t } = useTranslation();
+  const editDraft = useEditDraft(document);
+  return (
+    <Screen title={DOCUMENT_NAMES[document.docType]}>
+      <EmptyState
+        icon="document-outline"
+        title={t('documents.notGenerated')}
+        text={t('documents.notGeneratedHint')}
+      >
+        <Button label={t('documents.editDraft')} onPress={editDraft} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  origin: { paddingHorizontal: space.xl },
+  warning: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

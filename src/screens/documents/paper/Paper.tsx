@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { layout } from '../../../components/layout';
+import { MAX_TEXT_SCALE, Text } from '../../../components/Text';
+import { BODY_TEXT_SIZE, PAGE, type DocumentBody } from '../../../documents/documentBody';
+import { space, typography } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { PaperBlock } from './PaperBlock';
+import { paperItems } from './paperItems';
+import type { Room } from './room';
+
+const SURROUND = space.lg;
+const EDGE = 1;
+const MARGIN = space.lg;
+const CORNER = 6;
+
+function useRoom({ sideMargins }: DocumentBody): Room {
+  const window = useWindowDimensions();
+  const { left = PAGE.margin, right = PAGE.margin } = sideMargins ?? {};
+  const width = window.width - 2 * (SURROUND + EDGE + MARGIN);
+  const bodySize = typography.caption.fontSize * Math.min(window.fontScale, MAX_TEXT_SCALE);
+  return { width, scale: { text: bodySize / BODY_TEXT_SIZE, across: width / (PAGE.width - left - right) } };
+}
+
+/** A document on one long sheet. It is pale in the dark theme too, since its own colours and pictures assume so. */
+export function Paper({ body }: { body: DocumentBody }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const room = useRoom(body);
+  const items = useMemo(() => paperItems(body), [body]);
+  const sheet = [styles.sheet, { backgroundColor: theme.paper, borderColor: theme.hairline }];
+
+  return (
+    <FlashList
+      data={items}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) => (
+        <View style={sheet}>
+          <PaperBlock item={item} {...room} />
+        </View>
+      )}
+      ListHeaderComponent={<View style={[sheet, styles.top]} />}
+      ListEmptyComponent={
+        <View style={sheet}>
+          <Text style={[layout.centredText, styles.blank, { color: theme.onPaperSecondary }]}>
+            {t('documents.paper.blank')}
+          </Text>
+        </View>
+      }
+      ListFooterComponent={<View style={[sheet, styles.bottom]} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    marginHorizontal: SURROUND,
+    paddingHorizontal: MARGIN,
+    borderLeftWidth: EDGE,
+    borderRightWidth: EDGE,
+  },
+  top: { height: space.xl, borderTopWidth: EDGE, borderTopLeftRadius: CORNER, borderTopRightRadius: CORNER },
+  bottom: {
+    height: space.xl,
+    marginBottom: SURROUND,
+    borderBottomWidth: EDGE,
+    borderBottomLeftRadius: CORNER,
+    borderBottomRightRadius: CORNER,
+  },
+  blank: { paddingVertical: space.page },
+});
