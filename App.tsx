@@ -10,6 +10,7 @@ import { ToastHost } from './src/components/ToastHost';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { StartFailedScreen } from './src/screens/failures/StartFailedScreen';
+import { AppLock } from './src/screens/lock/AppLock';
 import type { Services } from './src/services/services';
 import { AppContext } from './src/stores/appCore';
 import { useRunningApp } from './src/stores/useRunningApp';
@@ -48,11 +49,13 @@ export function App({ services, children }: AppProps) {
             ) : (
               <AppContext value={app.data}>
                 <ChosenTheme>
-                  <SheetHost>
-                    <RootNavigator />
-                    {children}
-                  </SheetHost>
-                  <ToastHost />
+                  <AppLock>
+                    <SheetHost>
+                      <RootNavigator />
+                      {children}
+                    </SheetHost>
+                    <ToastHost />
+                  </AppLock>
                 </ChosenTheme>
               </AppContext>
             )}

@@ -1,13 +1,15 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
-import { expoBackupFiles } from './src/services/backupFiles';
 import { expoClipboard } from './src/services/clipboard';
 import { systemClock } from './src/services/clock';
 import { systemDatePicker } from './src/services/datePicker';
+import { expoFileExchange } from './src/services/fileExchange';
 import { expoHaptics } from './src/services/haptics';
 import { appLifecycle } from './src/services/lifecycle';
 import { createExpoNotifications } from './src/services/notifications';
+import { expoPhoneLock } from './src/services/phoneLock';
+import { expoPrinter } from './src/services/printer';
 import { expoRandom } from './src/services/random';
 import { reloadOnNewTimeZone } from './src/services/reloadOnNewTimeZone';
 import { expoSecrets } from './src/services/secrets';
@@ -19,13 +21,15 @@ import { expoSystemLook } from './src/services/systemLook';
 
 const services: Services = {
   openSqlite: openExpoSqlite,
-  backupFiles: expoBackupFiles,
   clipboard: expoClipboard,
   clock: systemClock,
   datePicker: systemDatePicker,
+  fileExchange: expoFileExchange,
   haptics: expoHaptics,
   lifecycle: appLifecycle,
   notifications: createExpoNotifications(asyncStorage, systemClock),
+  phoneLock: expoPhoneLock,
+  printer: expoPrinter,
   random: expoRandom,
   secrets: expoSecrets,
   storage: asyncStorage,

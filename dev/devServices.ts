@@ -1,18 +1,22 @@
 import { Platform } from 'react-native';
-import { expoBackupFiles } from '../src/services/backupFiles';
 import { expoClipboard } from '../src/services/clipboard';
 import { systemDatePicker } from '../src/services/datePicker';
+import { expoFileExchange } from '../src/services/fileExchange';
 import { expoHaptics } from '../src/services/haptics';
 import { appLifecycle } from '../src/services/lifecycle';
 import { createExpoNotifications } from '../src/services/notifications';
+import { expoPhoneLock } from '../src/services/phoneLock';
+import { expoPrinter } from '../src/services/printer';
 import { expoRandom } from '../src/services/random';
 import { expoSecrets } from '../src/services/secrets';
 import type { Services } from '../src/services/services';
 import { openExpoSqlite } from '../src/services/sqlite';
 import { asyncStorage } from '../src/services/storage';
 import { expoSystemLook } from '../src/services/systemLook';
-import { browserBackupFiles } from './standIns/browserBackupFiles';
 import { browserDatePicker } from './standIns/browserDatePicker';
+import { browserFileExchange } from './standIns/browserFileExchange';
+import { browserPhoneLock } from './standIns/browserPhoneLock';
+import { browserPrinter } from './standIns/browserPrinter';
 import { devSyncServer } from './standIns/devSyncServer';
 import { createMemoryNotifications } from './standIns/memoryNotifications';
 import { createMovableClock } from './standIns/movableClock';
@@ -25,13 +29,15 @@ export const notificationStandIn = inBrowser ? createMemoryNotifications(clock) 
 /** The phone's own services, with a stand-in wherever Expo Go or a browser lacks one. */
 export const devServices = {
   openSqlite: openExpoSqlite,
-  backupFiles: inBrowser ? browserBackupFiles : expoBackupFiles,
   clipboard: expoClipboard,
   clock,
   datePicker: inBrowser ? browserDatePicker : systemDatePicker,
+  fileExchange: inBrowser ? browserFileExchange : expoFileExchange,
   haptics: expoHaptics,
   lifecycle: appLifecycle,
   notifications: notificationStandIn ?? createExpoNotifications(asyncStorage, clock),
+  phoneLock: inBrowser ? browserPhoneLock : expoPhoneLock,
+  printer: inBrowser ? browserPrinter : expoPrinter,
   random: expoRandom,
   secrets: inBrowser ? asyncStorage : expoSecrets,
   storage: asyncStorage,

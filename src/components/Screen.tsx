@@ -1,7 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useApp } from '../stores/appCore';
+import { createToastStore } from '../stores/toastStore';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { BackButton } from './BackButton';
@@ -21,12 +24,23 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+function useToastsAbove(footerHeight: number) {
+  const toasts = useApp().store(createToastStore);
+  useFocusEffect(
+    useCallback(() => {
+      toasts.setState({ footerHeight });
+      return () => toasts.setState({ footerHeight: 0 });
+    }, [toasts, footerHeight]),
+  );
+}
+
 /** A screen of the stack: a plain header with a way back, a body and a footer. */
 export function Screen({ title, subtitle, actions, footer, scrolls = true, children }: ScreenProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bar = { backgroundColor: theme.card, borderColor: theme.hairline };
+  useToastsAbove(footerHeight);
 
   return (
     <View style={[layout.fill, { backgroundColor: theme.page }]}>

@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp, useAppStore } from '../stores/appCore';
+import { useIsCovered } from '../stores/lock/lockStore';
 import { createToastStore, showToast } from '../stores/toastStore';
 import { radii, shadows, space, TOUCH_SIZE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -15,7 +16,7 @@ import { Touchable } from './Touchable';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
-/** Clears the tab bar and a screen's footer. */
+/** Clears the tab bar. */
 const LIFT = 88;
 
 export function ToastHost() {
@@ -24,7 +25,10 @@ export function ToastHost() {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const toast = useAppStore(createToastStore, (state) => state.toast);
+  const footerHeight = useAppStore(createToastStore, (state) => state.footerHeight);
+  const covered = useIsCovered();
+  // Under the app lock a toast waits, or a screen reader would speak it to whoever holds the phone.
+  const toast = useAppStore(createToastStore, (state) => (covered ? null : state.toast));
 
   useEffect(() => {
     if (!toast) return;
@@ -40,7 +44,8 @@ export function ToastHost() {
     dismiss();
     return toast.undo?.();
   };
-  const bottom = Math.max(keyboardHeight, insets.bottom) + LIFT;
+  const lift = Math.max(LIFT, footerHeight - insets.bottom + space.sm);
+  const bottom = Math.max(keyboardHeight, insets.bottom) + lift;
   const backgroundColor = toast.isFailure ? theme.dangerFill : theme.toast;
   return (
     <View style={[layout.row, styles.toast, { bottom, backgroundColor }]}>

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
 import { DocumentPickerScreen } from '../screens/documents/DocumentPickerScreen';
+import { DocumentPreviewScreen } from '../screens/documents/DocumentPreviewScreen';
 import { DraftEditorScreen } from '../screens/drafts/DraftEditorScreen';
 import { ScreenGuard } from '../screens/failures/ScreenGuard';
 import { FileDetailScreen } from '../screens/files/FileDetailScreen';
@@ -43,6 +44,7 @@ export function RootNavigator() {
         <Stack.Screen name="DocumentPicker" component={DocumentPickerScreen} />
         <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />
         <Stack.Screen name="ScheduledNotifications" component={ScheduledNotificationsScreen} />
+        <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
       </Stack.Navigator>
       <NotificationTaps />
     </NavigationContainer>

@@ -1,12 +1,14 @@
 import type { SqlConnection } from '../db/sql';
 import type { SyncServer } from '../sync/protocol';
-import type { BackupFiles } from './backupFiles';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DatePicker } from './datePicker';
+import type { FileExchange } from './fileExchange';
 import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
 import type { Notifications } from './notifications';
+import type { PhoneLock } from './phoneLock';
+import type { Printer } from './printer';
 import type { Random } from './random';
 import type { Storage } from './storage';
 import type { SystemLook } from './systemLook';
@@ -14,13 +16,15 @@ import type { SystemLook } from './systemLook';
 /** Everything that the app takes from the phone. An entry point builds these and hands them to `<App>`. */
 export interface Services {
   openSqlite(): Promise<SqlConnection>;
-  backupFiles: BackupFiles;
   clipboard: Clipboard;
   clock: Clock;
   datePicker: DatePicker;
+  fileExchange: FileExchange;
   haptics: Haptics;
   lifecycle: Lifecycle;
   notifications: Notifications;
+  phoneLock: PhoneLock;
+  printer: Printer;
   random: Random;
   secrets: Storage;
   storage: Storage;

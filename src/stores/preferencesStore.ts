@@ -7,6 +7,7 @@ export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
 /** Choices that belong to this phone. */
 export interface Preferences {
   theme: (typeof THEME_CHOICES)[number];
+  appLock: boolean;
   reminders: ReminderChoices;
   /** The mediator said "Şimdi değil" when asked to allow notifications. */
   permissionPostponed: boolean;
@@ -14,6 +15,7 @@ export interface Preferences {
 
 const DEFAULTS: Preferences = {
   theme: 'system',
+  appLock: false,
   reminders: DEFAULT_REMINDER_CHOICES,
   permissionPostponed: false,
 };

@@ -2,6 +2,7 @@ import { openDatabase } from '../db/database';
 import type { Services } from '../services/services';
 import { createAppCore, type AppCore } from './appCore';
 import { purgeOldTrash } from './fileActions';
+import { followLock } from './lock/followLock';
 import { followClock } from './nowStore';
 import { createPreferencesStore } from './preferencesStore';
 import { followReminders } from './reminders/followReminders';
@@ -25,6 +26,7 @@ export async function openApp(services: Services): Promise<AppCore> {
 
 /** Starts what runs for as long as the app does. Returns the way to stop it. */
 export function startBackgroundWork(app: AppCore): () => void {
-  const stops = [followClock(app), followReminders(app), keepInSync(app)];
+  app.services.fileExchange.discardCopies().catch((error: unknown) => reportFailure(app, error));
+  const stops = [followClock(app), followLock(app), followReminders(app), keepInSync(app)];
   return () => stops.forEach((stop) => stop());
 }

@@ -9,8 +9,14 @@ export interface Toast {
   undo?: () => Promise<unknown>;
 }
 
+interface ToastState {
+  toast: Toast | null;
+  /** Of the screen in front, whose buttons a toast must not cover. */
+  footerHeight: number;
+}
+
 export function createToastStore() {
-  return createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  return createStore<ToastState>(() => ({ toast: null, footerHeight: 0 }));
 }
 
 export function showToast(app: AppCore, toast: Toast | null): void {

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { Database } from '../db/database';
 import { MIGRATIONS } from '../db/migrations';
-import type { PickedBackup } from '../services/backupFiles';
+import type { PickedFile } from '../services/fileExchange';
 import { createSigner, headerSchema, lineSchema, type BackupHeader } from './backupFormat';
 import { openInSlices } from './inSlices';
 import type { Keys } from './keys';
@@ -27,7 +27,7 @@ interface RestoreRun {
 
 const decoder = new TextDecoder();
 
-async function readText(file: PickedBackup, offset: number, length: number): Promise<string> {
+async function readText(file: PickedFile, offset: number, length: number): Promise<string> {
   return decoder.decode(await file.read(offset, Math.min(length, file.size - offset)));
 }
 
@@ -40,7 +40,7 @@ function parseLine<T>(schema: z.ZodType<T>, line: string, fault: BackupError['fa
 }
 
 /** Needs no code, so the mediator is not asked to type one for a file that is no backup. */
-export async function readBackupHeader(file: PickedBackup): Promise<BackupHeader & { bodyOffset: number }> {
+export async function readBackupHeader(file: PickedFile): Promise<BackupHeader & { bodyOffset: number }> {
   const [line = ''] = (await readText(file, 0, MAX_HEADER_BYTES)).split('\n');
   const header = parseLine(headerSchema, line, 'notABackup');
   if (header.databaseVersion > MIGRATIONS.length) throw new BackupError('laterRelease');
@@ -48,7 +48,7 @@ export async function readBackupHeader(file: PickedBackup): Promise<BackupHeader
 }
 
 async function forEachStretch(
-  file: PickedBackup,
+  file: PickedFile,
   from: number,
   use: (lines: string[], share: number) => Promise<void>,
 ) {
@@ -62,10 +62,7 @@ async function forEachStretch(
 }
 
 /** Merges the backup into the phone's data, whole or not at all. Returns how many rows changed. */
-export async function restoreBackup(
-  { db, keys, onProgress }: RestoreRun,
-  file: PickedBackup,
-): Promise<number> {
+export async function restoreBackup({ db, keys, onProgress }: RestoreRun, file: PickedFile): Promise<number> {
   const header = await readBackupHeader(file);
   if (header.fingerprint !== keys.fingerprint) throw new BackupError('wrongCode');
 

@@ -2,7 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Database } from '../db/database';
 import { countEntries, forEachBatch } from '../db/ledgerBatches';
 import { MIGRATIONS } from '../db/migrations';
-import type { Append } from '../services/backupFiles';
+import type { Append } from '../services/fileExchange';
 import type { Random } from '../services/random';
 import { createSigner, type BackupHeader } from './backupFormat';
 import { sealInSlices } from './inSlices';

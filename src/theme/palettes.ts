@@ -7,6 +7,8 @@ const shared = {
   onWhite: '#0B4D64',
   accent: '#F59E0B',
   onAccent: '#0F172A',
+  onPaper: '#111111',
+  onPaperSecondary: '#4B5563',
   dangerFill: '#B91C1C',
 };
 
@@ -16,6 +18,7 @@ const light = {
   brandFill: '#0B4D64',
   page: '#F8FAFC',
   card: '#FFFFFF',
+  paper: '#FFFFFF',
   input: '#F1F5F9',
   hairline: '#E2E8F0',
   text: '#0F172A',
@@ -41,6 +44,7 @@ const dark: Palette = {
   brandFill: '#0E6B8C',
   page: '#0F0F1A',
   card: '#1E1E2E',
+  paper: '#E4E4E7',
   input: '#2A2A3C',
   hairline: '#3A3A4C',
   text: '#E2E8F0',

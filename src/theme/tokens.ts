@@ -17,6 +17,8 @@ export const fonts = {
   heavy: 'Inter_800ExtraBold',
   paper: 'Tinos_400Regular',
   paperBold: 'Tinos_700Bold',
+  paperItalic: 'Tinos_400Regular_Italic',
+  paperBoldItalic: 'Tinos_700Bold_Italic',
 } as const;
 
 export const typography = {

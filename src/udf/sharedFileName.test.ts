@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { sharedFileName } from './sharedFileName';
 
-const agreement = { fileNo: '2027/41', documentName: 'Anlaşma Belgesi', version: 2, extension: 'udf' };
+const agreement = { fileNo: '2027/41', documentName: 'Anlaşma Belgesi', version: '2', extension: 'udf' };
 
 test('the name holds the file number, the document and its version', () => {
   expect(sharedFileName(agreement)).toBe('2027-41_anlasma-belgesi_v2.udf');

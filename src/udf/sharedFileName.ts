@@ -5,7 +5,8 @@ interface FileNameParts {
   documentName: string;
   /** Tells one invitation letter from the file's others. */
   addressee?: string | null;
-  version: number;
+  /** Its label, such as `2` or `2b`. */
+  version: string;
   extension: 'udf' | 'pdf';
 }
 

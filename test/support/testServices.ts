@@ -7,7 +7,9 @@ import { toDate } from '../../src/domain/day';
 import type { DatePickerProps } from '../../src/services/datePicker';
 import type { Services } from '../../src/services/services';
 import { createDirectServer } from '../sync-server/directServer';
-import { createMemoryBackupFiles } from '../sync/memoryBackupFiles';
+import { createMemoryFileExchange } from './memoryFileExchange';
+import { createMemoryPhoneLock } from './memoryPhoneLock';
+import { createMemoryPrinter } from './memoryPrinter';
 import { openNodeSqlite } from './nodeSqlite';
 
 /** Every test begins on Thursday 7 January 2027 at 10:00, on a clock that stands still until it is moved. */
@@ -20,13 +22,15 @@ export function createTestServices(sqlite = openNodeSqlite()) {
   const clock = createMovableClock(() => toDate(TODAY, '10:00').getTime());
   const services = {
     openSqlite: async () => sqlite,
-    backupFiles: createMemoryBackupFiles(),
     clipboard: createMemoryClipboard(),
     clock,
     datePicker: { presentation: 'dialog', View: TestDatePicker },
+    fileExchange: createMemoryFileExchange(),
     haptics: { pickUp() {}, success() {}, error() {} },
     lifecycle: createTestLifecycle(),
     notifications: createMemoryNotifications(clock),
+    phoneLock: createMemoryPhoneLock(),
+    printer: createMemoryPrinter(),
     random: {
       uuid: (): string => randomUUID(),
       bytes: (count: number) => new Uint8Array(randomBytes(count)),

@@ -3,7 +3,7 @@ import { deriveKeys } from '../../src/sync/keys';
 import { restoreBackup } from '../../src/sync/restoreBackup';
 import { writeBackup } from '../../src/sync/writeBackup';
 import { CODE } from './codes';
-import { pickedBackup } from './memoryBackupFiles';
+import { pickedFile } from '../support/memoryFileExchange';
 
 export async function backupOf({ db, services: { random, clock } }: AppCore): Promise<Buffer> {
   const stretches: Uint8Array[] = [];
@@ -14,5 +14,5 @@ export async function backupOf({ db, services: { random, clock } }: AppCore): Pr
 }
 
 export function restore({ db }: AppCore, backup: Uint8Array, code = CODE): Promise<number> {
-  return restoreBackup({ db, keys: deriveKeys(code) }, pickedBackup(backup));
+  return restoreBackup({ db, keys: deriveKeys(code) }, pickedFile(backup));
 }

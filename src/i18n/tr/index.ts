@@ -1,7 +1,9 @@
 import { calendar } from './calendar';
 import { common } from './common';
+import { documents } from './documents';
 import { drafts } from './drafts';
 import { files } from './files';
+import { lock } from './lock';
 import { notifications } from './notifications';
 import { parties } from './parties';
 import { profile } from './profile';
@@ -12,8 +14,10 @@ import { sync } from './sync';
 export const tr = {
   calendar,
   common,
+  documents,
   drafts,
   files,
+  lock,
   notifications,
   parties,
   profile,

@@ -16,6 +16,7 @@ import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
 import { unarchiveFile } from '../../stores/fileActions';
 import { useDossier } from '../../stores/useDossier';
+import { DocumentsSection } from '../documents/DocumentsSection';
 import { PermissionOffer } from '../notifications/PermissionOffer';
 import { PartiesSection } from '../parties/PartiesSection';
 import { SessionsSection } from '../sessions/SessionsSection';
@@ -99,6 +100,7 @@ function FileSections({ dossier }: { dossier: Dossier }) {
       )}
       <QuickActions fileId={file.id} />
       <PartiesSection dossier={dossier} />
+      <DocumentsSection fileId={file.id} />
       <SessionsSection dossier={dossier} />
       <PermissionOffer dossier={dossier} />
     </>

@@ -9,6 +9,7 @@ import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { useApp } from '../../stores/appCore';
 import { changePreferences, THEME_CHOICES, usePreferences } from '../../stores/preferencesStore';
+import { AppLockRow } from '../lock/AppLockRow';
 import { NotificationSettings } from '../notifications/NotificationSettings';
 import { BackupRow } from '../sync/BackupRow';
 import { SyncRow } from '../sync/SyncRow';
@@ -25,6 +26,7 @@ export function SettingsScreen() {
       <RowGroup>
         {app.services.syncServer && <SyncRow />}
         <BackupRow />
+        <AppLockRow />
       </RowGroup>
       <SectionHeader title={t('settings.look')} />
       <Card>

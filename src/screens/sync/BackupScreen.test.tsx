@@ -29,7 +29,7 @@ async function makeFirstBackup() {
 
 async function pickOnNewPhone(bytes) {
   const phone = await openBackup();
-  phone.services.backupFiles.toPick = bytes;
+  phone.services.fileExchange.toPick = bytes;
   await tap(/^Yedekten geri yükle/);
   return phone;
 }
@@ -44,7 +44,7 @@ test('the first backup is one file, which opens with the code that was shown', a
 
   await makeFirstBackup();
 
-  const { shared } = services.backupFiles;
+  const { shared } = services.fileExchange;
   expect(shared.map(({ name }) => name)).toEqual(['Mutabik-yedek-2027-01-07.mutabik']);
   expect(await restore(await openTestApp(), shared[0].bytes, services.clipboard.text)).toBe(3);
 });
@@ -67,7 +67,7 @@ test('Settings shows when the last backup was made', async () => {
 });
 
 test('a backup that does not fit on the phone is reported, and not counted as made', async () => {
-  oldPhone.services.backupFiles.share = () => Promise.reject(new Error('ENOSPC'));
+  oldPhone.services.fileExchange.share = () => Promise.reject(new Error('ENOSPC'));
   await openBackup(oldPhone.services);
 
   await makeFirstBackup();

@@ -4,11 +4,12 @@ import { REMINDER_KINDS } from '../../domain/reminders/reminder';
 import { i18n } from '../../i18n';
 import type { AppCore } from '../appCore';
 import { Refusal } from '../describeFailure';
+import { withoutLocking } from '../lock/lockStore';
 import { showToast } from '../toastStore';
 import { createScheduleStore, refreshSchedule } from './scheduleStore';
 
 export async function askForPermission(app: AppCore): Promise<void> {
-  await app.services.notifications.askPermission();
+  await withoutLocking(app, () => app.services.notifications.askPermission());
   await refreshSchedule(app);
 }
 

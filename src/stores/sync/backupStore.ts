@@ -2,13 +2,14 @@ import { createStore } from 'zustand';
 import { dayOf } from '../../domain/day';
 import type { Instant } from '../../domain/row';
 import { i18n } from '../../i18n';
-import type { PickedBackup } from '../../services/backupFiles';
+import type { PickedFile } from '../../services/fileExchange';
 import { deriveKeys } from '../../sync/keys';
 import type { RecoveryCode } from '../../sync/recoveryCode';
 import { BackupError, readBackupHeader, restoreBackup } from '../../sync/restoreBackup';
 import { writeBackup } from '../../sync/writeBackup';
 import type { AppCore } from '../appCore';
 import { Refusal } from '../describeFailure';
+import { pickFile, shareFile } from '../exchangeActions';
 import { showToast } from '../toastStore';
 import { ownRecoveryCode, readRecoveryCode, writeRecoveryCode } from './recoveryCode';
 import { createSyncStore, saveSyncStatus } from './syncStore';
@@ -20,7 +21,7 @@ interface BackupWork {
 }
 
 export interface ChosenBackup {
-  file: PickedBackup;
+  file: PickedFile;
   createdAt: Instant;
   opensWith(code: RecoveryCode): boolean;
   /** This phone's code, if that opens the backup. */
@@ -54,17 +55,20 @@ export async function shareBackup(app: AppCore): Promise<void> {
   const { db, services } = app;
   const keys = deriveKeys(await ownRecoveryCode(app));
   const now = services.clock.now();
-  await services.backupFiles.share(`Mutabik-yedek-${dayOf(now)}.mutabik`, (append) =>
-    withProgress(app, 'writing', (onProgress) =>
-      writeBackup({ db, keys, random: services.random, now, onProgress }, append),
-    ),
-  );
+  await shareFile(app, {
+    name: `Mutabik-yedek-${dayOf(now)}.mutabik`,
+    mimeType: 'application/octet-stream',
+    write: (append) =>
+      withProgress(app, 'writing', (onProgress) =>
+        writeBackup({ db, keys, random: services.random, now, onProgress }, append),
+      ),
+  });
   await saveSyncStatus(app, { backedUpAt: now.toISOString() });
 }
 
 /** Null if the mediator backs out. */
 export async function chooseBackup(app: AppCore): Promise<ChosenBackup | null> {
-  const file = await app.services.backupFiles.pick();
+  const file = await pickFile(app);
   if (!file) return null;
   const { createdAt, fingerprint } = await readBackupHeader(file).catch(explain);
   const opensWith = (code: RecoveryCode) => deriveKeys(code).fingerprint === fingerprint;
