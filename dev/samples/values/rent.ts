@@ -63,8 +63,8 @@ export const rent: TypeScenarios = {
         movingContribution: 35_000,
         evictionDueDate: '2027-03-31',
       },
+      withOptional: { isFamilyHome: 'evet' },
     },
-    withOptional: { isFamilyHome: 'evet' },
     rentDetermination: {
       subject: 'Bornova’daki taşınmazın yeni dönem kira bedeli',
       values: {
