@@ -1,0 +1,46 @@
+import type { Tariff } from '../../domain/fees/tariff';
+
+/** 2027 Yılı Arabuluculuk Asgari Ücret Tarifesi. Sums are kuruş: `6_000_00` is 6.000,00 TL. */
+export const tariff2027: Tariff = {
+  year: 2027,
+  effectiveFrom: '2027-01-01',
+  gazette: { day: '2026-12-29', number: 33475 },
+  articles: {
+    equalShares: '3/1',
+    timeFeeForEachMediator: '3/2',
+    bracketsForSeveralMediators: '3/3',
+    nonMonetary: '5/1',
+    monetary: '5/2',
+    noAgreement: '5/3',
+    rentBases: '5/4',
+    floor: '6/1',
+    serial: '6/2',
+    tariffInForce: '7',
+  },
+  time: {
+    model: 'flat',
+    firstTwoHours: 6_000_00,
+    furtherHour: 2_000_00,
+    extraParty: 300_00,
+    maxExtraParties: 10,
+    extraPartyArticle: '5/5',
+  },
+  brackets: [
+    { width: 800_000_00, rateBp: 700 },
+    { width: 800_000_00, rateBp: 650 },
+    { width: 1_600_000_00, rateBp: 550 },
+    { width: 1_600_000_00, rateBp: 450 },
+    { width: 2_400_000_00, rateBp: 350 },
+    { width: 3_200_000_00, rateBp: 300 },
+    { width: 4_000_000_00, rateBp: 275 },
+    { width: 4_800_000_00, rateBp: 250 },
+    { width: 5_600_000_00, rateBp: 175 },
+    { width: null, rateBp: 100 },
+  ],
+  severalMediatorsRaiseBp: 5000,
+  floor: { usual: 12_000_00 },
+  serial: { usual: 9_000_00 },
+  smallAmount: { below: 12_000_00, fee: 9_000_00, article: '6/3' },
+  consumerCap: 3_000_00,
+  taxes: { vatBp: 2000, withholdingBp: 2000, stampDutyPer100000: 948 },
+};
