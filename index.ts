@@ -18,6 +18,7 @@ import { openExpoSqlite } from './src/services/sqlite';
 import { asyncStorage } from './src/services/storage';
 import { releaseSyncServer } from './src/services/syncServer';
 import { expoSystemLook } from './src/services/systemLook';
+import { systemTextSharing } from './src/services/textSharing';
 
 const services: Services = {
   openSqlite: openExpoSqlite,
@@ -35,6 +36,7 @@ const services: Services = {
   storage: asyncStorage,
   syncServer: releaseSyncServer(process.env.EXPO_PUBLIC_SYNC_URL),
   systemLook: expoSystemLook,
+  textSharing: systemTextSharing,
 };
 
 reloadOnNewTimeZone(appLifecycle);

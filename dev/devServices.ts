@@ -13,10 +13,12 @@ import type { Services } from '../src/services/services';
 import { openExpoSqlite } from '../src/services/sqlite';
 import { asyncStorage } from '../src/services/storage';
 import { expoSystemLook } from '../src/services/systemLook';
+import { systemTextSharing } from '../src/services/textSharing';
 import { browserDatePicker } from './standIns/browserDatePicker';
 import { browserFileExchange } from './standIns/browserFileExchange';
 import { browserPhoneLock } from './standIns/browserPhoneLock';
 import { browserPrinter } from './standIns/browserPrinter';
+import { browserTextSharing } from './standIns/browserTextSharing';
 import { devSyncServer } from './standIns/devSyncServer';
 import { createMemoryNotifications } from './standIns/memoryNotifications';
 import { createMovableClock } from './standIns/movableClock';
@@ -43,4 +45,5 @@ export const devServices = {
   storage: asyncStorage,
   syncServer: devSyncServer,
   systemLook: inBrowser ? { ...expoSystemLook, setScheme() {} } : expoSystemLook,
+  textSharing: inBrowser ? browserTextSharing : systemTextSharing,
 } satisfies Services;

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Read aloud in place of the label, where each row of a list has the same chip. */
+  spokenLabel?: string;
   selected: boolean;
   onPress(): unknown;
   /** A `tab` stands on the gradient header. */
@@ -26,12 +28,12 @@ function look(theme: Palette, onGradient: boolean, selected: boolean): { backgro
     : { backgroundColor: theme.input, ink: 'secondary' };
 }
 
-export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps) {
+export function Chip({ label, spokenLabel = label, selected, onPress, role = 'checkbox' }: ChipProps) {
   const isTab = role === 'tab';
   const { backgroundColor, ink } = look(useTheme(), isTab, selected);
   const state = isTab ? { 'aria-selected': selected } : { 'aria-checked': selected };
   return (
-    <Touchable role={role} aria-label={label} {...state} onPress={onPress} style={styles.target}>
+    <Touchable role={role} aria-label={spokenLabel} {...state} onPress={onPress} style={styles.target}>
       <View style={[layout.row, styles.chip, { backgroundColor }]}>
         {selected && !isTab && <Icon name="checkmark" ink={ink} size={14} />}
         <Text variant="label" ink={ink} style={layout.shrink}>

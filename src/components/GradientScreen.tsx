@@ -11,21 +11,30 @@ import { useBottomClearance } from './useBottomClearance';
 interface GradientScreenProps {
   /** A `GradientHeader`. It scrolls with the body, so that large text and the keyboard leave room. */
   header: ReactNode;
+  /** One line of the header that stays in view once the header has scrolled away. */
+  pinned?: ReactNode;
   children: ReactNode;
 }
 
-export function GradientScreen({ header, children }: GradientScreenProps) {
+export function GradientScreen({ header, pinned, children }: GradientScreenProps) {
   const theme = useTheme();
   const statusBarHeight = useSafeAreaInsets().top;
   const paddingBottom = useBottomClearance() + space.lg;
   const [scrolled, setScrolled] = useState(false);
+  const [titleIsGone, setTitleIsGone] = useState(false);
+
+  function followScroll(offset: number) {
+    setScrolled(offset !== 0);
+    setTitleIsGone(offset > space.page);
+  }
+
   return (
     <View style={[layout.fill, { backgroundColor: theme.page }]}>
       <KeyboardAwareScrollView
         style={layout.fill}
         bottomOffset={space.page}
         keyboardShouldPersistTaps="handled"
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y !== 0)}
+        onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}
       >
         {header}
         <View style={[styles.body, { paddingBottom }]}>{children}</View>
@@ -34,8 +43,10 @@ export function GradientScreen({ header, children }: GradientScreenProps) {
         <LinearGradient
           colors={theme.gradient}
           end={{ x: 1, y: 0 }}
-          style={[styles.statusBarGround, { height: statusBarHeight }]}
-        />
+          style={[styles.statusBarGround, { paddingTop: statusBarHeight }]}
+        >
+          {titleIsGone && pinned}
+        </LinearGradient>
       )}
     </View>
   );

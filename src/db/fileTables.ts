@@ -3,6 +3,8 @@ import { documents } from './documents';
 import { documentVersions } from './documentVersions';
 import { draftClauses } from './draftClauses';
 import { draftValues } from './draftValues';
+import { feeCalculations } from './feeCalculations';
+import { feePayments } from './feePayments';
 import { parties } from './parties';
 import { representatives } from './representatives';
 import { sessions } from './sessions';
@@ -19,4 +21,6 @@ export const FILE_TABLES: Table<FileRow>[] = [
   draftValues,
   versionParts,
   documentVersions,
+  feeCalculations,
+  feePayments,
 ];

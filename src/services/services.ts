@@ -12,6 +12,7 @@ import type { Printer } from './printer';
 import type { Random } from './random';
 import type { Storage } from './storage';
 import type { SystemLook } from './systemLook';
+import type { TextSharing } from './textSharing';
 
 /** Everything that the app takes from the phone. An entry point builds these and hands them to `<App>`. */
 export interface Services {
@@ -31,4 +32,5 @@ export interface Services {
   /** Null in a release that was built with no server. */
   syncServer: SyncServer | null;
   systemLook: SystemLook;
+  textSharing: TextSharing;
 }

@@ -10,6 +10,7 @@ import { createDirectServer } from '../sync-server/directServer';
 import { createMemoryFileExchange } from './memoryFileExchange';
 import { createMemoryPhoneLock } from './memoryPhoneLock';
 import { createMemoryPrinter } from './memoryPrinter';
+import { createMemoryTextSharing } from './memoryTextSharing';
 import { openNodeSqlite } from './nodeSqlite';
 
 /** Every test begins on Thursday 7 January 2027 at 10:00, on a clock that stands still until it is moved. */
@@ -39,6 +40,7 @@ export function createTestServices(sqlite = openNodeSqlite()) {
     storage: createMemoryStorage(),
     syncServer: createDirectServer(),
     systemLook: { setScheme() {}, setBackground() {} },
+    textSharing: createMemoryTextSharing(),
   } satisfies Services;
   return { ...services, sqlite };
 }
