@@ -1,10 +1,12 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import fc from 'fast-check';
-import { inEachTimeZone } from '../../test/support/timeZones';
+import { TIME_ZONES, travelTo } from '../../test/support/timeZones';
 import { daysBetween, mondayOf, plusDays } from './day';
 import { monthOf } from './month';
 
-inEachTimeZone(() => {
+describe.each(TIME_ZONES)('in %s', (zone) => {
+  beforeEach(() => travelTo(zone));
+
   test('January 2027 begins on a Friday', () => {
     expect(monthOf('2027-01-07').weeks[0]).toEqual([
       null,

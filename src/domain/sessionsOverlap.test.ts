@@ -1,10 +1,12 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
-import { inEachTimeZone } from '../../test/support/timeZones';
+import { TIME_ZONES, travelTo } from '../../test/support/timeZones';
 import { sessionsOverlap } from './sessionsOverlap';
 
 const day = '2027-01-12';
 
-inEachTimeZone(() => {
+describe.each(TIME_ZONES)('in %s', (zone) => {
+  beforeEach(() => travelTo(zone));
+
   test.each([
     ['13:00', 60, false],
     ['13:00', 61, true],

@@ -6,10 +6,3 @@ export const TIME_ZONES = ['Europe/Istanbul', 'America/Los_Angeles', 'America/Ha
 export function travelTo(zone: string) {
   globalThis.setTimeZone(zone);
 }
-
-export function inEachTimeZone(tests: () => void) {
-  describe.each(TIME_ZONES)('in %s', (zone) => {
-    beforeEach(() => travelTo(zone));
-    tests();
-  });
-}

@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
-import { inEachTimeZone, travelTo } from '../../../test/support/timeZones';
+import { TIME_ZONES, travelTo } from '../../../test/support/timeZones';
 import { dayOf, timeOf, toDate } from '../day';
 import { planReminders } from './planReminders';
 
@@ -13,7 +13,9 @@ function plan({ deadlines = [], sessions = [] }, choices, now = toDate('2027-01-
 
 const moments = (reminders) => reminders.map(({ at }) => `${dayOf(at)} ${timeOf(at)}`);
 
-inEachTimeZone(() => {
+describe.each(TIME_ZONES)('in %s', (zone) => {
+  beforeEach(() => travelTo(zone));
+
   test('a deadline is recalled at 09:00, fourteen and seven days before', () => {
     expect(moments(plan({ deadlines: [on('2027-01-28')] }, { deadline: true }))).toEqual([
       '2027-01-14 09:00',

@@ -2,7 +2,7 @@
 import { setImmediate as settled } from 'node:timers/promises';
 import { pendingMoments } from '../../../test/support/notifications';
 import { givenEvictionFile, givenFile, givenSession, openTestApp } from '../../../test/support/testApp';
-import { inEachTimeZone, travelTo } from '../../../test/support/timeZones';
+import { TIME_ZONES, travelTo } from '../../../test/support/timeZones';
 import { plusDays, toDate } from '../../domain/day';
 import { archiveFile, restoreFile, setExtended, trashFile, updateFile } from '../fileActions';
 import { createNowStore } from '../nowStore';
@@ -44,7 +44,9 @@ const failureShown = () => app.store(createToastStore).getState().toast?.message
 
 afterEach(() => stop());
 
-inEachTimeZone(() => {
+describe.each(TIME_ZONES)('in %s', (zone) => {
+  beforeEach(() => travelTo(zone));
+
   beforeEach(startWithOneFile);
 
   test('a launch schedules every kind', async () => {
