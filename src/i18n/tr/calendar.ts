@@ -18,7 +18,7 @@ export const calendar = {
   pickFile: {
     title: 'Oturum hangi dosyada?',
     noneActive: 'Aktif dosya yok',
-    noneActiveHint: 'Oturum eklemek için önce dosyasını açın.',
+    noneActiveHint: 'Devam etmek için önce bir dosya açın.',
     noMatch: 'Eşleşen aktif dosya yok',
     noMatchHint: 'Dosya numarasını veya taraf adını kontrol edin.',
     more: 'Diğer dosyalar için arama yapın.',

@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { GradientHeader } from '../../components/GradientHeader';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { formatDayNear, type Day } from '../../domain/day';
+import { formatDayInFull, formatDayNear, type Day } from '../../domain/day';
 import type { TabProps } from '../../navigation/routes';
 import { useToday } from '../../stores/nowStore';
 import { AgendaView } from './AgendaView';
@@ -14,7 +14,7 @@ import { PickFileSheet } from './PickFileSheet';
 
 const VIEWS = ['month', 'agenda'] as const;
 
-export function CalendarScreen({ route: { params } }: TabProps<'Calendar'>) {
+export function CalendarScreen({ navigation, route: { params } }: TabProps<'Calendar'>) {
   const { t } = useTranslation();
   const today = useToday();
   const [view, setView] = useState(params?.view ?? 'month');
@@ -57,7 +57,14 @@ export function CalendarScreen({ route: { params } }: TabProps<'Calendar'>) {
   return (
     <>
       <ChosenView header={header} day={day} onSelect={select} onAddSession={setNewSessionDay} />
-      {newSessionDay && <PickFileSheet day={newSessionDay} onClose={() => setNewSessionDay(null)} />}
+      {newSessionDay && (
+        <PickFileSheet
+          title={t('calendar.pickFile.title')}
+          subtitle={formatDayInFull(newSessionDay)}
+          onPick={(fileId) => navigation.navigate('SessionEditor', { fileId, day: newSessionDay })}
+          onClose={() => setNewSessionDay(null)}
+        />
+      )}
     </>
   );
 }

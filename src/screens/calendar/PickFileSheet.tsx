@@ -19,24 +19,24 @@ import { TYPE_LOOKS } from '../files/typeLooks';
 
 const MOST_FILES = 30;
 
-/** A session belongs to a file, so one that is added from a day begins with choosing it. */
-export function PickFileSheet({ day, onClose }: { day: Day; onClose(): void }) {
-  const { t } = useTranslation();
+interface PickFileSheetProps {
+  title: string;
+  subtitle?: string;
+  onPick(fileId: string): unknown;
+  onClose(): void;
+}
+
+/** Asks which active file something belongs to. */
+export function PickFileSheet({ onPick, ...sheet }: PickFileSheetProps) {
   return (
-    <Sheet
-      title={t('calendar.pickFile.title')}
-      subtitle={formatDayInFull(day)}
-      scrolls={false}
-      onClose={onClose}
-    >
-      <ActiveFiles day={day} />
+    <Sheet {...sheet} scrolls={false}>
+      <ActiveFiles onPick={onPick} />
     </Sheet>
   );
 }
 
-function ActiveFiles({ day }: { day: Day }) {
+function ActiveFiles({ onPick }: Pick<PickFileSheetProps, 'onPick'>) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const [search, setSearch] = useState('');
   const found = useActiveFiles(search, MOST_FILES);
 
@@ -58,7 +58,7 @@ function ActiveFiles({ day }: { day: Day }) {
                     {...TYPE_LOOKS[file.type]}
                     title={file.fileNo}
                     subtitle={sidesOf(parties) || t('files.card.noParties')}
-                    onPress={() => navigation.navigate('SessionEditor', { fileId: file.id, day })}
+                    onPress={() => onPick(file.id)}
                   />
                 ))}
               </RowGroup>
