@@ -16,6 +16,7 @@ type InputProps = Pick<
   | 'multiline'
   | 'numberOfLines'
   | 'onSelectionChange'
+  | 'selection'
 >;
 
 export interface TextFieldProps extends FieldProps, InputProps {
@@ -29,6 +30,8 @@ export interface TextFieldProps extends FieldProps, InputProps {
   suffix?: string;
   /** The one figure that a sheet asks for. */
   large?: boolean;
+  /** Rewrites the text at each edit. Only for a keypad, which has no dictation to stop. */
+  retype?: (before: string, after: string) => string;
 }
 
 /** The native input owns its text while it is in use: setting it again would stop the keyboard's dictation. */
@@ -44,6 +47,7 @@ export function TextField({
   onSubmit,
   suffix,
   large,
+  retype,
   autoFocus,
   ...input
 }: TextFieldProps) {
@@ -59,7 +63,8 @@ export function TextField({
     if (value !== shown.text) setShown({ text: value, initialText: value, generation: shown.generation + 1 });
   }
 
-  function type(text: string) {
+  function type(typed: string) {
+    const text = retype?.(shown.text, typed) ?? typed;
     setShown({ ...shown, text });
     onChange(text);
   }
@@ -81,7 +86,7 @@ export function TextField({
         <TextInput
           key={shown.generation}
           aria-label={label}
-          defaultValue={shown.initialText}
+          {...(retype ? { value: shown.text } : { defaultValue: shown.initialText })}
           onChangeText={type}
           autoFocus={autoFocus && shown.generation === 0}
           onFocus={() => setFocused(true)}
