@@ -10,6 +10,8 @@ import { FileEditorScreen } from '../screens/files/FileEditorScreen';
 import { NotificationTaps } from '../screens/notifications/NotificationTaps';
 import { ScheduledNotificationsScreen } from '../screens/notifications/ScheduledNotificationsScreen';
 import { PartyEditorScreen } from '../screens/parties/PartyEditorScreen';
+import { InvitationLettersScreen } from '../screens/records/InvitationLettersScreen';
+import { RecordQuestionsScreen } from '../screens/records/questions/RecordQuestionsScreen';
 import { SessionEditorScreen } from '../screens/sessions/SessionEditorScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { BackupScreen } from '../screens/sync/BackupScreen';
@@ -45,6 +47,8 @@ export function RootNavigator() {
         <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />
         <Stack.Screen name="ScheduledNotifications" component={ScheduledNotificationsScreen} />
         <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
+        <Stack.Screen name="RecordQuestions" component={RecordQuestionsScreen} />
+        <Stack.Screen name="InvitationLetters" component={InvitationLettersScreen} />
       </Stack.Navigator>
       <NotificationTaps />
     </NavigationContainer>

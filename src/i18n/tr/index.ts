@@ -7,6 +7,7 @@ import { lock } from './lock';
 import { notifications } from './notifications';
 import { parties } from './parties';
 import { profile } from './profile';
+import { records } from './records';
 import { sessions } from './sessions';
 import { settings } from './settings';
 import { sync } from './sync';
@@ -21,6 +22,7 @@ export const tr = {
   notifications,
   parties,
   profile,
+  records,
   sessions,
   settings,
   sync,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
@@ -19,6 +18,7 @@ import { useDossier } from '../../stores/useDossier';
 import { DocumentsSection } from '../documents/DocumentsSection';
 import { PermissionOffer } from '../notifications/PermissionOffer';
 import { PartiesSection } from '../parties/PartiesSection';
+import { OutcomeCard } from '../records/ending/OutcomeCard';
 import { SessionsSection } from '../sessions/SessionsSection';
 import { TwinNotice } from '../sync/TwinNotice';
 import { DeadlineCard } from './DeadlineCard';
@@ -49,7 +49,6 @@ export function FileDetailScreen({ route }: ScreenProps<'FileDetail'>) {
 function FileHeader({ file }: { file: CaseFile }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const [menuOpen, setMenuOpen] = useState(false);
   const subTopics = chosenSubTopics(file).map(({ name, shortName }) => shortName ?? name);
   const subtitle = [TYPE_NAMES[file.type].short, KIND_NAMES[file.kind], subTopics.join(', ')]
     .filter(Boolean)
@@ -68,15 +67,9 @@ function FileHeader({ file }: { file: CaseFile }) {
             label={t('files.editor.edit')}
             onPress={() => navigation.navigate('FileEditor', { fileId: file.id })}
           />
-          <IconButton
-            tone="onBrand"
-            icon="ellipsis-horizontal"
-            label={t('files.detail.menu')}
-            onPress={() => setMenuOpen(true)}
-          />
+          <FileMenu file={file} />
         </>
       )}
-      {menuOpen && <FileMenu file={file} onClose={() => setMenuOpen(false)} />}
     </>
   );
   return <GradientHeader overlapped title={file.fileNo} subtitle={subtitle} toolbar={toolbar} />;
@@ -88,7 +81,7 @@ function FileSections({ dossier }: { dossier: Dossier }) {
   const { file } = dossier;
   return (
     <>
-      <DeadlineCard file={file} />
+      {file.ending ? <OutcomeCard file={file} ending={file.ending} /> : <DeadlineCard file={file} />}
       <TwinNotice fileId={file.id} />
       {file.status === 'archived' && (
         <Notice

@@ -1,14 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import type { CaseFile } from '../../domain/caseFile';
 import { useStackNavigation } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
 import { archiveFile, setExtended, trashFile, unarchiveFile } from '../../stores/fileActions';
+import { FiveYearsSheet } from '../records/ending/FiveYearsSheet';
 
-export function FileMenu({ file, onClose }: { file: CaseFile; onClose(): void }) {
+export function FileMenu({ file }: { file: CaseFile }) {
   const { t } = useTranslation();
   const app = useApp();
   const navigation = useStackNavigation();
+  const [showing, setShowing] = useState<'menu' | 'fiveYears' | null>(null);
+  const close = () => setShowing(null);
 
   async function trash() {
     await trashFile(app, file);
@@ -38,7 +43,25 @@ export function FileMenu({ file, onClose }: { file: CaseFile; onClose(): void })
           title: t('files.detail.archive'),
           onPress: () => archiveFile(app, file),
         },
-    { icon: 'trash', tone: 'red', title: t('files.detail.trash'), onPress: trash },
+    {
+      icon: 'trash',
+      tone: 'red',
+      title: t('files.detail.trash'),
+      onPress: file.ending ? () => setShowing('fiveYears') : trash,
+    },
   );
-  return <MenuSheet title={t('files.detail.menu')} items={items} onClose={onClose} />;
+  return (
+    <>
+      <IconButton
+        tone="onBrand"
+        icon="ellipsis-horizontal"
+        label={t('files.detail.menu')}
+        onPress={() => setShowing('menu')}
+      />
+      {showing === 'menu' && <MenuSheet title={t('files.detail.menu')} items={items} onClose={close} />}
+      {showing === 'fiveYears' && file.ending && (
+        <FiveYearsSheet file={file} ending={file.ending} onTrash={trash} onClose={close} />
+      )}
+    </>
+  );
 }
