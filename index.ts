@@ -4,6 +4,7 @@ import { App } from './App';
 import { expoClipboard } from './src/services/clipboard';
 import { systemClock } from './src/services/clock';
 import { systemDatePicker } from './src/services/datePicker';
+import { expoDictation } from './src/services/expoDictation';
 import { expoFileExchange } from './src/services/fileExchange';
 import { expoHaptics } from './src/services/haptics';
 import { appLifecycle } from './src/services/lifecycle';
@@ -25,6 +26,7 @@ const services: Services = {
   clipboard: expoClipboard,
   clock: systemClock,
   datePicker: systemDatePicker,
+  dictation: expoDictation,
   fileExchange: expoFileExchange,
   haptics: expoHaptics,
   lifecycle: appLifecycle,

@@ -19,6 +19,7 @@ import { browserFileExchange } from './standIns/browserFileExchange';
 import { browserPhoneLock } from './standIns/browserPhoneLock';
 import { browserPrinter } from './standIns/browserPrinter';
 import { browserTextSharing } from './standIns/browserTextSharing';
+import { devDictation } from './standIns/devDictation';
 import { devSyncServer } from './standIns/devSyncServer';
 import { createMemoryNotifications } from './standIns/memoryNotifications';
 import { createMovableClock } from './standIns/movableClock';
@@ -34,6 +35,7 @@ export const devServices = {
   clipboard: expoClipboard,
   clock,
   datePicker: inBrowser ? browserDatePicker : systemDatePicker,
+  dictation: devDictation,
   fileExchange: inBrowser ? browserFileExchange : expoFileExchange,
   haptics: expoHaptics,
   lifecycle: appLifecycle,

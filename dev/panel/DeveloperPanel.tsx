@@ -14,6 +14,7 @@ import { createNowStore, useToday } from '../../src/stores/nowStore';
 import { useTheme } from '../../src/theme/useTheme';
 import { devServices, notificationStandIn } from '../devServices';
 import { loadPractice } from '../practice/loadPractice';
+import { DictationControls } from './DictationControls';
 import { NotificationControls } from './NotificationControls';
 
 export function DeveloperPanel({ relaunch }: { relaunch(): void }) {
@@ -56,6 +57,7 @@ export function DeveloperPanel({ relaunch }: { relaunch(): void }) {
           {notificationStandIn && (
             <NotificationControls standIn={notificationStandIn} closePanel={() => setOpen(false)} />
           )}
+          <DictationControls closePanel={() => setOpen(false)} />
         </Sheet>
       )}
     </>

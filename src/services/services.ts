@@ -3,6 +3,7 @@ import type { SyncServer } from '../sync/protocol';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DatePicker } from './datePicker';
+import type { Dictation } from './dictation';
 import type { FileExchange } from './fileExchange';
 import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
@@ -20,6 +21,7 @@ export interface Services {
   clipboard: Clipboard;
   clock: Clock;
   datePicker: DatePicker;
+  dictation: Dictation;
   fileExchange: FileExchange;
   haptics: Haptics;
   lifecycle: Lifecycle;

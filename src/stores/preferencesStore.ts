@@ -8,6 +8,8 @@ export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
 export interface Preferences {
   theme: (typeof THEME_CHOICES)[number];
   appLock: boolean;
+  /** The mediator agreed to the phone's online recogniser, for when it lacks Turkish of its own. */
+  onlineDictation: boolean;
   reminders: ReminderChoices;
   /** The mediator said "Şimdi değil" when asked to allow notifications. */
   permissionPostponed: boolean;
@@ -16,6 +18,7 @@ export interface Preferences {
 const DEFAULTS: Preferences = {
   theme: 'system',
   appLock: false,
+  onlineDictation: false,
   reminders: DEFAULT_REMINDER_CHOICES,
   permissionPostponed: false,
 };

@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import type { AppStateStatus } from 'react-native';
 import { createMemoryNotifications } from '../../dev/standIns/memoryNotifications';
 import { createMovableClock } from '../../dev/standIns/movableClock';
+import { createScriptedDictation } from '../../dev/standIns/scriptedRecogniser';
 import { toDate } from '../../src/domain/day';
 import type { DatePickerProps } from '../../src/services/datePicker';
 import type { Services } from '../../src/services/services';
@@ -26,6 +27,7 @@ export function createTestServices(sqlite = openNodeSqlite()) {
     clipboard: createMemoryClipboard(),
     clock,
     datePicker: { presentation: 'dialog', View: TestDatePicker },
+    dictation: createScriptedDictation(),
     fileExchange: createMemoryFileExchange(),
     haptics: { pickUp() {}, success() {}, error() {} },
     lifecycle: createTestLifecycle(),

@@ -1,8 +1,14 @@
-import { useContext, useState } from 'react';
+import { useContext, useEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { useApp } from '../../stores/appCore';
+import { finishDictation } from '../../stores/dictation/dictationStore';
 import { space, typography } from '../../theme/tokens';
 import { SchemeContext, useTheme } from '../../theme/useTheme';
+import { DictationBox } from '../dictation/DictationBox';
+import { DictationEnded } from '../dictation/DictationEnded';
+import { MicrophoneButton } from '../dictation/MicrophoneButton';
+import { useDictation } from '../dictation/useDictation';
 import { MAX_TEXT_SCALE, Text } from '../Text';
 import { Field, useInputBox, type FieldProps } from './Field';
 
@@ -19,6 +25,11 @@ type InputProps = Pick<
   | 'selection'
 >;
 
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
 export interface TextFieldProps extends FieldProps, InputProps {
   /** A new value from outside is shown once the field is not in use. */
   value: string;
@@ -30,6 +41,10 @@ export interface TextFieldProps extends FieldProps, InputProps {
   suffix?: string;
   /** The one figure that a sheet asks for. */
   large?: boolean;
+  /** Shows the microphone. */
+  dictation?: boolean;
+  /** Where the field keeps its cursor, for an owner that also inserts text there. */
+  cursor?: RefObject<TextRange | null>;
   /** Rewrites the text at each edit. Only for a keypad, which has no dictation to stop. */
   retype?: (before: string, after: string) => string;
 }
@@ -45,22 +60,59 @@ export function TextField({
   onChange,
   onBlur,
   onSubmit,
+  onSelectionChange,
   suffix,
   large,
+  dictation,
+  cursor: sharedCursor,
   retype,
   autoFocus,
   ...input
 }: TextFieldProps) {
+  const app = useApp();
   const theme = useTheme();
   const scheme = useContext(SchemeContext);
   const [focused, setFocused] = useState(false);
   const [shown, setShown] = useState({ text: value, initialText: value, generation: 0 });
   const [lastValue, setLastValue] = useState(value);
+  const ownCursor = useRef<TextRange>(null);
+  const cursor = sharedCursor ?? ownCursor;
   const box = useInputBox({ error, focused });
 
-  if (value !== lastValue && (!focused || value === shown.text)) {
+  const speech = useDictation({
+    onStart() {
+      const { start, end } = cursor.current ?? { start: shown.text.length, end: shown.text.length };
+      setFocused(false);
+      setShown({ ...shown, initialText: shown.text });
+      return {
+        // A selection that can no longer be seen must not be spoken over.
+        before: shown.text.slice(0, focused ? start : end),
+        after: shown.text.slice(end),
+        multiline: input.multiline ?? false,
+        capitalisesWords: input.autoCapitalize === 'words',
+      };
+    },
+    onText(text, cursorAt) {
+      cursor.current = { start: cursorAt, end: cursorAt };
+      setShown({ ...shown, text, initialText: text });
+      onChange(text);
+    },
+    onEnd: () => onBlur?.(),
+  });
+
+  const isInUse = focused || speech.live !== null;
+  if (value !== lastValue && (!isInUse || value === shown.text)) {
     setLastValue(value);
     if (value !== shown.text) setShown({ text: value, initialText: value, generation: shown.generation + 1 });
+  }
+
+  useEffect(() => {
+    ownCursor.current = null;
+  }, [shown.generation]);
+
+  function enter() {
+    setFocused(true);
+    void finishDictation(app);
   }
 
   function type(typed: string) {
@@ -82,33 +134,45 @@ export function TextField({
 
   return (
     <Field label={label} labelHidden={labelHidden} error={error} warning={warning} hint={hint}>
-      <View style={box}>
-        <TextInput
-          key={shown.generation}
-          aria-label={label}
-          {...(retype ? { value: shown.text } : { defaultValue: shown.initialText })}
-          onChangeText={type}
-          autoFocus={autoFocus && shown.generation === 0}
-          onFocus={() => setFocused(true)}
-          onBlur={leave}
-          placeholderTextColor={theme.secondary}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={[
-            large ? typography.title : typography.input,
-            styles.input,
-            input.multiline && styles.multiline,
-            { color: theme.text },
-          ]}
-          {...(!input.multiline && returnKey)}
-          {...input}
-        />
-        {suffix ? (
-          <Text variant="label" ink="secondary">
-            {suffix}
-          </Text>
-        ) : null}
-      </View>
+      {speech.live ? (
+        <DictationBox {...speech.live} />
+      ) : (
+        <View style={box}>
+          <TextInput
+            key={shown.generation}
+            aria-label={label}
+            {...(retype ? { value: shown.text } : { defaultValue: shown.initialText })}
+            onChangeText={type}
+            onSelectionChange={(event) => {
+              cursor.current = event.nativeEvent.selection;
+              onSelectionChange?.(event);
+            }}
+            autoFocus={autoFocus && shown.generation === 0 && !speech.ending}
+            onFocus={enter}
+            onBlur={leave}
+            placeholderTextColor={theme.secondary}
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            style={[
+              large ? typography.title : typography.input,
+              styles.input,
+              input.multiline && styles.multiline,
+              { color: theme.text },
+            ]}
+            {...(!input.multiline && returnKey)}
+            {...input}
+          />
+          {suffix ? (
+            <Text variant="label" ink="secondary">
+              {suffix}
+            </Text>
+          ) : null}
+          {dictation && <MicrophoneButton fieldLabel={label} onPress={speech.start} />}
+        </View>
+      )}
+      {speech.ending && (
+        <DictationEnded ending={speech.ending} onRestart={speech.start} onDismiss={speech.dismissEnding} />
+      )}
     </Field>
   );
 }

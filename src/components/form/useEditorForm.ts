@@ -13,6 +13,7 @@ import type { ZodType } from 'zod';
 import { isSameData } from '../../domain/isSameData';
 import { useApp } from '../../stores/appCore';
 import { Refusal } from '../../stores/describeFailure';
+import { finishDictation } from '../../stores/dictation/dictationStore';
 import { reportFailure } from '../../stores/toastStore';
 import { forgetUnsavedForm, keepUnsavedForm, type FormId } from '../../stores/unsavedForms';
 import { useAutosave } from '../../stores/useAutosave';
@@ -108,8 +109,12 @@ export function useEditorForm<Typed extends FieldValues, Parsed extends FieldVal
     resumed,
     finishWith,
     onFieldBlur: () => void autosave.flush(),
-    submit: () => form.handleSubmit(saveAndLeave, () => reportFailure(app, refusal()))(),
+    async submit() {
+      await finishDictation(app);
+      await form.handleSubmit(saveAndLeave, () => reportFailure(app, refusal()))();
+    },
     async startOver() {
+      await finishDictation(app);
       Keyboard.dismiss();
       form.reset(initial);
       autosave.cancel();

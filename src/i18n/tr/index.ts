@@ -1,5 +1,6 @@
 import { calendar } from './calendar';
 import { common } from './common';
+import { dictation } from './dictation';
 import { documents } from './documents';
 import { drafts } from './drafts';
 import { files } from './files';
@@ -15,6 +16,7 @@ import { sync } from './sync';
 export const tr = {
   calendar,
   common,
+  dictation,
   documents,
   drafts,
   files,

@@ -90,7 +90,7 @@ function FileEditor({ file, unsaved }: { file?: CaseFile; unsaved: Partial<Typed
       </Card>
       <Card>
         <Bound form={form} name="subject">
-          {(field) => <TextField {...field} multiline label={t('files.editor.subject')} />}
+          {(field) => <TextField {...field} multiline dictation label={t('files.editor.subject')} />}
         </Bound>
       </Card>
       <OptionalFileFields form={form} kind={kind} />

@@ -11,7 +11,9 @@ export function ContactFields({ form, representative }: { form: PartyForm; repre
   return (
     <>
       <Bound form={form} name={`${path}address`}>
-        {(field) => <TextField {...field} multiline label={t(`${labels}.address`)} autoCapitalize="words" />}
+        {(field) => (
+          <TextField {...field} multiline dictation label={t(`${labels}.address`)} autoCapitalize="words" />
+        )}
       </Bound>
       <Bound form={form} name={`${path}phones`}>
         {(field) => (

@@ -65,6 +65,7 @@ export function IdentityFields({ form, type }: { form: PartyForm; type: DisputeT
         {(field) => (
           <TextField
             {...field}
+            dictation
             label={t(`parties.name.${entityType}`)}
             autoCapitalize="words"
             autoCorrect={false}

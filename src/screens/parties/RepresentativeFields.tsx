@@ -71,6 +71,7 @@ function RepresentativeCard({ form, index, onRemove }: { form: PartyForm; index:
         {(field) => (
           <TextField
             {...field}
+            dictation
             label={t('parties.representatives.name')}
             autoCapitalize="words"
             autoCorrect={false}

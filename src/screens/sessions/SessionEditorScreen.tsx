@@ -139,13 +139,19 @@ function SessionEditor({ fileId, sessionId, day, dossier, formKey, unsaved }: Se
           )}
         </Bound>
         <Bound form={form} name="place">
-          {(field) => <TextField {...field} multiline label={t('sessions.place')} />}
+          {(field) => <TextField {...field} multiline dictation label={t('sessions.place')} />}
         </Bound>
       </Card>
       <Card>
         <Bound form={form} name="note">
           {(field) => (
-            <TextField {...field} multiline label={t('sessions.note')} hint={t('sessions.noteHint')} />
+            <TextField
+              {...field}
+              multiline
+              dictation
+              label={t('sessions.note')}
+              hint={t('sessions.noteHint')}
+            />
           )}
         </Bound>
       </Card>

@@ -98,7 +98,9 @@ function ProfileEditor({ profile, unsaved }: { profile: Profile; unsaved: Partia
       </Card>
       <Card>
         <Bound form={form} name="address">
-          {(field) => <TextField {...field} multiline label={t('profile.address')} autoCapitalize="words" />}
+          {(field) => (
+            <TextField {...field} multiline dictation label={t('profile.address')} autoCapitalize="words" />
+          )}
         </Bound>
         <Bound form={form} name="phone">
           {(field) => <TextField {...field} label={t('profile.phone')} keyboardType="phone-pad" />}

@@ -9,6 +9,7 @@ import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { useApp } from '../../stores/appCore';
 import { changePreferences, THEME_CHOICES, usePreferences } from '../../stores/preferencesStore';
+import { OnlineDictationRow } from '../dictation/OnlineDictationRow';
 import { AppLockRow } from '../lock/AppLockRow';
 import { NotificationSettings } from '../notifications/NotificationSettings';
 import { BackupRow } from '../sync/BackupRow';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
         {app.services.syncServer && <SyncRow />}
         <BackupRow />
         <AppLockRow />
+        {preferences.onlineDictation && <OnlineDictationRow />}
       </RowGroup>
       <SectionHeader title={t('settings.look')} />
       <Card>
