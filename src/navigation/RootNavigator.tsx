@@ -5,6 +5,7 @@ import { DocumentPickerScreen } from '../screens/documents/DocumentPickerScreen'
 import { DocumentPreviewScreen } from '../screens/documents/DocumentPreviewScreen';
 import { DraftEditorScreen } from '../screens/drafts/DraftEditorScreen';
 import { ScreenGuard } from '../screens/failures/ScreenGuard';
+import { FileFeeScreen } from '../screens/fees/FileFeeScreen';
 import { FileDetailScreen } from '../screens/files/FileDetailScreen';
 import { FileEditorScreen } from '../screens/files/FileEditorScreen';
 import { NotificationTaps } from '../screens/notifications/NotificationTaps';
@@ -49,6 +50,7 @@ export function RootNavigator() {
         <Stack.Screen name="DocumentPreview" component={DocumentPreviewScreen} />
         <Stack.Screen name="RecordQuestions" component={RecordQuestionsScreen} />
         <Stack.Screen name="InvitationLetters" component={InvitationLettersScreen} />
+        <Stack.Screen name="FileFee" component={FileFeeScreen} />
       </Stack.Navigator>
       <NotificationTaps />
     </NavigationContainer>

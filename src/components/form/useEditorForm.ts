@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
-import { isSameData } from '../../domain/isSameData';
+import { changedFields } from '../../domain/changedFields';
 import { useApp } from '../../stores/appCore';
 import { Refusal } from '../../stores/describeFailure';
 import { finishDictation } from '../../stores/dictation/dictationStore';
@@ -76,6 +76,7 @@ export function useEditorForm<Typed extends FieldValues, Parsed extends FieldVal
   const autosave = useAutosave(async () => {
     if (finished.current) return;
     const typed = form.getValues();
+    // Fields that were left alone are not kept, so that they follow the record and today's date.
     await keepUnsavedForm(app, id, changedFields(typed, initial));
     const parsed = schema.safeParse(typed);
     if (isNew || !parsed.success || finished.current) return;
@@ -122,11 +123,4 @@ export function useEditorForm<Typed extends FieldValues, Parsed extends FieldVal
       await forgetUnsavedForm(app, id.formKey);
     },
   };
-}
-
-/** Fields that were left alone are not kept, so that they follow the record and today's date. */
-function changedFields(typed: FieldValues, initial: FieldValues): FieldValues {
-  return Object.fromEntries(
-    Object.entries(typed).filter(([name, value]) => !isSameData(value, initial[name])),
-  );
 }

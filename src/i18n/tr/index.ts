@@ -3,6 +3,7 @@ import { common } from './common';
 import { dictation } from './dictation';
 import { documents } from './documents';
 import { drafts } from './drafts';
+import { fees } from './fees';
 import { files } from './files';
 import { lock } from './lock';
 import { notifications } from './notifications';
@@ -19,6 +20,7 @@ export const tr = {
   dictation,
   documents,
   drafts,
+  fees,
   files,
   lock,
   notifications,

@@ -16,6 +16,7 @@ import { useApp } from '../../stores/appCore';
 import { unarchiveFile } from '../../stores/fileActions';
 import { useDossier } from '../../stores/useDossier';
 import { DocumentsSection } from '../documents/DocumentsSection';
+import { FeeSection } from '../fees/FeeSection';
 import { PermissionOffer } from '../notifications/PermissionOffer';
 import { PartiesSection } from '../parties/PartiesSection';
 import { OutcomeCard } from '../records/ending/OutcomeCard';
@@ -95,6 +96,7 @@ function FileSections({ dossier }: { dossier: Dossier }) {
       <PartiesSection dossier={dossier} />
       <DocumentsSection fileId={file.id} />
       <SessionsSection dossier={dossier} />
+      <FeeSection file={file} />
       <PermissionOffer dossier={dossier} />
     </>
   );

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
-import { LinkButton } from '../../components/LinkButton';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ROLE_NAMES } from '../../content/names';
@@ -9,17 +7,14 @@ import type { Dossier } from '../../domain/dossier';
 import { hasBothSides, representativesOf, titledName, type Party } from '../../domain/party';
 import { capitalise } from '../../domain/turkishText';
 import { useStackNavigation } from '../../navigation/routes';
+import { useFoldedParties } from './useFoldedParties';
 
 const ROLE_TONES = { applicant: 'brand', respondent: 'violet', signer: 'neutral' } as const;
-
-/** A co-ownership file's sixty parties would push its documents out of reach. */
-const SHOWN_AT_FIRST = 6;
 
 export function PartiesSection({ dossier: { file, parties, representatives } }: { dossier: Dossier }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const [showAll, setShowAll] = useState(false);
-  const shown = showAll ? parties : parties.slice(0, SHOWN_AT_FIRST);
+  const { shown, unfoldButton } = useFoldedParties(parties);
   const hasApplicant = parties.some(({ role }) => role === 'applicant');
 
   function describe({ id, role, capacity }: Party) {
@@ -41,13 +36,7 @@ export function PartiesSection({ dossier: { file, parties, representatives } }: 
             onPress={() => navigation.navigate('PartyEditor', { fileId: file.id, partyId: party.id })}
           />
         ))}
-        {shown.length < parties.length && (
-          <LinkButton
-            icon="chevron-down"
-            label={t('parties.showAll', { total: parties.length })}
-            onPress={() => setShowAll(true)}
-          />
-        )}
+        {unfoldButton}
         {!hasBothSides(parties) && (
           <ListRow
             icon="person-add"
