@@ -22,7 +22,12 @@ export function FindingLine({
     <View style={[layout.row, styles.line]}>
       <Icon name={icon} ink={iconInk} size={16} />
       <Text variant="caption" ink={ink} numberOfLines={numberOfLines} style={layout.fill}>
-        {article ? `${message} · ${article}` : message}
+        {message}
+        {article !== '' && (
+          <Text variant="caption" ink="secondary">
+            {message.endsWith('.') ? `\n${article}` : ` · ${article}`}
+          </Text>
+        )}
       </Text>
     </View>
   );

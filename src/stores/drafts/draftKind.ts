@@ -9,12 +9,13 @@ import type { Reseeding } from '../../documents/draft/reseed';
 import type { ClauseRow } from '../../documents/draft/shownClauses';
 import type { Signer } from '../../documents/signers';
 import type { CaseDocument } from '../../domain/caseDocument';
+import type { Day } from '../../domain/day';
 import type { Value, Values } from '../../domain/value';
 
 /** Values that a draft takes from tables beyond the dossier. */
 export interface KnownValues {
   tables: readonly { name: string }[];
-  read(reader: Reader, fileId: string): Promise<Values>;
+  read(reader: Reader, fileId: string, today: Day): Promise<Values>;
 }
 
 /** What differs between the types of document that the draft editor writes. */

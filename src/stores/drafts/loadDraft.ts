@@ -50,7 +50,7 @@ async function readDraft(reader: Reader, documentId: string, today: Day): Promis
   if (!kind || !dossier) return null;
 
   const known: Values = {};
-  for (const { read } of kind.known) Object.assign(known, await read(reader, document.fileId));
+  for (const { read } of kind.known) Object.assign(known, await read(reader, document.fileId, today));
   return { document, kind, source: { dossier, today, known, ...(await readDraftRows(reader, documentId)) } };
 }
 

@@ -1,3 +1,4 @@
+import { INDEFINITE_DUTY } from '../../content/checks/enforcementTraps';
 import type { Finding } from '../../documents/checks/finding';
 import type { RenderedClause } from '../../documents/draft/renderDraft';
 import { isSameData } from '../../domain/isSameData';
@@ -18,20 +19,29 @@ export interface ShownDraft extends Draft {
   views: ClauseView[];
 }
 
+/** While a clause has blanks, their highlight says well enough that its duty is not definite yet. */
+function findingsBeside({ id, fields }: RenderedClause, findings: readonly Finding[]): Finding[] {
+  const isFilledIn = fields.every(({ filled, optional }) => filled || optional);
+  return findings.filter(
+    (finding) => finding.clauseId === id && (isFilledIn || finding.id !== INDEFINITE_DUTY.id),
+  );
+}
+
 /** A view that reads as it did in `previous` stays the same object, so that its card is not drawn again. */
 export function shownDraft(draft: Draft, previous: ShownDraft | null): ShownDraft {
   const { kind, rendered } = draft;
   const findings = kind.findings?.(rendered) ?? [];
   const previousViews = new Map(previous?.views.map((view) => [view.id, view]));
 
-  const views = rendered.clauses.map(({ id, number, title, lines, asides }) => {
+  const views = rendered.clauses.map((clause) => {
+    const { id, number, title, lines, asides } = clause;
     const view = {
       id,
       number: kind.numbered ? number : null,
       title,
       lines,
       asides: shownFields(draft, asides),
-      findings: findings.filter(({ clauseId }) => clauseId === id),
+      findings: findingsBeside(clause, findings),
     };
     const previousView = previousViews.get(id);
     return previousView && isSameData(previousView, view) ? previousView : view;

@@ -1,20 +1,14 @@
 import { useCallback } from 'react';
-import { documentVersions } from '../../db/documentVersions';
-import { rowsOfDocument } from '../../db/rowsOfDocument';
+import { documentVersions, listVersions } from '../../db/documentVersions';
 import type { Reader } from '../../db/sql';
-import type { DocumentVersion } from '../../domain/caseDocument';
 import { useLiveQuery } from '../useLiveQuery';
 
 const TABLES = [documentVersions];
 
 /** The document's current version, if that one was edited outside the app. */
-export function useImportedVersion(documentId: string): DocumentVersion | undefined {
-  const query = useCallback(
-    (reader: Reader) => rowsOfDocument(reader, documentVersions, documentId),
-    [documentId],
-  );
-  const loaded = useLiveQuery(TABLES, query);
-  const versions = loaded.status === 'ready' ? loaded.data : [];
-  const latest = Math.max(...versions.map(({ number }) => number));
-  return versions.find(({ number, source }) => number === latest && source === 'imported');
+export function useImportedVersion(documentId: string) {
+  const query = useCallback((reader: Reader) => listVersions(reader, documentId), [documentId]);
+  const versions = useLiveQuery(TABLES, query);
+  const current = versions.status === 'ready' ? versions.data[0] : undefined;
+  return current?.source === 'imported' ? current : undefined;
 }

@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import type { BundledClause } from '../../../content/templates/catalogue';
 import { previewSegments } from '../../../documents/draft/previewSegments';
+import { isSaid } from '../../../documents/draft/shownClauses';
 import { i18n } from '../../../i18n';
 import type { Draft } from '../../../stores/drafts/loadDraft';
 import { space } from '../../../theme/tokens';
@@ -58,7 +59,6 @@ function OfferList({ draft, onAdd }: Pick<AddClauseSheetProps, 'draft' | 'onAdd'
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const listed = useMemo(() => listedFor(deferredQuery, draft), [deferredQuery, draft]);
-  const present = new Set(draft.rendered.clauses.map(({ originKey }) => originKey));
 
   function search(text: string) {
     setQuery(text);
@@ -83,7 +83,7 @@ function OfferList({ draft, onAdd }: Pick<AddClauseSheetProps, 'draft' | 'onAdd'
               {item}
             </Text>
           ) : (
-            <OfferCard offer={item} isPresent={present.has(item.clause.originKey)} onAdd={onAdd} />
+            <OfferCard offer={item} isPresent={isSaid(item.clause, draft.rendered.clauses)} onAdd={onAdd} />
           )
         }
         ListEmptyComponent={

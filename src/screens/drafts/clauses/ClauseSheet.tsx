@@ -25,6 +25,9 @@ const clauseSchema = z.object({
   text: rules.paragraphs.refine((text) => text !== '', i18n.t('drafts.writing.textRequired')),
 });
 
+/** A longer clause scrolls inside its field, so that the cursor stays above the keyboard. */
+const TEXT_LINES = 9;
+
 type TypedClause = z.input<typeof clauseSchema>;
 
 interface ClauseSheetProps {
@@ -112,6 +115,7 @@ function ClauseForm({ unsaved, ...props }: ClauseSheetProps & { unsaved: Partial
             <TextField
               {...field}
               multiline
+              numberOfLines={TEXT_LINES}
               label={t('drafts.writing.text')}
               hint={t(
                 initial.text.includes('‹') ? 'drafts.writing.optionalNotation' : 'drafts.writing.notation',

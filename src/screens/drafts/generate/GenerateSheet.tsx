@@ -72,7 +72,7 @@ export function GenerateSheet({
       }
       onClose={onClose}
     >
-      {imported && <Notice text={t('drafts.generate.importedEdits', { number: imported.number })} />}
+      {imported && <Notice text={t('drafts.generate.importedEdits', { number: imported.label })} />}
       <ValueRows draft={draft} keys={kind.confirmedKeys} onPress={filling.ask}>
         {signers && <SignersRow draft={draft} signers={signers} actions={actions} />}
       </ValueRows>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/form/ChoiceField';
-import { DateField } from '../../../components/form/DateField';
 import { FieldRow } from '../../../components/form/Field';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { MultiChoiceField } from '../../../components/form/MultiChoiceField';
@@ -8,10 +7,10 @@ import { TextField, type TextFieldProps } from '../../../components/form/TextFie
 import { LinkButton } from '../../../components/LinkButton';
 import { optionsOf } from '../../../components/options';
 import { amountInWords, CURRENCY_NAMES } from '../../../domain/amountInWords';
-import { formatDayInFull } from '../../../domain/day';
 import { ofKind, type SimpleValue } from '../../../domain/value';
 import { CurrencyButton } from './CurrencyButton';
-import { accountPicks, dayPicks } from './picks';
+import { DateEntry } from './DateEntry';
+import { accountPicks } from './picks';
 import { QuickPicks } from './QuickPicks';
 import { useEntryText, type EntryProps } from './useEntryText';
 
@@ -57,12 +56,12 @@ export function BareEntry({ placeholder, ...props }: EntryProps & { placeholder?
 }
 
 function TextEntry(props: EntryProps) {
-  const { column, alone } = props;
+  const { column, alone, multiline } = props;
   const { field } = useEntryText(props);
   const picks = (column.options ?? []).map((text) => ({ label: text, value: { text } }));
   return (
     <>
-      <TextField {...field} multiline={alone} autoFocus={alone && picks.length === 0} />
+      <TextField {...field} multiline={multiline} autoFocus={alone && picks.length === 0} />
       <QuickPicks {...props} picks={picks} />
     </>
   );
@@ -102,23 +101,6 @@ function PartyEntry({ column, entry, form, alone, onChange }: EntryProps) {
           onPress={() => onChange({ partyIds: allIds })}
         />
       )}
-    </>
-  );
-}
-
-function DateEntry(props: EntryProps) {
-  const { column, entry, form, alone, onChange } = props;
-  return (
-    <>
-      <DateField
-        label={column.label}
-        labelHidden={alone}
-        hint={entry.text && formatDayInFull(entry.text)}
-        value={entry.text || null}
-        onChange={(text) => onChange({ text })}
-        onClear={() => onChange({ text: '' })}
-      />
-      {alone && <QuickPicks {...props} picks={dayPicks(form.draft)} />}
     </>
   );
 }

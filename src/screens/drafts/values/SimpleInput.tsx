@@ -10,6 +10,7 @@ export function SimpleInput({ column, ...props }: InputProps & Pick<EntryProps, 
     <InputCard question={props.question}>
       <EntryField
         alone
+        multiline
         column={column}
         entry={typed}
         form={form}

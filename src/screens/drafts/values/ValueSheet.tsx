@@ -1,9 +1,10 @@
-import { memo, useMemo, useRef } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { layout } from '../../../components/layout';
 import { LinkButton } from '../../../components/LinkButton';
+import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
 import { usePress } from '../../../components/usePress';
@@ -54,13 +55,17 @@ export const ValueSheet = memo(function ValueSheet({ question, actions, filling 
   const { t } = useTranslation();
   const { haptics } = useApp().services;
   const input = useRef<InputHandle>(null);
+  const [unanswered, setUnanswered] = useState<Question>();
   const automatic = useMemo(() => overriddenValue(question), [question]);
 
   const goOn = () => (walk ? filling.walk([...walk.passed, key]) : filling.stop());
 
-  const { press: submit } = usePress(async () =>
-    (await input.current?.submit()) ? goOn() : haptics.error(),
-  );
+  const { press: submit } = usePress(async () => {
+    if (!(await input.current?.submit())) return haptics.error();
+    // Only "Atla" passes an empty blank, so that a double tap on "Sonraki" misses none.
+    if (walk && !(await actions.latest()).rendered.valueOf(key)) return setUnanswered(question);
+    await goOn();
+  });
 
   async function skip() {
     await input.current?.leave();
@@ -101,6 +106,7 @@ export const ValueSheet = memo(function ValueSheet({ question, actions, filling 
       footer={footer}
       onClose={close}
     >
+      {unanswered === question && <Notice text={t('drafts.value.fillOrSkip')} />}
       <ValueInput key={key} ref={input} question={question} actions={actions} onSubmit={submit} />
       {automatic && (
         <LinkButton

@@ -10,6 +10,7 @@ export interface EntryProps {
   onChange(fields: Partial<Entry>): void;
   /** It is all that its sheet asks for, so the sheet's title is its label. */
   alone?: boolean;
+  multiline?: boolean;
   onSubmit?: () => void;
 }
 

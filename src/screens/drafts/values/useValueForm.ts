@@ -27,9 +27,9 @@ export interface InputHandle {
 export interface InputProps {
   question: Question;
   actions: DraftActions;
-  ref: Ref<InputHandle>;
+  ref?: Ref<InputHandle>;
   /** What Return does. */
-  onSubmit(): void;
+  onSubmit?: () => void;
 }
 
 /** What every field of an input needs to know. */
