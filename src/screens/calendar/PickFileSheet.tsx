@@ -10,7 +10,6 @@ import { Loaded } from '../../components/Loaded';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { formatDayInFull, type Day } from '../../domain/day';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActiveFiles } from '../../stores/calendarQueries';
 import { space } from '../../theme/tokens';

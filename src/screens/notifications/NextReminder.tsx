@@ -69,5 +69,5 @@ function useStatus(file: CaseFile): Status {
 
 const styles = StyleSheet.create({
   line: { justifyContent: 'flex-end' },
-  status: { flexGrow: 1, flexBasis: '60%', minHeight: TOUCH_SIZE, paddingVertical: space.xs },
+  status: { flexGrow: 1, flexBasis: '60%', minHeight: TOUCH_SIZE, paddingVertical: space.sm },
 });
