@@ -52,5 +52,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: space.xs,
   },
-  chip: { gap: space.xs, borderRadius: radii.card, paddingHorizontal: space.md, paddingVertical: space.sm },
+  chip: {
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radii.card,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
 });
