@@ -125,7 +125,8 @@ export function referencesOn(topic: ReferenceTopic, matter: Matter, naming: Nami
   for (const [applies, law, articles] of REFERENCES[topic]) {
     if (applies(matter)) articlesByLaw.set(law, [...(articlesByLaw.get(law) ?? []), ...articles]);
   }
-  return [...articlesByLaw]
-    .map(([law, articles]) => `${nameOf(law, naming)} ${articlesInWords(articles)}`)
-    .join(articlesByLaw.size === 2 ? ' ile ' : ', ');
+  const citations = [...articlesByLaw].map(
+    ([law, articles]) => `${nameOf(law, naming)} ${articlesInWords(articles)}`,
+  );
+  return citations.length === 2 ? citations.join(' ile ') : joinWithAnd(citations);
 }

@@ -1,6 +1,15 @@
-import type { ClauseSet, ClauseTemplate } from '../templates/template';
-import { chosen, filled, groundIs, IN_PRECONDITION, onlyWhen, outcomeIs } from './conditions';
 import { FILE_KINDS, type FileKind } from '../../domain/caseFile';
+import type { ClauseSet, ClauseTemplate } from '../templates/template';
+import {
+  chosen,
+  empty,
+  filled,
+  groundIs,
+  IN_CONSUMER,
+  IN_PRECONDITION,
+  onlyWhen,
+  outcomeIs,
+} from './conditions';
 import { GROUND_KEYS, GROUND_NAMES, GROUNDS, GROUNDS_BY_KIND, type Ground } from './grounds';
 import { CONSUMER_EXEMPTION, HALF_COSTS_RULE, OWN_COSTS_RULE } from './preconditionRules';
 import { WITHDRAWAL_NOTICE } from './withdrawal';
@@ -12,7 +21,7 @@ const STATEMENTS: Record<Ground, string> = {
     'uyarınca sona ermiştir.',
   absence:
     '{{absentParties}}, davet {{absentParties|edildiği|edildikleri}} ilk toplantıya katılmamıştır. Bu sebeple ' +
-    'görüşme yapılamamış ve faaliyet sona erdirilmiştir.',
+    '{{absentParties|kendisiyle|kendileriyle}} görüşme yapılamamış ve faaliyet sona erdirilmiştir.',
   notReached:
     'Başvurulan yollara rağmen {{unreachedParties}} adlı {{unreachedParties|tarafa|taraflara}} ulaşılamamış ' +
     've faaliyet bu sebeple sona erdirilmiştir.',
@@ -47,10 +56,18 @@ const grounds = GROUNDS.map((ground): ClauseTemplate => ({
 const claims = FILE_KINDS.map((kind): ClauseTemplate => ({
   key: `${kind}Claims`,
   title: 'Talepler',
-  when: [chosen('fileKind', kind)],
+  when: [chosen('fileKind', kind), empty('unpaidGround')],
   asks: [GROUND_KEYS[kind]],
   text: 'Aşağıdaki {{disputedClaims|talep|taleplerin hiçbiri}} hakkında ANLAŞMAYA VARILAMAMIŞTIR:\n{{disputedClaims}}',
 }));
+
+/** A record of a mistaken entry must not read as one that lets the applicant sue. */
+const claimsNotTakenUp: ClauseTemplate = {
+  key: 'claimsNotTakenUp',
+  title: 'Talepler',
+  when: [filled('unpaidGround')],
+  text: 'Süreç, aşağıdaki {{disputedClaims|talep|talepler}} yönünden bu sebeple sona ermiştir:\n{{disputedClaims}}',
+};
 
 /** The record states the rule. Whether an excuse is valid, and so whether the rule bites, is for the court. */
 const absenceRules: ClauseTemplate[] = [
@@ -72,7 +89,7 @@ const absenceRules: ClauseTemplate[] = [
     when: [filled('excusedParties'), filled('absenceRule')],
     text: 'Bildirilen mazeretin geçerli olup olmadığını mahkeme değerlendirir.',
   },
-  { key: 'consumer', title: 'Tüketici', when: [filled('absentConsumers')], text: CONSUMER_EXEMPTION },
+  { key: 'consumer', title: 'Tüketici', when: [IN_CONSUMER], asks: ['consumer'], text: CONSUMER_EXEMPTION },
 ];
 
 export const noAgreement: ClauseSet = {
@@ -97,7 +114,7 @@ export const noAgreement: ClauseSet = {
     grantedWeeks: { kind: 'count', label: 'Kullanılan uzatma (hafta)', computed: true },
     absentParties: { kind: 'party', label: 'İlk toplantıya gelmeyen taraflar', computed: true },
     excusedParties: { kind: 'party', label: 'Mazeret bildiren taraflar', computed: true },
-    absentConsumers: { kind: 'party', label: 'İlk toplantıya gelmeyen tüketiciler', computed: true },
+    unpaidGround: { kind: 'choice', label: 'Ücret ödenmeyen hâl', options: GROUNDS, computed: true },
     absenceRule: {
       kind: 'choice',
       label: 'Katılmama kuralı',
@@ -109,6 +126,7 @@ export const noAgreement: ClauseSet = {
   clauses: onlyWhen(outcomeIs('noAgreement'), [
     ...grounds,
     ...claims,
+    claimsNotTakenUp,
     ...onlyWhen(IN_PRECONDITION, onlyWhen(groundIs('absence'), absenceRules)),
   ]),
 };

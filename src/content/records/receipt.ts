@@ -8,7 +8,7 @@ export const ENCLOSURES = ['Son tutanak', 'Serbest meslek makbuzu'];
 export const PUBLIC_SERVANTS_ENCLOSURES = ['Son tutanak', 'Kamu görevlisi olduğumu gösteren belge'];
 
 const REQUEST =
-  '{{ministryFee}} tutarın, {{recordReferences}} uyarınca Adalet Bakanlığı bütçesinden karşılanarak ' +
+  'KDV dahil {{ministryFee}} tutarın, {{recordReferences}} uyarınca Adalet Bakanlığı bütçesinden karşılanarak ' +
   '{{mediatorIban}} hesabıma ödenmesini arz ederim.';
 
 export const receipt: ClauseSet = {
@@ -22,7 +22,7 @@ export const receipt: ClauseSet = {
     },
     receiptDate: { kind: 'date', label: 'Makbuz tarihi' },
     receiptNo: { kind: 'text', label: 'Makbuz numarası' },
-    ministryFee: { kind: 'money', label: 'Bakanlıktan istenen tutar' },
+    ministryFee: { kind: 'money', label: 'Bakanlıktan istenen tutar (KDV dahil)' },
     reachedCount: { kind: 'count', label: 'Ulaşılan taraf sayısı' },
     finalRecordDate: { kind: 'date', label: 'Son tutanağın tarihi' },
     finalResult: { kind: 'text', label: 'Son tutanaktaki sonuç' },

@@ -54,7 +54,7 @@ export const venue: ClauseSet = {
       when: [chosen('venueStage', OBJECTION_UPHELD)],
       text:
         '{{rulingCourt}}, {{rulingDate}} tarihli ve {{rulingNo}} sayılı kesin kararıyla itirazı kabul etmiş ve ' +
-        '{{competentBureau}} arabuluculuk bürosunun yetkili olduğuna karar vermiştir. Arabuluculuk faaliyeti bu ' +
+        '{{competentBureau}} Arabuluculuk Bürosunun yetkili olduğuna karar vermiştir. Arabuluculuk faaliyeti bu ' +
         'karar üzerine YETKİSİZLİK sebebiyle sona ermiştir. Kararın tebliğinden itibaren bir hafta içinde ' +
         'yetkili büroya başvurulursa, {{venueReferences}} uyarınca ilk başvuru tarihi yetkili büroya başvuru ' +
         'tarihi sayılır.',

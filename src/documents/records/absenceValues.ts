@@ -52,7 +52,6 @@ export function absenceValues({ dossier, given }: RecordSource, meetings: readon
   const consumers = dossier.file.type === 'consumer' ? partiesIn(given('consumer'), absent) : [];
   return {
     absentParties: absent.length > 0 ? partiesValue(absent) : textValue(dottedBlank('Katılmayan taraf')),
-    absentConsumers: partiesValue(consumers),
     absenceRule: absenceRule(absent, consumers, partiesWho(mayHaveCome, meetings).length === 0),
     excusedParties: partiesValue(partiesWho(({ status }) => status === 'excused', meetings.slice(0, 1))),
     unreachedParties: partiesValue(neverReached(meetings)),

@@ -1,3 +1,4 @@
+import { UNPAID_GROUNDS } from '../../content/records/grounds';
 import { BEFORE_TALKS } from '../../content/records/withdrawal';
 import { referencesOn } from '../../content/references';
 import { claimsOf } from '../../content/templates/catalogue';
@@ -63,6 +64,7 @@ export function finalFacts(source: RecordSource): RecordFacts {
   const result = resultOf(source.outcome ?? 'noAgreement', file.kind, source.given);
   const { meetings, signingMeetings, endDay, recordDay } = courseOf(source, result);
   const signers = recordSigners(source, signingMeetings);
+  const endingGround = result.ground && choiceValue(result.ground);
 
   return {
     meetings,
@@ -76,7 +78,8 @@ export function finalFacts(source: RecordSource): RecordFacts {
       ...periodValues(file),
       ...referenceValues(file, result.outcome),
       recordOutcome: choiceValue(result.outcome),
-      endingGround: result.ground && choiceValue(result.ground),
+      endingGround,
+      unpaidGround: UNPAID_GROUNDS.includes(result.ground) ? endingGround : undefined,
       recordDate: dateValue(recordDay),
       processEndDate: dateValue(endDay),
       attendanceAccount: textValue(describeMeetings(meetings)),

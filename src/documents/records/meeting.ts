@@ -99,6 +99,13 @@ export function lacksOfficer({ party, inPerson }: Participation): boolean {
   return inPerson && party.entityType !== 'person';
 }
 
+/** It prints with no dotted blank. */
+export function isComplete(meeting: Meeting): boolean {
+  const lacksDetail = (part: Participation) =>
+    lacksOfficer(part) || (part.status === 'excused' && !part.excuse);
+  return isSettled(meeting) && !meeting.participations.some(lacksDetail);
+}
+
 export function hasAttendance({ attendance }: Session): boolean {
   return Object.keys(attendance).length > 0;
 }

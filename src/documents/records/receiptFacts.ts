@@ -20,7 +20,7 @@ function reachedCount({ dossier, given }: RecordSource, result: Result | undefin
 }
 
 export function receiptFacts(source: RecordSource): RecordFacts {
-  const { file, parties, profile } = source.dossier;
+  const { file, parties } = source.dossier;
   const ending = file.ending ?? undefined;
   const result = ending && resultOf(ending.outcome, file.kind, source.given);
   const consumersShareOnly = isAgreement(ending?.outcome) && file.type === 'consumer';
@@ -35,7 +35,6 @@ export function receiptFacts(source: RecordSource): RecordFacts {
       finalResult: result && textValue(lowerTr(resultName(result))),
       partyCount: countValue(parties.length),
       reachedCount: reachedCount(source, result),
-      mediatorStatus: choiceValue(profile.publicServant ? 'publicServant' : 'selfEmployed'),
       ministryShare: choiceValue(consumersShareOnly ? 'consumersShare' : 'twoHours'),
       recordReferences: textValue(referencesOn('ministryFee', file, 'brief')),
     },

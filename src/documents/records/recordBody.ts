@@ -2,6 +2,7 @@ import { DOCUMENT_NAMES } from '../../content/names';
 import type { RecordType } from '../../content/records/documentSets';
 import { UNPAID_GROUNDS } from '../../content/records/grounds';
 import { resultName } from '../../content/records/recordWords';
+import { BEFORE_TALKS } from '../../content/records/withdrawal';
 import { claimsOf } from '../../content/templates/catalogue';
 import { upperTr } from '../../domain/turkishText';
 import { ofKind } from '../../domain/value';
@@ -44,11 +45,11 @@ function signatures({ signers, clauses }: RenderedRecord): Block[] {
 }
 
 /** Practice tells no agreement after talks from none without them. */
-function noAgreementHeading({ result, meetings }: RenderedRecord): string {
+function noAgreementHeading({ result, meetings, values }: RenderedRecord): string {
   const sidesMet = meetings.some((meeting) => turnoutOf(meeting) === 'bothSides');
-  if (result?.ground === 'talksFailed') return 'Görüşme sonunda anlaşamama';
-  if (result?.ground === 'absence' || !sidesMet) return 'Görüşme yapılmadan anlaşamama';
-  return 'Anlaşamama';
+  const leftBeforeTalks = ofKind('choice', values.withdrawalStage)?.option === BEFORE_TALKS;
+  const talked = result?.ground === 'talksFailed' || (sidesMet && !leftBeforeTalks);
+  return talked ? 'Görüşme sonunda anlaşamama' : 'Görüşme yapılmadan anlaşamama';
 }
 
 function resultHeading(record: RenderedRecord): string {

@@ -12,8 +12,9 @@ import { determinationFacts } from './determinationFacts';
 import { finalFacts } from './finalFacts';
 import { firstMeetingFacts } from './firstMeetingFacts';
 import { invitationFacts } from './invitationFacts';
+import { partiesWho, type Meeting } from './meeting';
 import { receiptFacts } from './receiptFacts';
-import { countValue, type RecordFacts, type RecordSource } from './recordFacts';
+import { countValue, partiesValue, type RecordFacts, type RecordSource } from './recordFacts';
 
 type WantedRecord = Pick<RecordSource, 'outcome' | 'addressee'> & { type: RecordType };
 
@@ -32,7 +33,7 @@ const FACTS: Record<RecordType, (source: RecordSource) => RecordFacts> = {
   receiptCoverLetter: receiptFacts,
 };
 
-function commonValues({ dossier, today }: DraftSource): Values {
+function commonValues({ dossier, today }: DraftSource, meetings: readonly Meeting[]): Values {
   const { file, profile } = dossier;
   const { weeks, extensionWeeks } = statutoryPeriod(file);
   return {
@@ -41,6 +42,7 @@ function commonValues({ dossier, today }: DraftSource): Values {
     recordPlace: textValue(profile.city),
     mediatorName: textValue(profile.name ? mediatorName(profile) : dottedBlank('Adı soyadı')),
     mediatorRegistryNo: textValue(profile.registryNo || dottedBlank('Sicil no')),
+    remoteParties: partiesValue(partiesWho(({ remote }) => remote, meetings)),
     periodWeeks: countValue(weeks),
     extensionWeeks: countValue(extensionWeeks),
     periodReferences: textValue(referencesOn('period', file, 'brief')),
@@ -60,7 +62,12 @@ export function renderRecord(draft: DraftSource, { type, ...wanted }: WantedReco
   };
 
   const { presumed, binding = {}, ...facts } = FACTS[type](source);
-  const valueOf = valueLookup(parties, [binding, values, known, { ...commonValues(source), ...presumed }]);
+  const valueOf = valueLookup(parties, [
+    binding,
+    values,
+    known,
+    { ...commonValues(source, facts.meetings), ...presumed },
+  ]);
   return {
     ...renderDraft(draft.clauses, { valueOf, parties: partiesById(parties) }),
     ...facts,

@@ -14,6 +14,7 @@ export function valuesFromDossier({ file, parties, sessions, profile }: Dossier,
     suitCourt: textValue(file.suitCourt),
     suitDocketNo: textValue(file.suitNo),
     mediatorIban: { kind: 'iban', iban: profile.iban, bank: profile.bank, holder: profile.name },
+    mediatorStatus: choiceValue(profile.publicServant ? 'publicServant' : 'selfEmployed'),
     copyCount: { kind: 'count', count: parties.length + 1 },
   };
 }

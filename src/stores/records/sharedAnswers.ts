@@ -1,0 +1,80 @@
+import { GROUND_KEYS } from '../../content/records/grounds';
+import { PARTIAL_AGREEMENT } from '../../content/templates/skeleton/scope';
+import { documents } from '../../db/documents';
+import { readValues } from '../../db/draftValues';
+import { files } from '../../db/files';
+import type { Reader } from '../../db/sql';
+import { findRow } from '../../db/table';
+import { scopeValues } from '../../documents/agreement/scopeValues';
+import { valueLookup } from '../../documents/values/valueLookup';
+import { DOCUMENT_TYPES, type DocumentType } from '../../domain/caseDocument';
+import { choiceValue, ofKind, type Values } from '../../domain/value';
+import type { KnownValues } from '../drafts/draftKind';
+import { documentIdOf } from '../drafts/openDraft';
+
+// An answer is stored with the document that asked for it, and the file's other documents read it there.
+// None of these watches `draftValues`, or each edit of an open draft would read its whole file again.
+
+const ASKED_ONCE = [
+  'consumer',
+  'processStartDate',
+  'recordPlace',
+  'remoteMeans',
+  'identityCheck',
+  'suitDocketNo',
+];
+const SCOPE_KEYS = ['agreementExtent', 'settledClaims', 'openMatters'];
+
+async function readAnswers(
+  reader: Reader,
+  fileId: string,
+  docType: DocumentType,
+  keys: readonly string[],
+): Promise<Values> {
+  const values = await readValues(reader, documentIdOf({ fileId, docType }));
+  return Object.fromEntries(Object.entries(values).filter(([key]) => keys.includes(key)));
+}
+
+export function answersIn(docType: DocumentType, keys: readonly string[]): KnownValues {
+  return { tables: [], read: (reader, fileId) => readAnswers(reader, fileId, docType, keys) };
+}
+
+export function answersBeyond(own: DocumentType): KnownValues[] {
+  return DOCUMENT_TYPES.filter((docType) => docType !== own).map((docType) => answersIn(docType, ASKED_ONCE));
+}
+
+/** What tells one result from another, beyond the outcome. */
+export const resultAnswers = answersIn('finalRecord', [
+  ...Object.values(GROUND_KEYS),
+  'venueStage',
+  'unreachedParties',
+]);
+
+/** For the agreement: claim by claim, what the final record of a partial agreement says was and was not agreed. */
+export const scopeInFinalRecord: KnownValues = {
+  tables: [],
+  async read(reader, fileId) {
+    const finalRecord = await findRow(reader, documents, documentIdOf({ fileId, docType: 'finalRecord' }));
+    if (finalRecord?.outcome !== 'partialAgreement') return {};
+    const lists = await readAnswers(reader, fileId, 'finalRecord', SCOPE_KEYS);
+    return { ...lists, agreementExtent: choiceValue(PARTIAL_AGREEMENT) };
+  },
+};
+
+/** For the final record: it must not bar a suit on a claim that an agreement drafted before it leaves out. */
+export const scopeInAgreement: KnownValues = {
+  tables: [],
+  async read(reader, fileId) {
+    const file = await findRow(reader, files, fileId);
+    const values = await readValues(reader, documentIdOf({ fileId, docType: 'agreement' }));
+    const fromRecord = await scopeInFinalRecord.read(reader, fileId);
+    const followsRecord = fromRecord.agreementExtent && !SCOPE_KEYS.some((key) => key in values);
+    if (!file || Object.keys(values).length === 0 || followsRecord) return {};
+
+    const given = valueLookup([], [values, fromRecord]);
+    const { agreementExtent, settledClaims } = scopeValues(file, given);
+    if (ofKind('choice', agreementExtent)?.option !== PARTIAL_AGREEMENT)
+      return { fullyAgreedClaims: settledClaims };
+    return given('openMatters') ? { settledClaims, openMatters: given('openMatters') } : {};
+  },
+};
