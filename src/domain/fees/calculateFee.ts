@@ -19,7 +19,7 @@ export interface Calculation {
   readings: Reading[];
 }
 
-export type FeeError = 'invalidInput' | 'sharesNot100' | 'noTariff';
+type FeeError = 'invalidInput' | 'sharesNot100' | 'noTariff';
 
 export function calculateFee(input: FeeInput, tariffs: readonly Tariff[]): Calculation | { error: FeeError } {
   if (!isInRange(input)) return { error: 'invalidInput' };

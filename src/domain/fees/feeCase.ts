@@ -1,7 +1,7 @@
 import type { DisputeType } from '../caseFile';
 import type { Day } from '../day';
 import type { Kurus } from '../money';
-import { MIN_PARTIES, type FeeInput } from './feeInput';
+import type { FeeInput } from './feeInput';
 import type { ShareBp } from './shares';
 import { TWO_HOURS } from './timeSteps';
 
@@ -14,8 +14,10 @@ export interface Payer {
   isConsumer: boolean;
 }
 
+export const BASE_SUMS = ['agreedAmount', 'evictionYearlyRent', 'yearlyRentDifference'] as const;
+
 /** The sums that a base is made of. Null is one that is not known. */
-export type BaseSums = Record<'agreedAmount' | 'evictionYearlyRent' | 'yearlyRentDifference', Kurus | null>;
+export type BaseSums = Record<(typeof BASE_SUMS)[number], Kurus | null>;
 
 type PassedOn =
   | 'kind'
@@ -63,8 +65,13 @@ export const BLANK_FEE_CASE: FeeCase = {
   unreachedCount: 0,
   consumerPaysRest: false,
   scenario: 'vatOnTop',
-  payers: Array<Payer>(MIN_PARTIES).fill(UNNAMED_PAYER),
+  payers: [{ ...UNNAMED_PAYER, isConsumer: true }, UNNAMED_PAYER],
 };
+
+/** Only then may the Ministry pay a part. */
+export function kindMatters({ outcome, type }: Pick<FeeCase, 'outcome' | 'type'>): boolean {
+  return outcome === 'noAgreement' || type === 'consumer';
+}
 
 /** A farm can be leased too. */
 export function mayConcernLease(type: DisputeType): boolean {
