@@ -43,7 +43,7 @@ export const notifications = {
   texts: {
     oneDeadline: 'Son gün yaklaşıyor',
     deadlines: '{{files}} dosyada son gün yaklaşıyor',
-    deadlineLine: '{{fileNos}} · son gün {{day}}',
+    dueOn: 'son gün',
     week: '{{monday}} haftası',
     more: '+{{hidden}} daha',
     unnumbered: 'Numarasız dosya',

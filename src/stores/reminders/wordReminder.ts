@@ -9,6 +9,7 @@ import { describeAgenda } from '../describeAgenda';
 type Wording = Pick<PhoneNotification, 'title' | 'body' | 'target'>;
 
 const MOST_LISTED = 8;
+const DUE_ON = i18n.t('notifications.texts.dueOn');
 
 /** A phone cuts a long text off without saying how much is missing. */
 function listSome<T>(items: T[], word: (item: T) => string): string[] {
@@ -22,11 +23,8 @@ function numberOf({ fileNo }: FileDay): string {
 }
 
 function deadlineLines(deadlines: FileDay[]): string[] {
-  return [...agendaByDay({ deadlines, sessions: [] })].map(([day, due]) =>
-    i18n.t('notifications.texts.deadlineLine', {
-      fileNos: listSome(due.deadlines, numberOf).join(', '),
-      day: formatDayWeekday(day),
-    }),
+  return [...agendaByDay({ deadlines, sessions: [] })].map(
+    ([day, due]) => `${listSome(due.deadlines, numberOf).join(', ')} · ${DUE_ON} ${formatDayWeekday(day)}`,
   );
 }
 
