@@ -34,7 +34,7 @@ export const files = {
     sessionToday: 'Oturum bugün {{time}}',
     sessionOn: 'Oturum {{day}} {{time}}',
     purgeIn: '{{days}} gün sonra kalıcı olarak silinir',
-    purgeNext: 'Bir sonraki açılışta kalıcı olarak silinir',
+    purgeNext: 'Yakında kalıcı olarak silinir',
     archivedOn: 'Arşivlendi: {{day}}',
     endedOn: 'Sona erdi: {{day}}',
   },
