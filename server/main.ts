@@ -23,7 +23,8 @@ async function main(): Promise<void> {
   try {
     await migrate(pool);
     const app = createApp(createPostgresStorage(pool, settings.STORE_BYTES), settings.REQUESTS_PER_MINUTE);
-    const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+    // The listeners stay, because npm passes a signal on and so it can come twice.
+    const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
     const server = createServer(app).listen(settings.PORT, settings.HOST);
     await once(server, 'listening');
     console.log(`Listening on port ${(server.address() as AddressInfo).port}`);

@@ -68,13 +68,13 @@ export async function nextUnsentBatch(reader: Reader): Promise<LedgerEntry[]> {
 
 export async function forEachBatch(
   reader: Reader,
-  use: (batch: LedgerEntry[]) => Promise<void>,
+  visit: (batch: LedgerEntry[]) => Promise<void>,
 ): Promise<void> {
   for (const table of SYNCED_TABLES) {
     let lastId: string | undefined = '';
     while (lastId !== undefined) {
       const { entries } = await takeEntries(reader, table, after(lastId), BATCH_BYTES);
-      if (entries.length > 0) await use(entries);
+      if (entries.length > 0) await visit(entries);
       lastId = entries.at(-1)?.id;
     }
   }

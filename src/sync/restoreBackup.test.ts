@@ -3,7 +3,7 @@ import { givenEvictionFile, givenFile, openTestApp } from '../../test/support/te
 import { backupOf, restore } from '../../test/sync/backups';
 import { OTHER_CODE } from '../../test/sync/codes';
 import { contentsOf } from '../../test/sync/contentsOf';
-import { givenVersion, sync, twoPhones, valuesOf } from '../../test/sync/phones';
+import { givenImport, sync, twoPhones, valuesOf } from '../../test/sync/phones';
 import { files } from '../db/files';
 import { listParties, parties } from '../db/parties';
 import { deleteForGood, restoreFile, trashFile, updateFile } from '../stores/fileActions';
@@ -26,7 +26,7 @@ async function copyOf(original) {
 const withLines = (change) => (backup) => Buffer.from(change(backup.toString().split('\n')).join('\n'));
 
 test('a backup gives a new phone everything, documents included', async () => {
-  await givenVersion(phone, file.id, randomBytes(700_000));
+  await givenImport(phone, file.id, randomBytes(700_000));
 
   expect(await contentsOf(await copyOf(phone))).toEqual(await contentsOf(phone));
 });
@@ -108,7 +108,7 @@ test.each([
   ],
   ['has an endless line', 'damaged', withLines(([header]) => [header, 'A'.repeat(10_000_000)])],
 ])('a file that %s is refused as %s, and changes nothing', async (_damage, fault, damage) => {
-  await givenVersion(phone, file.id, randomBytes(300_000));
+  await givenImport(phone, file.id, randomBytes(300_000));
   const empty = await openTestApp();
 
   await expect(restore(empty, damage(await backupOf(phone)))).rejects.toMatchObject({ fault });

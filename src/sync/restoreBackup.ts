@@ -50,14 +50,14 @@ export async function readBackupHeader(file: PickedFile): Promise<BackupHeader &
 async function forEachStretch(
   file: PickedFile,
   from: number,
-  use: (lines: string[], share: number) => Promise<void>,
+  visit: (lines: string[], share: number) => Promise<void>,
 ) {
   let unfinishedLine = '';
   for (let offset = from; offset < file.size; offset += STRETCH_BYTES) {
     const lines = (unfinishedLine + (await readText(file, offset, STRETCH_BYTES))).split('\n');
     unfinishedLine = lines.pop() ?? '';
     if (unfinishedLine.length > MAX_LINE_LENGTH) throw new BackupError('damaged');
-    await use(lines, Math.min(1, (offset + STRETCH_BYTES) / file.size));
+    await visit(lines, Math.min(1, (offset + STRETCH_BYTES) / file.size));
   }
 }
 

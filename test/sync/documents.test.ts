@@ -4,7 +4,7 @@ import { draftClauses } from '../../src/db/draftClauses';
 import { IncompleteVersionError, readVersionBytes, versionParts } from '../../src/db/versionParts';
 import { syncNow } from '../../src/stores/sync/syncRuns';
 import { networkLostAfter } from '../sync-server/directServer';
-import { damageARecord, givenVersion, sync, twoPhones, valuesOf } from './phones';
+import { damageARecord, givenImport, sync, twoPhones, valuesOf } from './phones';
 
 function draftOn(phone, file) {
   const clause = (id, text) => ({ id, fileId: file.id, documentId: 'agreement', text });
@@ -63,19 +63,21 @@ test('of the clauses that the app dropped, one that was edited on another phone 
 
 test('two phones that each made version 2 keep both', async () => {
   const { first, second, file } = await twoPhones();
-  await givenVersion(first, file.id, Uint8Array.of(1), { number: 2 });
-  const other = await givenVersion(second, file.id, Uint8Array.of(2), { number: 2 });
+  await givenImport(first, file.id, Uint8Array.of(0));
+  await sync(first, second);
+  await givenImport(first, file.id, Uint8Array.of(1));
+  const other = await givenImport(second, file.id, Uint8Array.of(2));
 
   await sync(first, second, first);
 
-  expect(await valuesOf(first, documentVersions, 'number')).toEqual([2, 2]);
+  expect(await valuesOf(first, documentVersions, 'number')).toEqual([1, 2, 2]);
   expect(await readVersionBytes(first.db, other.id)).toEqual(Uint8Array.of(2));
 });
 
 test('a 20 MB document arrives byte for byte, in records of under 100 KB', async () => {
   const { first, second, file } = await twoPhones();
   const bytes = randomBytes(20 * 1024 * 1024);
-  const version = await givenVersion(first, file.id, bytes);
+  const version = await givenImport(first, file.id, bytes);
 
   await sync(first, second);
 
@@ -87,7 +89,7 @@ test('a 20 MB document arrives byte for byte, in records of under 100 KB', async
 
 test('a version whose upload was cut off is not offered on the other phone', async () => {
   const { first, second, file } = await twoPhones();
-  await givenVersion(first, file.id, randomBytes(1024 * 1024));
+  await givenImport(first, file.id, randomBytes(1024 * 1024));
   first.services.syncServer.network = networkLostAfter(3);
 
   await syncNow(first);
@@ -99,7 +101,7 @@ test('a version whose upload was cut off is not offered on the other phone', asy
 
 test('a version that lacks a part is never read short', async () => {
   const { server, first, second, file } = await twoPhones();
-  const version = await givenVersion(first, file.id, randomBytes(200_000));
+  const version = await givenImport(first, file.id, randomBytes(200_000));
   await sync(first);
 
   await damageARecord(server, 'versionParts');

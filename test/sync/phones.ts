@@ -1,6 +1,5 @@
-import { documentVersions } from '../../src/db/documentVersions';
 import { selectRows } from '../../src/db/table';
-import { saveVersionBytes } from '../../src/db/versionParts';
+import { addVersion } from '../../src/stores/documents/addVersion';
 import { syncNow } from '../../src/stores/sync/syncRuns';
 import { createSyncStore } from '../../src/stores/sync/syncStore';
 import { turnSyncOn } from '../../src/stores/sync/syncSwitch';
@@ -67,18 +66,9 @@ export async function damageARecord(server, tableName) {
   await server.write(STORE, [{ ...records.find(({ table }) => table === tableName), payload: '////' }]);
 }
 
-export function givenVersion(phone, fileId, bytes, fields = {}) {
-  const version = {
-    id: phone.services.random.uuid(),
-    fileId,
-    documentId: 'agreement',
-    number: 1,
-    source: 'imported',
-    createdAt: phone.services.clock.now().toISOString(),
-    ...fields,
-  };
-  return phone.db.write(async (transaction) => {
-    await saveVersionBytes(transaction, version, bytes);
-    return transaction.save(documentVersions, version);
-  });
+export function givenImport({ db, services }, fileId, bytes) {
+  const document = { id: 'agreement', fileId };
+  return db.write((transaction) =>
+    addVersion(transaction, services, { document, source: 'imported', bytes }),
+  );
 }

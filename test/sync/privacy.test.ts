@@ -8,7 +8,7 @@ import { queryOnce } from '../sync-server/scratchDatabase';
 import { startPostgresServer } from '../sync-server/servers';
 import { CODE, OTHER_CODE } from './codes';
 import { contentsOf } from './contentsOf';
-import { givenVersion, join, statusOf, valuesOf } from './phones';
+import { givenImport, join, statusOf, valuesOf } from './phones';
 
 const FILE_ID = '5f0c1f0e-7a52-4c0b-9d53-0d6c1a1b2c3d';
 const CLAUSE = 'Kiracı, kiralananı boş olarak teslim edecektir.';
@@ -35,7 +35,7 @@ beforeAll(async () => {
   server = await startPostgresServer();
   phone = await newPhone();
   await givenEvictionFile(phone, { id: FILE_ID });
-  await givenVersion(phone, FILE_ID, Buffer.from('ANLAŞMA BELGESİ'));
+  await givenImport(phone, FILE_ID, Buffer.from('ANLAŞMA BELGESİ'));
   await phone.db.write((transaction) =>
     transaction.save(draftClauses, { id: 'c1', fileId: FILE_ID, documentId: 'agreement', text: CLAUSE }),
   );

@@ -6,7 +6,7 @@ import { removeParty } from '../../src/stores/partyActions';
 import { turnSyncOff } from '../../src/stores/sync/syncSwitch';
 import { givenParty, openTestApp } from '../support/testApp';
 import { contentsOf } from './contentsOf';
-import { givenVersion, join, newPhoneOn, rowsOn, sync, twoPhones, valuesOf } from './phones';
+import { givenImport, join, newPhoneOn, rowsOn, sync, twoPhones, valuesOf } from './phones';
 
 const rowsOf = async (phone) => Object.values(await contentsOf(phone)).flat();
 
@@ -40,7 +40,7 @@ test('a purge reaches the other phone, with all that belonged to the file', asyn
 
 test("a purged file's content leaves the server", async () => {
   const { server, first, file } = await twoPhones();
-  await givenVersion(first, file.id, new Uint8Array(100_000));
+  await givenImport(first, file.id, new Uint8Array(100_000));
   await sync(first);
   expect(await rowsOn(server)).toHaveLength(6);
 

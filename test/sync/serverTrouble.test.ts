@@ -8,7 +8,7 @@ import { record } from '../sync-server/plainClient';
 import { contentsOf } from './contentsOf';
 import {
   damageARecord,
-  givenVersion,
+  givenImport,
   newPhoneOn,
   rowsOn,
   statusOf,
@@ -153,9 +153,9 @@ describe('a record that cannot be opened', () => {
 
 test('a full server takes uploads again once a file is purged', async () => {
   const { first, second, file } = await twoPhones({ storeBytes: 100_000 });
-  await givenVersion(first, file.id, new Uint8Array(60_000));
+  await givenImport(first, file.id, new Uint8Array(60_000));
   await sync(first);
-  await givenVersion(first, (await givenFile(first, { fileNo: '2027/50' })).id, new Uint8Array(60_000));
+  await givenImport(first, (await givenFile(first, { fileNo: '2027/50' })).id, new Uint8Array(60_000));
   await syncNow(first);
   expect(statusOf(first).failure).toMatch(/^Sunucuda size ayrılan yer doldu/);
 

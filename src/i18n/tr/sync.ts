@@ -12,8 +12,8 @@ export const sync = {
     sending: '{{done, number}} / {{total, number}} kayıt gönderildi',
   },
   intro: {
-    title: 'Telefon kaybolsa da dosyalarınız kalır',
-    subtitle: 'Eşitleme kapalıyken hiçbir kayıt bu telefondan çıkmaz.',
+    title: 'Telefon kaybolsa da dosyalarınız kalsın',
+    subtitle: 'Eşitleme şu anda kapalı',
     private: {
       title: 'Yalnızca siz okursunuz',
       text: 'Her kayıt telefondan çıkmadan şifrelenir. Biz dahil kimse açamaz.',
@@ -47,8 +47,7 @@ export const sync = {
     notErased: 'Sunucudaki kopya silinemedi; eşitleme açık kaldı. Bağlantınızı kontrol edip yeniden deneyin.',
   },
   banner: {
-    failed: 'Eşitleme yapılamadı. Kayıtlarınız bu telefonda duruyor.',
-    unreadable: 'Eşitlemede {{records, number}} kayıt açılamadı.',
+    unreadable: 'Eşitlemede {{records, number}} kayıt açılamadı',
     details: 'Ayrıntılar',
   },
   failure: {
@@ -99,7 +98,7 @@ export const sync = {
     enterCode: 'Yedeğin alındığı zaman: {{when}}. Açmak için o sırada kullandığınız kodu girin.',
     confirmRestore: 'Geri yükle',
     restored: 'Yedek geri yüklendi',
-    nothingNew: 'Yedekte bu telefonda olmayan bir kayıt yok',
+    nothingNew: 'Yedekte daha yeni bir kayıt yok',
     fault: {
       notABackup: 'Bu dosya bir Mutabık yedeği değil. Adı “.mutabik” ile biten dosyayı seçin.',
       laterRelease:

@@ -78,12 +78,24 @@ test('a backup that does not fit on the phone is reported, and not counted as ma
 
 test('the screen shows progress, and stays, while a backup is being written', async () => {
   const { db } = await openBackup(oldPhone.services);
+  await makeFirstBackup();
   await meanwhile(() => void db.write(() => new Promise(() => undefined)));
 
-  await makeFirstBackup();
+  await tap('Yedek al');
   await tap('Geri');
 
   expect(screen.getByRole('progressbar', { name: 'Yedek hazırlanıyor' })).toBeOnTheScreen();
+});
+
+test('if the secure store has lost the code, no backup is made before a new one is shown', async () => {
+  const { services } = await openBackup(oldPhone.services);
+  await makeFirstBackup();
+  await services.secrets.setItem('recoveryCode', null);
+
+  await tap('Yedek al');
+
+  expect(screen.getByRole('button', { name: 'Yedeği oluştur' })).toBeDisabled();
+  expect(services.fileExchange.shared).toHaveLength(1);
 });
 
 test('a new phone restores a backup with its code', async () => {
@@ -101,7 +113,7 @@ test("a new phone takes over the backup's code, and does not ask for it again", 
 
   await tap(/^Yedekten geri yükle/);
 
-  expect(screen.getByText('Yedekte bu telefonda olmayan bir kayıt yok')).toBeOnTheScreen();
+  expect(screen.getByText('Yedekte daha yeni bir kayıt yok')).toBeOnTheScreen();
 });
 
 test('a wrong code is refused beside its field', async () => {

@@ -15,6 +15,7 @@ import {
   shareBackup,
   type ChosenBackup,
 } from '../../stores/sync/backupStore';
+import { recoveryCodeInUse } from '../../stores/sync/recoveryCode';
 import { useSyncStatus } from '../../stores/sync/syncStore';
 import { showToast } from '../../stores/toastStore';
 import type { RecoveryCode } from '../../sync/recoveryCode';
@@ -47,15 +48,20 @@ function BackupOverview() {
   const { t } = useTranslation();
   const app = useApp();
   const when = useWhen();
-  const { enabled, backedUpAt } = useSyncStatus();
+  const { backedUpAt } = useSyncStatus();
   const { lastBackup } = useSyncTexts();
   const [showingCode, setShowingCode] = useState(false);
   const [locked, setLocked] = useState<ChosenBackup | null>(null);
-  const hasKeptCode = enabled || backedUpAt !== null;
 
-  function backUp() {
+  function backUp(code: RecoveryCode) {
     setShowingCode(false);
-    return shareBackup(app);
+    return shareBackup(app, code);
+  }
+
+  async function begin() {
+    const code = await recoveryCodeInUse(app);
+    if (code) await backUp(code);
+    else setShowingCode(true);
   }
 
   function restore(backup: ChosenBackup, code: RecoveryCode) {
@@ -69,13 +75,7 @@ function BackupOverview() {
     else setLocked(backup);
   }
 
-  const footer = (
-    <Button
-      icon="share-outline"
-      label={t('sync.backup.make')}
-      onPress={hasKeptCode ? backUp : () => setShowingCode(true)}
-    />
-  );
+  const footer = <Button icon="share-outline" label={t('sync.backup.make')} onPress={begin} />;
   return (
     <Screen title={t('sync.backup.title')} footer={footer}>
       <StatusCard icon="archive" tone="violet" title={t('sync.backup.heading')} subtitle={lastBackup}>
@@ -89,7 +89,7 @@ function BackupOverview() {
           subtitle={t('sync.backup.restoreHint')}
           onPress={choose}
         />
-        {hasKeptCode && <RecoveryCodeRow subtitle={t('sync.code.forBackup')} />}
+        {backedUpAt && <RecoveryCodeRow subtitle={t('sync.code.forBackup')} />}
       </RowGroup>
       {showingCode && (
         <RecoveryCodeSheet

@@ -44,6 +44,11 @@ export function RecoveryCodeSheet({ next, onClose }: RecoveryCodeSheetProps) {
   );
 }
 
+function inTwoLines(code: RecoveryCode): string {
+  const groups = code.split('-');
+  return `${groups.slice(0, 4).join('-')}\n${groups.slice(4).join('-')}`;
+}
+
 function CodeCard({ code }: { code: RecoveryCode }) {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -57,15 +62,11 @@ function CodeCard({ code }: { code: RecoveryCode }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.groups}>
-        {code.split('-').map((group, index) => (
-          <View key={index} style={[styles.group, { backgroundColor: theme.input }]}>
-            {/* Spelt out, since a screen reader would try to say it as a word. */}
-            <Text variant="heading" aria-label={[...group].join(' ')} style={styles.letters}>
-              {group}
-            </Text>
-          </View>
-        ))}
+      <View style={[styles.code, { backgroundColor: theme.input }]}>
+        {/* Spelt out, since a screen reader would try to say each group as a word. */}
+        <Text variant="heading" aria-label={[...code].join(' ')} style={styles.letters}>
+          {inTwoLines(code)}
+        </Text>
       </View>
       <View style={layout.centred}>
         <LinkButton
@@ -80,7 +81,6 @@ function CodeCard({ code }: { code: RecoveryCode }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.md, paddingBottom: space.xs, gap: space.xs },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  group: { flexGrow: 1, minWidth: '22%', paddingVertical: space.md, borderRadius: radii.tile },
-  letters: { textAlign: 'center', letterSpacing: 1, fontVariant: ['tabular-nums'] },
+  code: { paddingVertical: space.md, borderRadius: radii.tile },
+  letters: { textAlign: 'center', lineHeight: 32, letterSpacing: 0.5 },
 });

@@ -14,7 +14,7 @@ export function SyncBanner() {
   const { count } = useSyncTexts();
   if (!enabled || !(count || failure || unreadable > 0)) return null;
 
-  const trouble = failure ? t('sync.banner.failed') : t('sync.banner.unreadable', { records: unreadable });
+  const trouble = failure ? t('sync.status.failed') : t('sync.banner.unreadable', { records: unreadable });
   const details = { label: t('sync.banner.details'), onPress: () => navigation.navigate('Sync') };
   return (
     <View style={styles.banner}>

@@ -15,7 +15,7 @@ export function SyncRow() {
   const subtitles = {
     off: headline,
     running: count ?? lastSync,
-    failed: `${headline} · ${lastSync}`,
+    failed: `${headline}\n${lastSync}`,
     level: lastSync,
   };
 

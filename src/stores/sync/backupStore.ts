@@ -11,7 +11,7 @@ import type { AppCore } from '../appCore';
 import { Refusal } from '../describeFailure';
 import { pickFile, shareFile } from '../exchangeActions';
 import { showToast } from '../toastStore';
-import { ownRecoveryCode, readRecoveryCode, writeRecoveryCode } from './recoveryCode';
+import { readRecoveryCode, recoveryCodeInUse, writeRecoveryCode } from './recoveryCode';
 import { createSyncStore, saveSyncStatus } from './syncStore';
 
 interface BackupWork {
@@ -51,9 +51,9 @@ function explain(error: unknown): never {
   throw error instanceof BackupError ? new Refusal(i18n.t(`sync.backup.fault.${error.fault}`)) : error;
 }
 
-export async function shareBackup(app: AppCore): Promise<void> {
+export async function shareBackup(app: AppCore, code: RecoveryCode): Promise<void> {
   const { db, services } = app;
-  const keys = deriveKeys(await ownRecoveryCode(app));
+  const keys = deriveKeys(code);
   const now = services.clock.now();
   await shareFile(app, {
     name: `Mutabik-yedek-${dayOf(now)}.mutabik`,
@@ -81,14 +81,13 @@ export async function restoreChosenBackup(
   { file, createdAt }: ChosenBackup,
   code: RecoveryCode,
 ): Promise<void> {
-  const { inTurn, enabled, syncedAt, backedUpAt } = app.store(createSyncStore).getState();
+  const { inTurn } = app.store(createSyncStore).getState();
   const changes = await withProgress(app, 'restoring', (onProgress) =>
     inTurn(() => restoreBackup({ db: app.db, keys: deriveKeys(code), onProgress }, file)),
   ).catch(explain);
 
   // A new phone takes over the backup's code, so that the mediator goes on with the one that they have written down.
-  const usesOwnCode = enabled || syncedAt !== null || backedUpAt !== null;
-  if (!usesOwnCode) {
+  if (!(await recoveryCodeInUse(app))) {
     await writeRecoveryCode(app, code);
     await saveSyncStatus(app, { backedUpAt: createdAt });
   }

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { newRecoveryCode, type RecoveryCode } from '../../sync/recoveryCode';
 import { useApp, type AppCore } from '../appCore';
 import { useLiveQuery, type Loadable } from '../useLiveQuery';
+import { createSyncStore, saveSyncStatus } from './syncStore';
 
 const SECRET_KEY = 'recoveryCode';
 const NO_TABLES = [] as const;
@@ -14,10 +15,18 @@ export function writeRecoveryCode({ services }: AppCore, code: RecoveryCode): Pr
   return services.secrets.setItem(SECRET_KEY, code);
 }
 
-/** A new code is kept before it is shown, so that what the mediator writes down holds even if they stop there. */
-export async function ownRecoveryCode(app: AppCore): Promise<RecoveryCode> {
+/** The phone's code, once it has been used: only then has the mediator said that they wrote it down. */
+export async function recoveryCodeInUse(app: AppCore): Promise<RecoveryCode | null> {
+  const { enabled, syncedAt, backedUpAt } = app.store(createSyncStore).getState();
+  return enabled || syncedAt || backedUpAt ? readRecoveryCode(app) : null;
+}
+
+/** A new code is stored before it is shown, so that what the mediator writes down holds even if they stop there. */
+async function ownRecoveryCode(app: AppCore): Promise<RecoveryCode> {
   const known = await readRecoveryCode(app);
   if (known) return known;
+  // If the secure store lost an earlier code, sync must not carry on under a new one, apart from the other phones.
+  await saveSyncStatus(app, { enabled: false, syncedAt: null, backedUpAt: null });
   const code = newRecoveryCode(app.services.random);
   await writeRecoveryCode(app, code);
   return code;

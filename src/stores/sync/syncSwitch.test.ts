@@ -1,13 +1,13 @@
 import { givenFile } from '../../../test/support/testApp';
 import { noNetwork } from '../../../test/sync-server/directServer';
-import { givenVersion, join, rowsOn, statusOf, sync, twoPhones, valuesOf } from '../../../test/sync/phones';
+import { givenImport, join, rowsOn, statusOf, sync, twoPhones, valuesOf } from '../../../test/sync/phones';
 import { files } from '../../db/files';
 import { turnSyncOff, turnSyncOffAndErase } from './syncSwitch';
 
 /** Starts a run of four uploads, and calls `turnOff` while the first is on its way. */
 async function turnOffDuringLongRun({ first, file }, turnOff) {
   let turningOff;
-  await givenVersion(first, file.id, new Uint8Array(1_000_000));
+  await givenImport(first, file.id, new Uint8Array(1_000_000));
   first.services.syncServer.requests = [];
   first.services.syncServer.network = (deliver, method) => {
     if (method === 'PUT') turningOff ??= turnOff(first);
