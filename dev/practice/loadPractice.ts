@@ -10,6 +10,7 @@ import { derivedId } from '../../src/domain/row';
 import type { AppCore } from '../../src/stores/appCore';
 import { Refusal } from '../../src/stores/describeFailure';
 import { writeParty } from '../../src/stores/partyActions';
+import { OWN_CLAUSES, writeAgreement } from './archivedAgreements';
 import { INVENTED_FILES, type InventedFile } from './inventedFiles';
 
 export const INVENTED_PROFILE: Profile = {
@@ -39,6 +40,8 @@ export function loadPractice({ db, services }: Pick<AppCore, 'db' | 'services'>)
       const file = await writeFile(transaction, invented, services.random.uuid(), today);
       if (await findTwin(transaction, file)) throw new Refusal('Örnek büro zaten yüklü.');
       await writeParties(transaction, invented, file.id);
+      const ownClauses = OWN_CLAUSES[invented.serial];
+      if (ownClauses) await writeAgreement(transaction, file.id, ownClauses);
       for (const { inDays, time, remote } of invented.sessions) {
         await transaction.save(sessions, {
           ...BLANK_SESSION,

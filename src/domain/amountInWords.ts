@@ -19,7 +19,7 @@ const SCALES = [
   { size: 100, word: 'yüz', saysOne: false },
 ];
 
-function wordsOf(whole: number): string[] {
+export function wordsOf(whole: number): string[] {
   const scale = SCALES.find(({ size }) => whole >= size);
   if (!scale) return [TENS[Math.floor(whole / 10)] ?? '', ONES[whole % 10] ?? ''].filter(Boolean);
 

@@ -6,6 +6,7 @@ import { followLock } from './lock/followLock';
 import { followClock } from './nowStore';
 import { createPreferencesStore } from './preferencesStore';
 import { followReminders } from './reminders/followReminders';
+import { followArchive } from './suggestions/learningStore';
 import { keepInSync } from './sync/syncRuns';
 import { createSyncStore, loadSyncStatus } from './sync/syncStore';
 import { reportFailure } from './toastStore';
@@ -27,6 +28,12 @@ export async function openApp(services: Services): Promise<AppCore> {
 /** Starts what runs for as long as the app does. Returns the way to stop it. */
 export function startBackgroundWork(app: AppCore): () => void {
   app.services.fileExchange.discardCopies().catch((error: unknown) => reportFailure(app, error));
-  const stops = [followClock(app), followLock(app), followReminders(app), keepInSync(app)];
+  const stops = [
+    followClock(app),
+    followLock(app),
+    followReminders(app),
+    followArchive(app),
+    keepInSync(app),
+  ];
   return () => stops.forEach((stop) => stop());
 }

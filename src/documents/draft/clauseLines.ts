@@ -1,5 +1,6 @@
 import { placeholderOf } from '../../content/templates/catalogue';
 import { amountInFiguresAndWords } from '../../domain/amountInWords';
+import { fitSuffix } from '../../domain/fitSuffix';
 import { capitalise, joinWithAnd } from '../../domain/turkishText';
 import type { Value } from '../../domain/value';
 import type { Slot } from '../notation/tokens';
@@ -78,14 +79,13 @@ function appendText(segments: Segment[], text: string): void {
   else if (last ? text : text.trim()) segments.push({ type: 'text', text: last ? text : text.trimStart() });
 }
 
-/** A sentence that ends in "Ltd. Şti." gets no second full stop. */
-function withoutDoubledStops(segments: readonly Segment[]): Segment[] {
+/** A suffix follows its value's sounds, and a sentence that ends in "Ltd. Şti." gets no second full stop. */
+function fittedToValues(segments: readonly Segment[]): Segment[] {
   return segments.map((segment, index) => {
     const before = segments[index - 1];
-    const followsStop = before?.type === 'value' && before.text.endsWith('.');
-    return segment.type === 'text' && followsStop
-      ? { ...segment, text: segment.text.replace(/^\./, '') }
-      : segment;
+    if (segment.type !== 'text' || before?.type !== 'value') return segment;
+    const text = fitSuffix(before.text, segment.text);
+    return { ...segment, text: before.text.endsWith('.') ? text.replace(/^\./, '') : text };
   });
 }
 
@@ -94,7 +94,7 @@ export function clauseLines(pieces: readonly PlacedPiece[], wording: Wording): L
   let segments: Segment[] = [];
 
   function endParagraph() {
-    if (segments.length > 0) lines.push({ type: 'paragraph', segments: withoutDoubledStops(segments) });
+    if (segments.length > 0) lines.push({ type: 'paragraph', segments: fittedToValues(segments) });
     segments = [];
   }
 

@@ -12,6 +12,7 @@ import { profile } from './profile';
 import { records } from './records';
 import { sessions } from './sessions';
 import { settings } from './settings';
+import { suggestions } from './suggestions';
 import { sync } from './sync';
 
 export const tr = {
@@ -29,5 +30,6 @@ export const tr = {
   records,
   sessions,
   settings,
+  suggestions,
   sync,
 };

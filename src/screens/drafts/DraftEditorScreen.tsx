@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { LoadedScreen } from '../../components/LoadedScreen';
@@ -10,28 +9,27 @@ import { usePress } from '../../components/usePress';
 import { DOCUMENT_NAMES } from '../../content/names';
 import type { BundledClause } from '../../content/templates/catalogue';
 import type { ScreenProps } from '../../navigation/routes';
-import { useApp } from '../../stores/appCore';
-import { createDraftStore, type DraftState } from '../../stores/drafts/draftStore';
+import type { DraftState } from '../../stores/drafts/draftStore';
 import { additionEdit } from '../../stores/drafts/edits';
 import type { ShownDraft } from '../../stores/drafts/shownDraft';
+import { useDraft } from '../../stores/drafts/useDraft';
+import { ToLettersButton } from '../records/ToLettersButton';
+import { SuggestionsButton } from '../suggestions/SuggestionsButton';
+import { BlanksBar } from './BlanksBar';
 import { AddClauseButton } from './clauses/AddClauseButton';
 import { AddClauseSheet } from './clauses/AddClauseSheet';
 import { ClauseList, type ClauseListHandle } from './clauses/ClauseList';
 import { ClauseMenu } from './clauses/ClauseMenu';
 import { ClauseSheet } from './clauses/ClauseSheet';
-import { BlanksBar, DraftNotices } from './DraftNotices';
+import { DraftNotices } from './DraftNotices';
 import { GenerateButton } from './generate/GenerateButton';
 import { useClauseSheets } from './useClauseSheets';
 import { useFilling } from './values/useFilling';
 import { ValueSheet } from './values/ValueSheet';
 
 export function DraftEditorScreen({ route }: ScreenProps<'DraftEditor'>) {
-  const { documentId } = route.params;
   const { t } = useTranslation();
-  const app = useApp();
-  const store = useMemo(() => createDraftStore(app, documentId), [app, documentId]);
-  const { draft, follow, ...state } = useStore(store);
-  useEffect(follow, [follow]);
+  const { draft, ...state } = useDraft(route.params.documentId);
 
   return (
     <LoadedScreen title={t('drafts.title')} from={draft}>
@@ -62,10 +60,15 @@ function DraftEditor({ draft, actions, history, lastSaveFailed, addedClauseId }:
 
   const footer = (
     <View style={layout.row}>
+      {document.docType === 'agreement' && <SuggestionsButton draft={draft} actions={actions} />}
       <AddClauseButton
         onPress={kind.offeredClauses || kind.searchLibrary ? sheets.openAdding : sheets.writeOwn}
       />
-      <GenerateButton draft={draft} actions={actions} filling={filling} revealClause={revealClause} />
+      {document.docType === 'invitationLetter' ? (
+        <ToLettersButton fileId={document.fileId} />
+      ) : (
+        <GenerateButton draft={draft} actions={actions} filling={filling} revealClause={revealClause} />
+      )}
     </View>
   );
 
@@ -84,7 +87,7 @@ function DraftEditor({ draft, actions, history, lastSaveFailed, addedClauseId }:
       footer={footer}
       scrolls={false}
     >
-      <BlanksBar draft={draft} filling={filling} />
+      <BlanksBar count={draft.rendered.unfilled.length} onFill={filling.walk} />
       <ClauseList
         ref={list}
         clauses={draft.views}

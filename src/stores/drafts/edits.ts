@@ -36,7 +36,7 @@ export function signingEdit({ source }: Draft, signers: readonly Signer[], metho
   };
 }
 
-function valueSteps(values: Record<string, Value | null>): Step[] {
+export function valueSteps(values: Record<string, Value | null>): Step[] {
   return Object.entries(values).map(([key, value]) => ({ type: 'writeValue', key, value }));
 }
 

@@ -43,12 +43,12 @@ export async function readDraftRows(
   };
 }
 
-async function readDraft(reader: Reader, documentId: string, today: Day): Promise<StoredDraft | null> {
+export async function readDraft(reader: Reader, documentId: string, today: Day): Promise<StoredDraft | null> {
   const document = await findRow(reader, documents, documentId);
-  const kind = document && DRAFT_KINDS[document.docType];
   const dossier = document && (await readDossier(reader, document.fileId));
-  if (!kind || !dossier) return null;
+  if (!dossier) return null;
 
+  const kind = DRAFT_KINDS[document.docType];
   const known: Values = {};
   for (const { read } of kind.known) Object.assign(known, await read(reader, document.fileId, today));
   return { document, kind, source: { dossier, today, known, ...(await readDraftRows(reader, documentId)) } };

@@ -6,13 +6,15 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Bound } from '../../../components/form/Bound';
 import * as rules from '../../../components/form/rules';
-import { TextField } from '../../../components/form/TextField';
+import { TextField, type TextRange } from '../../../components/form/TextField';
 import { useEditorForm } from '../../../components/form/useEditorForm';
 import { layout } from '../../../components/layout';
 import { Sheet } from '../../../components/Sheet';
 import type { ClauseRow } from '../../../documents/draft/shownClauses';
 import { fromEditableText, toEditableText } from '../../../documents/notation/editableText';
 import { i18n } from '../../../i18n';
+import { useApp } from '../../../stores/appCore';
+import { finishDictation } from '../../../stores/dictation/dictationStore';
 import type { DraftActions } from '../../../stores/drafts/draftStore';
 import { clauseEdit } from '../../../stores/drafts/edits';
 import type { Draft } from '../../../stores/drafts/loadDraft';
@@ -53,10 +55,11 @@ export const ClauseSheet = memo(function ClauseSheet(props: ClauseSheetProps) {
 function ClauseForm({ unsaved, ...props }: ClauseSheetProps & { unsaved: Partial<TypedClause> }) {
   const { draft, clause, actions, onClose } = props;
   const { t } = useTranslation();
+  const app = useApp();
   const visit = useId();
   const initial = { title: clause.title, text: toEditableText(clause.text) };
   const saved = useRef(initial);
-  const cursor = useRef<number>(undefined);
+  const cursor = useRef<TextRange>(null);
   const [choosingBlank, setChoosingBlank] = useState(false);
 
   /** Writes only what was changed here, so that a new title does not undo another phone's new text. */
@@ -80,22 +83,22 @@ function ClauseForm({ unsaved, ...props }: ClauseSheetProps & { unsaved: Partial
     onSaved: onClose,
   });
 
+  async function chooseBlank() {
+    await finishDictation(app);
+    setChoosingBlank(true);
+  }
+
   function insertBlank(blankFor: (text: string) => string) {
     const text = form.getValues('text');
-    const inserted = withWordAt(text, cursor.current ?? text.length, blankFor(text));
-    cursor.current = inserted.cursor;
+    const inserted = withWordAt(text, cursor.current?.end ?? text.length, blankFor(text));
+    cursor.current = { start: inserted.cursor, end: inserted.cursor };
     form.setValue('text', inserted.text, { shouldValidate: true });
     setChoosingBlank(false);
   }
 
   const footer = (
     <View style={layout.row}>
-      <Button
-        variant="tinted"
-        icon="add"
-        label={t('drafts.writing.insert')}
-        onPress={() => setChoosingBlank(true)}
-      />
+      <Button variant="tinted" icon="add" label={t('drafts.writing.insert')} onPress={chooseBlank} />
       <Button label={t('common.done')} onPress={form.submit} style={layout.fill} />
     </View>
   );
@@ -120,7 +123,8 @@ function ClauseForm({ unsaved, ...props }: ClauseSheetProps & { unsaved: Partial
               hint={t(
                 initial.text.includes('‹') ? 'drafts.writing.optionalNotation' : 'drafts.writing.notation',
               )}
-              onSelectionChange={({ nativeEvent }) => (cursor.current = nativeEvent.selection.end)}
+              dictation
+              cursor={cursor}
             />
           )}
         </Bound>

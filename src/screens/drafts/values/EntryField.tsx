@@ -7,7 +7,9 @@ import { TextField, type TextFieldProps } from '../../../components/form/TextFie
 import { LinkButton } from '../../../components/LinkButton';
 import { optionsOf } from '../../../components/options';
 import { amountInWords, CURRENCY_NAMES } from '../../../domain/amountInWords';
+import { capitalise } from '../../../domain/turkishText';
 import { ofKind, type SimpleValue } from '../../../domain/value';
+import { i18n } from '../../../i18n';
 import { CurrencyButton } from './CurrencyButton';
 import { DateEntry } from './DateEntry';
 import { accountPicks } from './picks';
@@ -21,7 +23,11 @@ const NUMBER_INPUTS: Partial<Record<SimpleValue['kind'], Partial<TextFieldProps>
   count: { keyboardType: 'number-pad' },
   decimal: { keyboardType: 'decimal-pad' },
   percent: { keyboardType: 'decimal-pad', suffix: '%' },
-  share: { keyboardType: 'numbers-and-punctuation', autoCorrect: false },
+  share: {
+    keyboardType: 'numbers-and-punctuation',
+    autoCorrect: false,
+    placeholder: i18n.t('drafts.value.shareExample'),
+  },
 };
 
 /** The right control for one simple value. */
@@ -51,7 +57,7 @@ export function BareEntry({ placeholder, ...props }: EntryProps & { placeholder?
   return column.kind === 'money' ? (
     <MoneyField {...field} placeholder={placeholder} suffix={CURRENCY_NAMES[entry.currency].sign} />
   ) : (
-    <TextField {...field} {...NUMBER_INPUTS[column.kind]} placeholder={placeholder} large={alone} />
+    <TextField {...field} placeholder={placeholder} {...NUMBER_INPUTS[column.kind]} large={alone} />
   );
 }
 
@@ -61,7 +67,12 @@ function TextEntry(props: EntryProps) {
   const picks = (column.options ?? []).map((text) => ({ label: text, value: { text } }));
   return (
     <>
-      <TextField {...field} multiline={multiline} autoFocus={alone && picks.length === 0} />
+      <TextField
+        {...field}
+        dictation={multiline}
+        multiline={multiline}
+        autoFocus={alone && picks.length === 0}
+      />
       <QuickPicks {...props} picks={picks} />
     </>
   );
@@ -72,7 +83,7 @@ function ChoiceEntry({ column, entry, alone, onChange }: EntryProps) {
     <ChoiceField
       label={column.label}
       labelHidden={alone}
-      options={optionsOf(column.options ?? [], String)}
+      options={optionsOf(column.options ?? [], capitalise)}
       value={entry.text}
       onChange={(text) => onChange({ text })}
     />
@@ -140,21 +151,23 @@ function IbanEntry(props: EntryProps) {
         onSubmit={undefined}
       />
       <QuickPicks {...props} picks={picks} />
-      <FieldRow>
-        <TextField
-          {...name}
-          label={t('drafts.value.bank')}
-          value={entry.bank}
-          onChange={(bank) => onChange({ bank })}
-        />
-        <TextField
-          {...name}
-          label={t('drafts.value.holder')}
-          value={entry.holder}
-          onChange={(holder) => onChange({ holder })}
-          onSubmit={onSubmit}
-        />
-      </FieldRow>
+      {(alone || entry.text + entry.bank + entry.holder !== '') && (
+        <FieldRow>
+          <TextField
+            {...name}
+            label={t('drafts.value.bank')}
+            value={entry.bank}
+            onChange={(bank) => onChange({ bank })}
+          />
+          <TextField
+            {...name}
+            label={t('drafts.value.holder')}
+            value={entry.holder}
+            onChange={(holder) => onChange({ holder })}
+            onSubmit={onSubmit}
+          />
+        </FieldRow>
+      )}
     </>
   );
 }
