@@ -5,21 +5,19 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../../../components/layout';
 import { MAX_TEXT_SCALE, Text } from '../../../components/Text';
 import { BODY_TEXT_SIZE, PAGE, type DocumentBody } from '../../../documents/documentBody';
-import { space, typography } from '../../../theme/tokens';
+import { shadows, space, typography } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { PaperBlock } from './PaperBlock';
 import { paperItems } from './paperItems';
 import type { Room } from './room';
 
 const SURROUND = space.lg;
-const EDGE = 1;
 const MARGIN = space.lg;
-const CORNER = 6;
 
 function useRoom({ sideMargins }: DocumentBody): Room {
   const window = useWindowDimensions();
   const { left = PAGE.margin, right = PAGE.margin } = sideMargins ?? {};
-  const width = window.width - 2 * (SURROUND + EDGE + MARGIN);
+  const width = window.width - 2 * (SURROUND + MARGIN);
   const bodySize = typography.caption.fontSize * Math.min(window.fontScale, MAX_TEXT_SCALE);
   return { width, scale: { text: bodySize / BODY_TEXT_SIZE, across: width / (PAGE.width - left - right) } };
 }
@@ -30,44 +28,33 @@ export function Paper({ body }: { body: DocumentBody }) {
   const theme = useTheme();
   const room = useRoom(body);
   const items = useMemo(() => paperItems(body), [body]);
-  const sheet = [styles.sheet, { backgroundColor: theme.paper, borderColor: theme.hairline }];
 
   return (
-    <FlashList
-      data={items}
-      getItemType={({ type }) => type}
-      renderItem={({ item }) => (
-        <View style={sheet}>
-          <PaperBlock item={item} {...room} />
-        </View>
-      )}
-      ListHeaderComponent={<View style={[sheet, styles.top]} />}
-      ListEmptyComponent={
-        <View style={sheet}>
+    <View style={[styles.sheet, { backgroundColor: theme.paper }]}>
+      <FlashList
+        data={items}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => <PaperBlock item={item} {...room} />}
+        contentContainerStyle={styles.margins}
+        indicatorStyle="black"
+        ListEmptyComponent={
           <Text style={[layout.centredText, styles.blank, { color: theme.onPaperSecondary }]}>
             {t('documents.paper.blank')}
           </Text>
-        </View>
-      }
-      ListFooterComponent={<View style={[sheet, styles.bottom]} />}
-    />
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: {
+    flex: 1,
     marginHorizontal: SURROUND,
-    paddingHorizontal: MARGIN,
-    borderLeftWidth: EDGE,
-    borderRightWidth: EDGE,
+    marginBottom: space.md,
+    borderRadius: 6,
+    boxShadow: shadows.card,
   },
-  top: { height: space.xl, borderTopWidth: EDGE, borderTopLeftRadius: CORNER, borderTopRightRadius: CORNER },
-  bottom: {
-    height: space.xl,
-    marginBottom: SURROUND,
-    borderBottomWidth: EDGE,
-    borderBottomLeftRadius: CORNER,
-    borderBottomRightRadius: CORNER,
-  },
+  margins: { paddingHorizontal: MARGIN, paddingVertical: space.xl },
   blank: { paddingVertical: space.page },
 });

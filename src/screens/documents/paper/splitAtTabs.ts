@@ -32,7 +32,7 @@ function positionAfter(gap: Run, from: number, tabStops: readonly number[]): num
 export function splitAtTabs({ runs, tabStops = [], firstLineIndent = 0 }: Paragraph): Stretch[] {
   const stretches: Stretch[] = [];
   let open: Stretch | undefined;
-  let position = firstLineIndent;
+  let position = Math.max(firstLineIndent, 0);
 
   const pieces = runs.flatMap((run) => run.text.split(GAP).map((text) => ({ ...run, text })));
   for (const piece of pieces) {
