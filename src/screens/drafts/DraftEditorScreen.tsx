@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { usePress } from '../../components/usePress';
@@ -13,6 +12,7 @@ import type { DraftState } from '../../stores/drafts/draftStore';
 import { additionEdit } from '../../stores/drafts/edits';
 import type { ShownDraft } from '../../stores/drafts/shownDraft';
 import { useDraft } from '../../stores/drafts/useDraft';
+import { space } from '../../theme/tokens';
 import { ToLettersButton } from '../records/ToLettersButton';
 import { SuggestionsButton } from '../suggestions/SuggestionsButton';
 import { BlanksBar } from './BlanksBar';
@@ -58,8 +58,9 @@ function DraftEditor({ draft, actions, history, lastSaveFailed, addedClauseId }:
 
   const addBundled = (clause: BundledClause) => actions.edit((current) => additionEdit(current, clause));
 
+  const status = t(lastSaveFailed ? 'drafts.status.failed' : 'drafts.status.saved');
   const footer = (
-    <View style={layout.row}>
+    <View style={styles.footer}>
       {document.docType === 'agreement' && <SuggestionsButton draft={draft} actions={actions} />}
       <AddClauseButton
         onPress={kind.offeredClauses || kind.searchLibrary ? sheets.openAdding : sheets.writeOwn}
@@ -75,7 +76,7 @@ function DraftEditor({ draft, actions, history, lastSaveFailed, addedClauseId }:
   return (
     <Screen
       title={DOCUMENT_NAMES[document.docType]}
-      subtitle={`${document.addressee?.name ?? source.dossier.file.fileNo} · ${t(lastSaveFailed ? 'drafts.status.failed' : 'drafts.status.saved')}`}
+      subtitle={`${source.dossier.file.fileNo} · ${status}`}
       actions={
         <IconButton
           icon="arrow-undo-outline"
@@ -119,3 +120,7 @@ function DraftEditor({ draft, actions, history, lastSaveFailed, addedClauseId }:
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -5,8 +5,11 @@ import { renderAgreement, valuesToStore, type Agreement } from '../../documents/
 import { searchLibrary } from '../../documents/agreement/searchLibrary';
 import { seedAgreement } from '../../documents/agreement/seedAgreement';
 import { checkAgreement } from '../../documents/checks/checkAgreement';
+import { withoutOverruledFee } from '../../documents/fees/feeClauseValues';
 import { ofKind } from '../../domain/value';
 import { i18n } from '../../i18n';
+import { feeInAgreement } from '../fees/knownFees';
+import { answersOutside, scopeInFinalRecord } from '../records/sharedAnswers';
 import type { DraftKind } from './draftKind';
 
 function signingEffect({ enforceability, valueOf }: Agreement): string {
@@ -18,9 +21,9 @@ export const agreementKind: DraftKind<Agreement> = {
   numbered: true,
   needsBothSides: true,
   confirmedKeys: ['agreementDate', 'agreementPlace'],
-  known: [],
+  known: [answersOutside('agreement'), scopeInFinalRecord, feeInAgreement],
   seed: seedAgreement,
-  render: renderAgreement,
+  render: (source) => renderAgreement(withoutOverruledFee(source)),
   body: agreementBody,
   positionForNewClause,
   findings: checkAgreement,

@@ -14,7 +14,7 @@ import type { Loadable } from '../useLiveQuery';
 import { applySteps, type Step } from './applySteps';
 import { DRAFT_KINDS } from './draftKinds';
 import { clauseEdit, movedRows, removalEdit, type Edit } from './edits';
-import { loadDraft, readDraftRows, renderedFrom, type Draft } from './loadDraft';
+import { loadDraft, renderedFrom, type Draft } from './loadDraft';
 import { shownDraft, type ShownDraft } from './shownDraft';
 
 /** Each ends once the draft shows what it did. */
@@ -43,8 +43,10 @@ export interface DraftState {
   follow(): () => void;
 }
 
-const SOURCE_TABLES = [
+const DRAFT_TABLES = [
   documents,
+  draftClauses,
+  draftValues,
   ...DOSSIER_TABLES,
   ...Object.values(DRAFT_KINDS).flatMap(({ known }) => known.flatMap(({ tables }) => tables)),
 ];
@@ -52,9 +54,9 @@ const SOURCE_TABLES = [
 /** One open draft. Unlike the app's other stores, it lives only as long as its screen. */
 export function createDraftStore(app: AppCore, documentId: string) {
   const { db } = app;
-  const readInTurn = createQueue();
   const editInTurn = createQueue();
   let latestRead = Promise.resolve();
+  let readIsWaiting = false;
 
   return createStore<DraftState>((set, get) => {
     function shown(): ShownDraft | null {
@@ -72,21 +74,21 @@ export function createDraftStore(app: AppCore, documentId: string) {
       set({ draft: { status: 'ready', data: draft && shownDraft(draft, shown()) } });
     }
 
-    function showOnceRead(read: () => Promise<Draft | null>): Promise<void> {
-      latestRead = readInTurn(async () => show(await read())).catch((error: unknown) =>
-        set({ draft: { status: 'failed', error, retry: reload } }),
-      );
-      return latestRead;
+    async function read() {
+      readIsWaiting = false;
+      try {
+        show(await loadDraft(app, documentId));
+      } catch (error) {
+        set({ draft: { status: 'failed', error, retry: reload } });
+      }
     }
 
-    const reload = () => showOnceRead(() => loadDraft(app, documentId));
-
-    const reloadRows = () =>
-      showOnceRead(async () => {
-        const draft = shown();
-        if (!draft) return loadDraft(app, documentId);
-        return renderedFrom(draft, { ...draft.source, ...(await readDraftRows(db, documentId)) });
-      });
+    /** A read that has not begun yet serves every change until it does, so a burst of sync costs one. */
+    function reload(): Promise<void> {
+      if (!readIsWaiting) latestRead = latestRead.then(read);
+      readIsWaiting = true;
+      return latestRead;
+    }
 
     async function write(steps: readonly Step[]): Promise<Step[]> {
       const { document } = current();
@@ -100,7 +102,7 @@ export function createDraftStore(app: AppCore, documentId: string) {
         return stepsBack;
       } catch (error) {
         set({ lastSaveFailed: true });
-        await reloadRows();
+        await reload();
         throw error;
       }
     }
@@ -152,11 +154,7 @@ export function createDraftStore(app: AppCore, documentId: string) {
       },
       follow() {
         void reload();
-        const stops = [
-          watchTables(db, SOURCE_TABLES, reload),
-          watchTables(db, [draftClauses, draftValues], reloadRows),
-        ];
-        return () => stops.forEach((stop) => stop());
+        return watchTables(db, DRAFT_TABLES, reload);
       },
     };
   });

@@ -33,16 +33,6 @@ export function renderedFrom({ document, kind }: StoredDraft, source: DraftSourc
   return { document, kind, source, rendered: kind.render(source, document) };
 }
 
-export async function readDraftRows(
-  reader: Reader,
-  documentId: string,
-): Promise<Pick<DraftSource, 'clauses' | 'values'>> {
-  return {
-    clauses: await rowsOfDocument(reader, draftClauses, documentId),
-    values: await readValues(reader, documentId),
-  };
-}
-
 export async function readDraft(reader: Reader, documentId: string, today: Day): Promise<StoredDraft | null> {
   const document = await findRow(reader, documents, documentId);
   const dossier = document && (await readDossier(reader, document.fileId));
@@ -51,7 +41,9 @@ export async function readDraft(reader: Reader, documentId: string, today: Day):
   const kind = DRAFT_KINDS[document.docType];
   const known: Values = {};
   for (const { read } of kind.known) Object.assign(known, await read(reader, document.fileId, today));
-  return { document, kind, source: { dossier, today, known, ...(await readDraftRows(reader, documentId)) } };
+  const clauses = await rowsOfDocument(reader, draftClauses, documentId);
+  const values = await readValues(reader, documentId);
+  return { document, kind, source: { dossier, today, known, clauses, values } };
 }
 
 async function applySeeding(

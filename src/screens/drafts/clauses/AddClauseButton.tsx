@@ -21,5 +21,5 @@ export function AddClauseButton({ onPress }: { onPress(): unknown }) {
 }
 
 const styles = StyleSheet.create({
-  button: { width: 56, alignSelf: 'stretch', borderRadius: radii.control },
+  button: { width: 52, minHeight: 52, borderRadius: radii.control },
 });

@@ -17,6 +17,8 @@ import { space } from '../../../theme/tokens';
 import { ClauseCard, HOLD_TO_DRAG_MS, type CardActions } from './ClauseCard';
 
 const TIME_TO_DRAW_MS = 100;
+/** The list would fade a dragged card, and two texts would show through each other. */
+const OPAQUE = { opacity: 1 };
 
 export interface ClauseListHandle {
   reveal(clauseId: string): void;
@@ -66,6 +68,7 @@ export function ClauseList({ ref, clauses, actions, header, onMove }: ClauseList
         />
       }
       panGesture={panGesture}
+      cellAnimations={OPAQUE}
       onReorder={({ from, to }) => onMove(from, to)}
       onScrollToIndexFailed={approach}
     />

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { layout } from '../../../components/layout';
+import { usePress } from '../../../components/usePress';
 import { hasBothSides, type PartyRole } from '../../../domain/party';
 import { isProfileComplete } from '../../../domain/profile';
 import { useStackNavigation } from '../../../navigation/routes';
@@ -59,9 +60,12 @@ export function GenerateButton(props: ReviewProps) {
     else navigation.navigate('DocumentPreview', { documentId });
   }
 
+  // Not left to the button, whose spinner would not fit beside the footer's other two on a small phone.
+  const { press } = usePress(start);
+
   return (
     <>
-      <Button label={t('drafts.generate.start')} onPress={start} style={layout.fill} />
+      <Button label={t('drafts.generate.start')} onPress={press} style={styles.button} />
       {sheet === 'missingSides' && (
         <MissingSidesSheet parties={draft.source.dossier.parties} onAdd={addParty} onClose={close} />
       )}
@@ -69,3 +73,7 @@ export function GenerateButton(props: ReviewProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -6,7 +6,7 @@ import { placeholderOf } from '../../../content/templates/catalogue';
 import { clausesUsing } from '../../../documents/draft/renderDraft';
 import type { Question } from './useFilling';
 
-/** An input, over its placeholder's hint and the number of clauses that it fills. */
+/** An input, with its placeholder's hint and the number of clauses that it fills. */
 export function InputCard({
   question: { key, draft },
   children,
@@ -16,16 +16,23 @@ export function InputCard({
 }) {
   const { t } = useTranslation();
   const count = clausesUsing(key, draft.rendered).length;
-  const notes = [placeholderOf(key).hint, count > 1 && t('drafts.value.usedIn', { count })].filter(Boolean);
+  const { hint } = placeholderOf(key);
   return (
     <Card>
-      {children}
-      {notes.length > 0 && <Hairline />}
-      {notes.map((note, index) => (
-        <Text key={index} variant="caption" ink="secondary">
-          {note}
+      {hint && (
+        <Text variant="caption" ink="secondary">
+          {hint}
         </Text>
-      ))}
+      )}
+      {children}
+      {count > 1 && (
+        <>
+          <Hairline />
+          <Text variant="caption" ink="secondary">
+            {t('drafts.value.usedIn', { count })}
+          </Text>
+        </>
+      )}
     </Card>
   );
 }

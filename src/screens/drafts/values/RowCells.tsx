@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '../../../components/form/Field';
+import { StyleSheet, View } from 'react-native';
 import type { Column } from '../../../content/templates/template';
+import { space } from '../../../theme/tokens';
 import { EMPTY_ENTRY } from './entry';
 import { EntryField } from './EntryField';
 import type { TypedRow } from './itemsFormat';
@@ -44,5 +45,19 @@ export function RowCells(props: RowProps) {
     const label = column.optional ? t('drafts.value.optional', { label: column.label }) : column.label;
     return <EntryField key={column.key} {...cellProps(props, { ...column, label })} />;
   });
-  return props.sideBySide ? <FieldRow>{cells}</FieldRow> : cells;
+  if (!props.sideBySide) return cells;
+  return (
+    <View style={styles.grid}>
+      {cells.map((cell) => (
+        <View key={cell.key} style={styles.cell}>
+          {cell}
+        </View>
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -14,6 +14,7 @@ import { isSameData } from '../../../domain/isSameData';
 import type { Value } from '../../../domain/value';
 import { useApp } from '../../../stores/appCore';
 import type { DraftActions } from '../../../stores/drafts/draftStore';
+import { titleOf } from '../../../stores/drafts/edits';
 import { renderedFrom } from '../../../stores/drafts/loadDraft';
 import { ItemsInput } from './ItemsInput';
 import { ParcelInput } from './ParcelInput';
@@ -77,6 +78,7 @@ export const ValueSheet = memo(function ValueSheet({ question, actions, filling 
     filling.stop();
   }
 
+  const [clause] = clausesUsing(key, draft.rendered);
   const position = (walk?.passed.length ?? 0) + 1;
   const goesOn = walk !== undefined && walk.ahead.length > 0;
   const footer = (
@@ -94,7 +96,7 @@ export const ValueSheet = memo(function ValueSheet({ question, actions, filling 
   return (
     <Sheet
       title={placeholderOf(key).label}
-      subtitle={clausesUsing(key, draft.rendered)[0]?.title}
+      subtitle={clause && (draft.kind.numbered ? `${clause.number}. ${titleOf(clause)}` : clause.title)}
       badge={
         walk && (
           <Pill

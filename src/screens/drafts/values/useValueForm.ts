@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { placeholderOf } from '../../../content/templates/catalogue';
 import { isSameData } from '../../../domain/isSameData';
+import { createQueue } from '../../../domain/queue';
 import type { Value } from '../../../domain/value';
 import { useApp } from '../../../stores/appCore';
 import type { DraftActions } from '../../../stores/drafts/draftStore';
@@ -59,10 +60,11 @@ export function useValueForm<Typed>({ question, actions, ref }: InputProps, form
   const [inDraft] = useState(() => format.typedFrom(draft.rendered.valueOf(key)));
   const [typed, setTyped] = useState(() => keptIfCurrent(question, format) ?? inDraft);
   const [submitted, setSubmitted] = useState(false);
+  const [inTurn] = useState(createQueue);
   const latest = useRef(typed);
   const saved = useRef(inDraft);
 
-  async function save() {
+  async function saveLatest() {
     const input = latest.current;
     if (input === saved.current) return;
     const { value, valid } = format.read(input);
@@ -74,6 +76,8 @@ export function useValueForm<Typed>({ question, actions, ref }: InputProps, form
     ]);
     saved.current = input;
   }
+  // A tap on a button also blurs the field, and the two must not both save.
+  const save = () => inTurn(saveLatest);
   const autosave = useAutosave(save);
 
   const change = useCallback(
