@@ -6,14 +6,11 @@ import type { Transaction } from './transaction';
 
 // Kept beside the rows and written with them, so that a run which is cut off can neither skip nor lose a record.
 
-/** How far the phone has read the server's store. */
-export interface ServerPosition {
+export interface SyncState {
+  enabled: boolean;
+  /** How far the phone has read the server's store. */
   cursor: Instant;
   checkpoint: Checkpoint;
-}
-
-export interface SyncState extends ServerPosition {
-  enabled: boolean;
   syncedAt: Instant | null;
   backedUpAt: Instant | null;
 }

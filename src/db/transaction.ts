@@ -106,15 +106,12 @@ export function createTransaction(
       await deleteRows(table, [id]);
     },
     async seed(table, seeds) {
-      const [purgedFileId] = await purgedAmong(
-        connection,
-        seeds.map(({ fileId }) => fileId),
-      );
+      const ids = seeds.map(({ id }) => id);
+      const fileIds = seeds.map(({ fileId }) => fileId);
+      const [purgedFileId] = await purgedAmong(connection, fileIds);
       if (purgedFileId) throw new RowGoneError(`The file ${purgedFileId} is purged`);
-      const stampOf = await earliestStamps(
-        table,
-        seeds.map(({ id }) => id),
-      );
+
+      const stampOf = await earliestStamps(table, ids);
       const rows = seeds.map((fields) => ({ ...fields, updatedAt: stampOf(fields.id) }));
       await recordChanges(connection, table, 'saved', rows);
       await writeRows(

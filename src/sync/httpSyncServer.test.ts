@@ -50,9 +50,12 @@ test.each([
   await expect(call(server)).rejects.toThrow(ServerUnreachableError);
 });
 
-test('a call waits 20 seconds and no longer', async () => {
-  const server = await clientOf(listen((_request, response) => response.write('{"records": [')));
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+test('a call waits 20 seconds and no longer, even for a body that never settles', async () => {
+  const server = await clientOf(startMemoryServer());
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValueOnce({ ok: true, json: () => new Promise(() => undefined) });
+  jest.useFakeTimers();
   const failed = jest.fn();
   const call = server.pull(TOKEN, null, FIRST_CURSOR).catch(failed);
 

@@ -17,28 +17,40 @@ interface Call {
   body?: string;
 }
 
+/** Aborting is not enough: on Android, Expo's fetch never settles the reading of a body that breaks off. */
+function withTimeout<T>(work: (signal: AbortSignal) => Promise<T>): Promise<T> {
+  const controller = new AbortController();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      controller.abort();
+      reject(new Error('The call timed out'));
+    }, TIMEOUT_MS);
+    work(controller.signal)
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
+
 async function call<T>(
   url: string,
   { method, token, checkpoint, body }: Call,
   read: (response: Response) => Promise<T>,
 ): Promise<T> {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
   const headers = {
     Authorization: `Bearer ${token}`,
     ...(body && { 'Content-Type': 'application/json' }),
     ...(checkpoint && { [CHECKPOINT_HEADER]: checkpoint }),
   };
   try {
-    const response = await fetch(url, { method, headers, body, signal: timeout.signal });
-    if (!response.ok) throw new ServerRefusal(response.status, await response.text());
-    return await read(response);
+    return await withTimeout(async (signal) => {
+      const response = await fetch(url, { method, headers, body, signal });
+      if (!response.ok) throw new ServerRefusal(response.status, await response.text());
+      return read(response);
+    });
   } catch (cause) {
     throw cause instanceof ServerRefusal
       ? cause
       : new ServerUnreachableError('No answer from the server', { cause });
-  } finally {
-    clearTimeout(timer);
   }
 }
 

@@ -36,16 +36,10 @@ async function mergeIntoTable(
   arrivals: OpenedRecord[],
   source: Source,
 ): Promise<Revision[]> {
-  const ownEntries = await readEntries(
-    transaction,
-    table,
-    arrivals.map(({ revision }) => revision.id),
-  );
-  const ownById = new Map(ownEntries.map((entry) => [entry.id, entry]));
-  const purgedFileIds = await purgedAmong(
-    transaction,
-    arrivals.flatMap(({ revision }) => revision.row?.fileId ?? []),
-  );
+  const ids = arrivals.map(({ revision }) => revision.id);
+  const fileIds = arrivals.flatMap(({ revision }) => revision.row?.fileId ?? []);
+  const ownById = new Map((await readEntries(transaction, table, ids)).map((entry) => [entry.id, entry]));
+  const purgedFileIds = await purgedAmong(transaction, fileIds);
 
   const changed: Revision[] = [];
   const entries: LedgerEntry[] = [];

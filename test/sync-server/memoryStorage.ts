@@ -12,9 +12,9 @@ interface Store {
   checkpoints: readonly string[];
 }
 
-export type Dump = ReadonlyMap<string, Store>;
+type Dump = ReadonlyMap<string, Store>;
 
-export interface MemoryStorage extends RecordStorage {
+interface MemoryStorage extends RecordStorage {
   dump(): Dump;
   restore(dump: Dump): void;
 }

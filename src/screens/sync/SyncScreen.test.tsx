@@ -125,14 +125,16 @@ test("turning off can erase the server's copy", async () => {
 
 test('a long run shows how far it has come', async () => {
   const { first, second } = await twoPhones({ pageBytes: 1 });
-  await givenEvictionFile(first, { fileNo: '2027/50' });
-  await sync(first);
+  for (let serial = 1; serial <= 30; serial += 1) {
+    await givenFile(first, { fileNo: `2026/${serial}` });
+    await sync(first);
+  }
   const line = Object.assign(second.services.syncServer, { requests: [] });
-  line.network = (deliver) => (line.requests.length <= 2 ? deliver() : new Promise(() => undefined));
+  line.network = (deliver) => (line.requests.length <= 25 ? deliver() : new Promise(() => undefined));
 
   await launch(second.services);
 
-  expect(screen.getByText('Eşitleniyor · 2 kayıt alındı')).toBeOnTheScreen();
+  expect(screen.getByText('Eşitleniyor · 25 kayıt alındı')).toBeOnTheScreen();
 });
 
 describe('when the server cannot be reached', () => {

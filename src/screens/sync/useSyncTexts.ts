@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useSyncStatus } from '../../stores/sync/syncStore';
 import { useWhen } from './useWhen';
 
+/** A shorter run is over before its count could be read. */
+const LONG_RUN_RECORDS = 20;
+
 const LOOKS = {
   off: { icon: 'cloud-outline', tone: 'neutral' },
   running: { icon: 'sync', tone: 'blue' },
@@ -21,9 +24,8 @@ export function useSyncTexts() {
     return progress || !syncedAt ? 'running' : 'level';
   }
 
-  /** A run of one request each way is over before its count could be read. */
   function longRunCount(): string | null {
-    if (!enabled || !progress?.done) return null;
+    if (!enabled || !progress || progress.done < LONG_RUN_RECORDS) return null;
     return progress.step === 'sending'
       ? t('sync.status.sending', { ...progress })
       : t('sync.status.receiving', { ...progress });

@@ -23,9 +23,8 @@ export async function serverAccess(app: AppCore): Promise<{ server: SyncServer; 
 
 function describeSyncFailure(error: unknown): string {
   if (error instanceof ServerUnreachableError) return i18n.t('sync.failure.unreachable');
-  if (error instanceof ServerRefusal)
-    return i18n.t(error.status === 413 ? 'sync.failure.full' : 'sync.failure.refused');
-  return describeFailure(error);
+  if (!(error instanceof ServerRefusal)) return describeFailure(error);
+  return i18n.t(error.status === 413 ? 'sync.failure.full' : 'sync.failure.refused');
 }
 
 function maySync(app: AppCore): boolean {

@@ -6,7 +6,7 @@ import type { Instant } from '../../domain/row';
 import type { SyncProgress } from '../../sync/syncOnce';
 import { useAppStore, type AppCore } from '../appCore';
 
-export interface SyncStatus {
+interface SyncStatus {
   enabled: boolean;
   syncedAt: Instant | null;
   backedUpAt: Instant | null;
