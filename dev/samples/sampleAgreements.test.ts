@@ -3,6 +3,13 @@ import { agreementBody } from '../../src/documents/agreement/agreementBody';
 import { plainText } from '../../src/documents/plainText';
 import { DISPUTE_TYPES } from '../../src/domain/caseFile';
 import { lowerTr } from '../../src/domain/turkishText';
+import {
+  findIn,
+  PRECONDITION_WORDS,
+  STRAY_MARKS,
+  UNPRINTABLE,
+  WORDS_OF_ONE_TYPE,
+} from '../../test/support/proofreading';
 import { sampleAgreements } from './sampleAgreements';
 
 // What every sub-topic prints, in both kinds and in every branch. A failure lists the samples and the words found.
@@ -15,13 +22,6 @@ const samples = DISPUTE_TYPES.flatMap((type) => sampleAgreements(type, { everyBr
     text: lowerTr(plainText(agreementBody(agreement))),
   }),
 );
-
-function findIn(some, pattern) {
-  const withContext = new RegExp(`.{0,25}(?:${pattern.source}).{0,25}`, pattern.flags);
-  return some
-    .filter(({ text }) => pattern.test(text))
-    .map(({ name, text }) => `${name}: ${withContext.exec(text)[0]}`);
-}
 
 test('a sample is named by its kind, type and sub-topic', () => {
   expect(samples[0].name).toBe('precondition-rent-agreement-eviction');
@@ -37,19 +37,17 @@ test('every clause of every sub-topic is printed in some sample', () => {
 });
 
 test('no notation, blank or programming word is printed', () => {
-  expect(findIn(samples, /\{\{|\}\}|\[\[|\]\]|……|undefined|\bnull\b|(^|\s)nan\b|\[object/)).toEqual([]);
+  expect(findIn(samples, UNPRINTABLE)).toEqual([]);
 });
 
 test('no space or mark is doubled or left dangling', () => {
-  expect(findIn(samples, / {2}| [,.;:]|[,.;:][,;]\s*$|,[,.]|\.\.|\(\)|[ ,]$/m)).toEqual([]);
+  expect(findIn(samples, STRAY_MARKS)).toEqual([]);
 });
 
 test('a voluntary agreement cites no precondition article and no payment by the Ministry', () => {
   const voluntary = samples.filter(({ file }) => file.kind === 'voluntary');
 
-  expect(
-    findIn(voluntary, /18\/[ab]|73\/a|\b5\/a|7036|dava şartı|adalet bakanlığı|arabuluculuk bürosu/),
-  ).toEqual([]);
+  expect(findIn(voluntary, PRECONDITION_WORDS)).toEqual([]);
 });
 
 test('a precondition agreement names its basis', () => {
@@ -60,15 +58,7 @@ test('a precondition agreement names its basis', () => {
   expect(unfounded.map(({ name }) => name)).toEqual([]);
 });
 
-test.each([
-  [/işçi(?!lik)|işveren|7036|4857/, ['labour']],
-  [/tüketici(?! fiyat)|6502/, ['consumer']],
-  [/kiracı|kiraya veren|kiralanan/, ['rent', 'agricultural']],
-  [/paydaş|elbirliği/, ['coownership', 'agricultural']],
-  [/boşanma|nafaka|nişanlı/, ['family']],
-  [/tarımsal|5488/, ['agricultural']],
-  [/ticari uyuşmazlık|ticari ilişki|\b5\/a/, ['commercial']],
-])('the words %s are printed only in %j', (words, types) => {
+test.each(WORDS_OF_ONE_TYPE)('the words %s are printed only in %j', (words, types) => {
   expect(
     findIn(
       samples.filter(({ file }) => !types.includes(file.type)),

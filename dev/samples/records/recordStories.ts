@@ -79,11 +79,11 @@ function firstMeetingStories(dossier: Dossier): Stories {
   const respondent = idOf(dossier, 'respondent');
   const nobody = Object.fromEntries(dossier.parties.map(({ id }) => [id, 'absent' as const]));
   return {
-    '': { answers: { afterInformation: 'müzakerelere geçildi' } },
+    '': { answers: { afterInformation: 'Müzakerelere geçildi' } },
     teleconference: {
       dossier: withFirstSession(dossier, { mode: 'remote' }),
       answers: {
-        afterInformation: 'müzakereler başka güne bırakıldı',
+        afterInformation: 'Müzakereler başka güne bırakıldı',
         nextMeetingDate: '2027-01-11',
         remoteMeans: 'görüntülü görüşme',
         identityCheck: 'kimlik belgesinin kameraya gösterilmesi',
@@ -95,7 +95,7 @@ function firstMeetingStories(dossier: Dossier): Stories {
         ...VENUE_OBJECTION,
         venueObjector: respondent,
         processStartDate: '2026-12-22',
-        afterInformation: 'müzakerelere geçilmedi',
+        afterInformation: 'Müzakerelere geçilmedi',
       },
     },
     oneSide: { dossier: withAbsent(dossier, { [respondent]: 'excused' }) },
@@ -181,7 +181,7 @@ function finalStories(dossier: Dossier): Stories {
       today: '2027-01-15',
       answers: {
         ...objection,
-        venueStage: 'mahkeme itirazı kabul etti',
+        venueStage: 'Mahkeme itirazı kabul etti',
         rulingCourt: 'İzmir 3. Sulh Hukuk Mahkemesi',
         rulingDate: '2027-01-13',
         rulingNo: 'E. 2027/12, K. 2027/9',
@@ -190,7 +190,7 @@ function finalStories(dossier: Dossier): Stories {
     },
     'lackOfAuthority-awaitingRuling': {
       outcome: 'lackOfAuthority',
-      answers: { ...objection, venueStage: 'mahkemeye gönderilecek' },
+      answers: { ...objection, venueStage: 'Mahkemeye gönderilecek' },
     },
   };
 

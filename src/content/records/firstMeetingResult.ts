@@ -2,9 +2,9 @@ import type { ClauseSet } from '../templates/template';
 import { chosen, empty, filled, IN_PRECONDITION, IN_VOLUNTARY, onlyWhen, turnoutIs } from './conditions';
 import { VENUE_OBJECTION } from './venue';
 
-const TALKS_BEGAN = 'müzakerelere geçildi';
-const TALKS_PUT_OFF = 'müzakereler başka güne bırakıldı';
-const NO_TALKS = 'müzakerelere geçilmedi';
+const TALKS_BEGAN = 'Müzakerelere geçildi';
+const TALKS_PUT_OFF = 'Müzakereler başka güne bırakıldı';
+const NO_TALKS = 'Müzakerelere geçilmedi';
 
 const AGREED_TO_GO_ON =
   'İlk toplantıya davet edilen ve katılan taraflar ile arabulucu, sürecin devam ettirilmesi konusunda ' +
@@ -70,6 +70,14 @@ export const firstMeetingResult: ClauseSet = {
         text: 'Toplantı, müzakerelere geçilmeden sona ermiştir.',
       },
     ]),
+    {
+      key: 'nobodyInformed',
+      title: 'Bilgilendirme',
+      when: [IN_PRECONDITION, turnoutIs('nobody')],
+      text:
+        '{{preconditionBasis}} uyarınca dava şartı olarak yürütülen arabuluculuğun ilk toplantısına katılan ' +
+        'olmadığından bilgilendirme yapılamamıştır.',
+    },
     {
       key: 'sidesDidNotMeet',
       title: 'Toplantının sonucu',

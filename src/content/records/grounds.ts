@@ -2,15 +2,15 @@ import type { FileKind } from '../../domain/caseFile';
 
 /** Why a mediation ended with no agreement, as the mediator chooses it. Drafts store these words. */
 export const GROUND_NAMES = {
-  talksFailed: 'görüşüldü, anlaşılamadı',
-  absence: 'ilk toplantıya gelmeyen oldu',
-  notReached: 'tarafa ulaşılamadı',
-  respondentWithdrew: 'karşı taraf süreçten çekildi',
-  endedTogether: 'taraflar süreci birlikte bitirdi',
-  periodOver: 'yasal süre doldu',
-  unfit: 'arabuluculuğa elverişli değil',
-  mistakenEntry: 'sehven kayıt',
-  duplicateEntry: 'mükerrer kayıt',
+  talksFailed: 'Görüşme sonuçsuz',
+  absence: 'Taraf gelmedi',
+  notReached: 'Tarafa ulaşılamadı',
+  respondentWithdrew: 'Karşı taraf çekildi',
+  endedTogether: 'Birlikte bitirdiler',
+  periodOver: 'Süre doldu',
+  unfit: 'Elverişli değil',
+  mistakenEntry: 'Sehven kayıt',
+  duplicateEntry: 'Mükerrer kayıt',
 } as const;
 
 export type Ground = keyof typeof GROUND_NAMES;

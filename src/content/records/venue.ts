@@ -1,8 +1,8 @@
 import type { ClauseSet } from '../templates/template';
 import { chosen, onlyWhen, outcomeIs } from './conditions';
 
-const AWAITING_RULING = 'mahkemeye gönderilecek';
-export const OBJECTION_UPHELD = 'mahkeme itirazı kabul etti';
+const AWAITING_RULING = 'Mahkemeye gönderilecek';
+export const OBJECTION_UPHELD = 'Mahkeme itirazı kabul etti';
 
 export const VENUE_OBJECTION =
   '{{venueObjector|Karşı taraf|Karşı taraflar}} {{venueObjector}}, {{venueObjectionDate}} tarihinde ' +

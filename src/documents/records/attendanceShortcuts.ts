@@ -11,8 +11,8 @@ export interface AttendanceShortcut {
 
 const idsOf = ({ representatives }: RepresentedParty) => representatives.map(({ id }) => id);
 
-/** A company has no presence beside those who act for it. */
-export function canComeInPerson({ party, representatives }: RepresentedParty): boolean {
+/** A company comes through those who act for it, or else through an officer still to be named. */
+function canComeInPerson({ party, representatives }: RepresentedParty): boolean {
   return party.entityType === 'person' || representatives.length === 0;
 }
 

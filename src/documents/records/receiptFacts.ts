@@ -1,22 +1,19 @@
 import { isAgreement } from '../../content/records/documentSets';
 import { TO_THE_BUREAU } from '../../content/records/receipt';
-import { resultName, type Result } from '../../content/records/recordWords';
+import { resultName } from '../../content/records/recordWords';
 import { referencesOn } from '../../content/references';
 import { lowerTr } from '../../domain/turkishText';
 import { choiceValue, dateValue, textValue, type Value } from '../../domain/value';
-import { neverReached } from './absenceValues';
+import { unreachedParties } from '../fees/unreachedParties';
 import { isSettled, meetingAt } from './meeting';
-import { countValue, partiesIn, without, type RecordFacts, type RecordSource } from './recordFacts';
+import { countValue, type RecordFacts, type RecordSource } from './recordFacts';
 import { mediatorAlone } from './recordSigners';
 import { resultOf } from './resultOf';
 
 /** The fee rises with each party reached (Tarife 5/5), so nobody counts as reached unless the mediator has said so. */
-function reachedCount({ dossier, given }: RecordSource, result: Result | undefined): Value | undefined {
-  const meetings = dossier.sessions.map((session) => meetingAt(session, dossier)).filter(isSettled);
-  if (meetings.length === 0) return undefined;
-
-  const named = result?.ground === 'notReached' ? partiesIn(given('unreachedParties'), dossier.parties) : [];
-  return countValue(without(dossier.parties, [...neverReached(meetings), ...named]).length);
+function reachedCount({ dossier, given }: RecordSource): Value | undefined {
+  const isKnown = dossier.sessions.some((session) => isSettled(meetingAt(session, dossier)));
+  return isKnown ? countValue(dossier.parties.length - unreachedParties(dossier, given).length) : undefined;
 }
 
 export function receiptFacts(source: RecordSource): RecordFacts {
@@ -34,7 +31,7 @@ export function receiptFacts(source: RecordSource): RecordFacts {
       finalRecordDate: ending && dateValue(ending.recordDay),
       finalResult: result && textValue(lowerTr(resultName(result))),
       partyCount: countValue(parties.length),
-      reachedCount: reachedCount(source, result),
+      reachedCount: reachedCount(source),
       ministryShare: choiceValue(consumersShareOnly ? 'consumersShare' : 'twoHours'),
       recordReferences: textValue(referencesOn('ministryFee', file, 'brief')),
     },

@@ -61,7 +61,8 @@ export const records = {
     },
     inPerson: 'Kendisi',
     unnamedOfficer: 'Yetkilisi',
-    absence: { absent: 'Mazeretsiz gelmedi', excused: 'Mazeret bildirdi', notReached: 'Ulaşılamadı' },
+    away: 'Gelmedi',
+    absence: { absent: 'Mazeretsiz', excused: 'Mazeretli', notReached: 'Ulaşılamadı' },
     remote: 'Telekonferansla',
     excuse: 'Bildirilen mazeret',
     addOfficer: 'Katılan yetkilinin adını ekleyin',
@@ -82,8 +83,9 @@ export const records = {
     incomplete: 'Önce yukarıdaki eksikleri tamamlayın.',
   },
   ending: {
-    sent: 'Bakanlığa gönderildi',
-    ministryDue: 'Son tutanağın örneği için son gün {{day}}',
+    sent: 'Tutanak Bakanlığa gönderildi',
+    ministryDue: 'Son gün {{day}}',
+    ministryOverdue: 'Son gün geçti: {{day}}',
     archive: 'Dosyayı arşivle',
   },
   reopen: {

@@ -4,7 +4,8 @@ import { documentVersions } from '../../db/documentVersions';
 import { draftValues, writeValue } from '../../db/draftValues';
 import type { Reader } from '../../db/sql';
 import { rowsOfFile } from '../../db/table';
-import type { Transaction } from '../../db/transaction';
+import type { DocumentBody } from '../../documents/documentBody';
+import type { DraftSource } from '../../documents/draft/renderDraft';
 import { plainText } from '../../documents/plainText';
 import { addresseesOf, type Addressee } from '../../documents/records/addressees';
 import { hasAttendance } from '../../documents/records/meeting';
@@ -25,7 +26,6 @@ import { useLiveQuery, type Loadable } from '../useLiveQuery';
 /** The value in which a letter keeps a hash of what it was written from. */
 const FINGERPRINT_KEY = 'fingerprint';
 
-const LETTERS_A_WRITE = 5;
 const TABLES = [documents, documentVersions];
 
 export interface Invitation {
@@ -35,12 +35,14 @@ export interface Invitation {
   outdated: boolean;
 }
 
+function letterBody(source: DraftSource, addressee?: Addressee): DocumentBody {
+  return recordBody(renderRecord(source, { type: 'invitationLetter', outcome: null, addressee }));
+}
+
 /** All that a letter says but for its own date, which would make every letter outdated the next morning. */
 function fingerprinter({ source }: Draft): (addressee: Addressee) => string {
   const values = { ...source.values, recordDate: dateValue(source.dossier.file.assignmentDate) };
-  const wording = derivedId(
-    plainText(recordBody(renderRecord({ ...source, values }, { type: 'invitationLetter', outcome: null }))),
-  );
+  const wording = derivedId(plainText(letterBody({ ...source, values })));
   return ({ name, address }) => JSON.stringify([wording, name, address]);
 }
 
@@ -71,8 +73,8 @@ export function useInvitations(draft: Draft): Loadable<Invitation[]> {
   return useLiveQuery(TABLES, query);
 }
 
-/** Saves a few letters at a time, so that the screen can show progress and a failure keeps those before it. */
-export async function generateInvitations(
+/** All of the letters are written, or none. */
+export function generateInvitations(
   { db, services }: AppCore,
   draft: Draft,
   addressees: readonly Addressee[],
@@ -81,24 +83,16 @@ export async function generateInvitations(
   const { fileId, docType } = draft.document;
   const fingerprintOf = fingerprinter(draft);
 
-  async function write(addressee: Addressee) {
-    const letter = renderRecord(draft.source, { type: 'invitationLetter', outcome: null, addressee });
-    return { addressee, bytes: await writeUdf(recordBody(letter)) };
-  }
-
-  async function save(transaction: Transaction, addressee: Addressee, bytes: Uint8Array) {
-    const wanted = { fileId, docType, addressee: { id: addressee.id, name: addressee.name } };
-    const document = await findOrCreateDocument(transaction, wanted, services.clock.now());
-    if (document.addressee?.name !== addressee.name) await transaction.update(documents, document.id, wanted);
-    await writeValue(transaction, document, FINGERPRINT_KEY, textValue(fingerprintOf(addressee)));
-    await addVersion(transaction, services, { document, source: 'generated', bytes });
-  }
-
-  for (let start = 0; start < addressees.length; start += LETTERS_A_WRITE) {
-    const letters = await Promise.all(addressees.slice(start, start + LETTERS_A_WRITE).map(write));
-    await db.write(async (transaction) => {
-      for (const { addressee, bytes } of letters) await save(transaction, addressee, bytes);
-    });
-    onProgress(start + letters.length);
-  }
+  return db.write(async (transaction) => {
+    for (const [index, addressee] of addressees.entries()) {
+      const { id, name } = addressee;
+      const bytes = await writeUdf(letterBody(draft.source, addressee));
+      const wanted = { fileId, docType, addressee: { id, name } };
+      const document = await findOrCreateDocument(transaction, wanted, services.clock.now());
+      if (document.addressee?.name !== name) await transaction.update(documents, document.id, wanted);
+      await writeValue(transaction, document, FINGERPRINT_KEY, textValue(fingerprintOf(addressee)));
+      await addVersion(transaction, services, { document, source: 'generated', bytes });
+      onProgress(index + 1);
+    }
+  });
 }

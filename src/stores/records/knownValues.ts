@@ -9,8 +9,8 @@ const VENUE_OBJECTION_KEYS = ['venueObjector', 'venueObjectionDate', 'venueDocum
 /** What a record takes from the rest of the app, so that it is not asked again. Later entries win. */
 export const KNOWN_VALUES: Partial<Record<RecordType, readonly KnownValues[]>> = {
   finalRecord: [
-    answersIn('firstSessionRecord', VENUE_OBJECTION_KEYS),
-    answersIn('agreement', REINSTATEMENT_KEYS),
+    answersIn(['firstSessionRecord'], VENUE_OBJECTION_KEYS),
+    answersIn(['agreement'], REINSTATEMENT_KEYS),
     scopeInAgreement,
   ],
   receiptCoverLetter: [resultAnswers, feeInCoverLetter],

@@ -1,4 +1,5 @@
 import type { RecordType } from '../../content/records/documentSets';
+import { SETS_BY_RECORD } from '../../content/records/recordSets';
 import { checkRecord } from '../../documents/records/checkRecord';
 import { CONFIRMED_KEYS } from '../../documents/records/questionsOf';
 import { isNumbered } from '../../documents/records/recordBlocks';
@@ -12,21 +13,22 @@ import { renderRecord, type RenderedRecord } from '../../documents/records/rende
 import type { DraftKind } from '../drafts/draftKind';
 import { endFile } from './endingActions';
 import { KNOWN_VALUES } from './knownValues';
-import { answersBeyond } from './sharedAnswers';
+import { answersOutside } from './sharedAnswers';
 
 export function recordKind(type: RecordType): DraftKind<RenderedRecord> {
+  const hasOffers = SETS_BY_RECORD[type].some(({ clauses }) => clauses.some(({ optional }) => optional));
   return {
     numbered: isNumbered(type),
     needsBothSides: true,
     confirmedKeys: CONFIRMED_KEYS[type],
-    known: [...answersBeyond(type), ...(KNOWN_VALUES[type] ?? [])],
+    known: [answersOutside(type), ...(KNOWN_VALUES[type] ?? [])],
     seed: (document, { clauses }) => seedRecord(type, document, clauses),
     render: (source, { outcome }) => renderRecord(source, { type, outcome }),
     body: recordBody,
     positionForNewClause: positionBeforeClosing,
     findings: checkRecord,
     signers: ({ signers }) => signers,
-    offeredClauses: offeredRecordClauses,
+    offeredClauses: hasOffers ? offeredRecordClauses : undefined,
     onGenerated: type === 'finalRecord' ? endFile : undefined,
   };
 }

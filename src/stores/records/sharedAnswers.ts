@@ -1,10 +1,10 @@
 import { GROUND_KEYS } from '../../content/records/grounds';
 import { PARTIAL_AGREEMENT } from '../../content/templates/skeleton/scope';
 import { documents } from '../../db/documents';
-import { readValues } from '../../db/draftValues';
+import { draftValues, readValues } from '../../db/draftValues';
 import { files } from '../../db/files';
 import type { Reader } from '../../db/sql';
-import { findRow } from '../../db/table';
+import { findRow, rowsOfFile } from '../../db/table';
 import { scopeValues } from '../../documents/agreement/scopeValues';
 import { valueLookup } from '../../documents/values/valueLookup';
 import { DOCUMENT_TYPES, type DocumentType } from '../../domain/caseDocument';
@@ -28,27 +28,31 @@ const SCOPE_KEYS = ['agreementExtent', 'settledClaims', 'openMatters'];
 async function readAnswers(
   reader: Reader,
   fileId: string,
-  docType: DocumentType,
+  docTypes: readonly DocumentType[],
   keys: readonly string[],
 ): Promise<Values> {
-  const values = await readValues(reader, documentIdOf({ fileId, docType }));
-  return Object.fromEntries(Object.entries(values).filter(([key]) => keys.includes(key)));
+  const answers = (await rowsOfFile(reader, draftValues, fileId)).filter(({ key }) => keys.includes(key));
+  const inWorkingOrder = docTypes.flatMap((docType) => {
+    const id = documentIdOf({ fileId, docType });
+    return answers.filter(({ documentId }) => documentId === id);
+  });
+  return Object.fromEntries(inWorkingOrder.map(({ key, value }) => [key, value]));
 }
 
-export function answersIn(docType: DocumentType, keys: readonly string[]): KnownValues {
-  return { tables: [], read: (reader, fileId) => readAnswers(reader, fileId, docType, keys) };
+export function answersIn(docTypes: readonly DocumentType[], keys: readonly string[]): KnownValues {
+  return { tables: [], read: (reader, fileId) => readAnswers(reader, fileId, docTypes, keys) };
 }
 
-export function answersBeyond(own: DocumentType): KnownValues[] {
-  return DOCUMENT_TYPES.filter((docType) => docType !== own).map((docType) => answersIn(docType, ASKED_ONCE));
+export function answersOutside(own: DocumentType): KnownValues {
+  const others = DOCUMENT_TYPES.filter((docType) => docType !== own);
+  return answersIn(others, ASKED_ONCE);
 }
 
 /** What tells one result from another, beyond the outcome. */
-export const resultAnswers = answersIn('finalRecord', [
-  ...Object.values(GROUND_KEYS),
-  'venueStage',
-  'unreachedParties',
-]);
+export const resultAnswers = answersIn(
+  ['finalRecord'],
+  [...Object.values(GROUND_KEYS), 'venueStage', 'unreachedParties'],
+);
 
 /** For the agreement: claim by claim, what the final record of a partial agreement says was and was not agreed. */
 export const scopeInFinalRecord: KnownValues = {
@@ -56,7 +60,7 @@ export const scopeInFinalRecord: KnownValues = {
   async read(reader, fileId) {
     const finalRecord = await findRow(reader, documents, documentIdOf({ fileId, docType: 'finalRecord' }));
     if (finalRecord?.outcome !== 'partialAgreement') return {};
-    const lists = await readAnswers(reader, fileId, 'finalRecord', SCOPE_KEYS);
+    const lists = await readAnswers(reader, fileId, ['finalRecord'], SCOPE_KEYS);
     return { ...lists, agreementExtent: choiceValue(PARTIAL_AGREEMENT) };
   },
 };

@@ -14,6 +14,7 @@ import { formatDay } from '../../../domain/day';
 import { ministryDueDay } from '../../../domain/ending';
 import { useApp } from '../../../stores/appCore';
 import { archiveFile, updateFile } from '../../../stores/fileActions';
+import { useToday } from '../../../stores/nowStore';
 import { reopenFile } from '../../../stores/records/endingActions';
 import { space } from '../../../theme/tokens';
 import { OUTCOME_LOOKS } from '../outcomeLooks';
@@ -48,6 +49,9 @@ function MinistryTick({ file, ending }: EndedFileProps) {
   const { t } = useTranslation();
   const app = useApp();
   const sent = ending.sentToMinistry;
+  const today = useToday();
+  const dueDay = ministryDueDay(ending);
+  const isOverdue = !sent && dueDay < today;
   return (
     <Touchable
       role="checkbox"
@@ -60,8 +64,10 @@ function MinistryTick({ file, ending }: EndedFileProps) {
       </View>
       <View style={layout.fill}>
         <Text variant="rowTitle">{t('records.ending.sent')}</Text>
-        <Text variant="caption" ink="secondary">
-          {t('records.ending.ministryDue', { day: formatDay(ministryDueDay(ending)) })}
+        <Text variant="caption" ink={isOverdue ? 'red' : 'secondary'}>
+          {t(isOverdue ? 'records.ending.ministryOverdue' : 'records.ending.ministryDue', {
+            day: formatDay(dueDay),
+          })}
         </Text>
       </View>
     </Touchable>

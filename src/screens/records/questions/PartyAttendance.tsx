@@ -1,11 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { layout } from '../../../components/layout';
 import { LinkButton } from '../../../components/LinkButton';
+import { optionsOf } from '../../../components/options';
+import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
 import { ROLE_NAMES } from '../../../content/names';
-import { canComeInPerson } from '../../../documents/records/attendanceShortcuts';
 import {
   absenceOf,
   ABSENCES,
@@ -33,10 +35,24 @@ export function PartyAttendance({ session, participation, representatives }: Par
   const { t } = useTranslation();
   const app = useApp();
   const navigation = useStackNavigation();
+  const [askingWhy, setAskingWhy] = useState(false);
+  const isAway = status === 'unknown' ? askingWhy : status !== 'present';
+  const isPerson = party.entityType === 'person';
+  const hasOfficer = representatives.some(({ kind }) => kind !== 'lawyer');
   const cameIds = participation.representatives.map(({ id }) => id);
-  const toggled = (id: string) =>
-    cameIds.includes(id) ? cameIds.filter((other) => other !== id) : [...cameIds, id];
   const save = (attendance: Attendance | null) => saveAttendance(app, session.id, { [party.id]: attendance });
+
+  function toggle({ id, kind }: Representative) {
+    const ids = cameIds.includes(id) ? cameIds.filter((other) => other !== id) : [...cameIds, id];
+    const namesTheOfficer = !isPerson && kind !== 'lawyer';
+    return save(attendanceOf(inPerson && !namesTheOfficer, ids, remote));
+  }
+
+  /** Nothing is recorded until the mediator says which kind of absence it was. */
+  function toggleAway() {
+    setAskingWhy(!isAway);
+    return save(null);
+  }
 
   return (
     <View
@@ -49,11 +65,9 @@ export function PartyAttendance({ session, participation, representatives }: Par
         <Text variant="caption" ink="secondary">{` · ${ROLE_NAMES[party.role]}`}</Text>
       </Text>
       <View style={layout.wrap}>
-        {(inPerson || canComeInPerson({ party, representatives })) && (
+        {(isPerson || inPerson || !hasOfficer) && (
           <Chip
-            label={t(
-              party.entityType === 'person' ? 'records.meeting.inPerson' : 'records.meeting.unnamedOfficer',
-            )}
+            label={t(isPerson ? 'records.meeting.inPerson' : 'records.meeting.unnamedOfficer')}
             selected={inPerson}
             onPress={() => save(attendanceOf(!inPerson, cameIds, remote))}
           />
@@ -63,9 +77,7 @@ export function PartyAttendance({ session, participation, representatives }: Par
             key={person.id}
             label={titledName(person)}
             selected={cameIds.includes(person.id)}
-            onPress={() =>
-              save(attendanceOf(inPerson && !lacksOfficer(participation), toggled(person.id), remote))
-            }
+            onPress={() => toggle(person)}
           />
         ))}
         {status === 'present' && session.mode === 'mixed' && (
@@ -75,16 +87,16 @@ export function PartyAttendance({ session, participation, representatives }: Par
             onPress={() => save(attendanceOf(inPerson, cameIds, !remote))}
           />
         )}
-        {ABSENCES.map((absence) => (
-          <Chip
-            key={absence}
-            role="radio"
-            label={t(`records.meeting.absence.${absence}`)}
-            selected={status === absence}
-            onPress={() => save(status === absence ? null : absenceOf(absence))}
-          />
-        ))}
+        <Chip label={t('records.meeting.away')} selected={isAway} onPress={toggleAway} />
       </View>
+      {isAway && (
+        <Segmented
+          label={t('records.meeting.away')}
+          options={optionsOf(ABSENCES, (absence) => t(`records.meeting.absence.${absence}`))}
+          value={ABSENCES.find((absence) => absence === status)}
+          onChange={(absence) => absence && save(absenceOf(absence, excuse))}
+        />
+      )}
       {status === 'excused' && (
         <AutosavedField
           label={t('records.meeting.excuse')}
@@ -92,7 +104,7 @@ export function PartyAttendance({ session, participation, representatives }: Par
           onSave={(text) => saveExcuse(app, session.id, party.id, text)}
         />
       )}
-      {lacksOfficer(participation) && representatives.length === 0 && (
+      {lacksOfficer(participation) && !hasOfficer && (
         <LinkButton
           ink="amber"
           icon="person-add"
