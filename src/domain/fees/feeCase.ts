@@ -1,7 +1,7 @@
 import type { DisputeType } from '../caseFile';
 import type { Day } from '../day';
 import type { Kurus } from '../money';
-import type { FeeInput } from './feeInput';
+import { coversConsumers, type FeeInput } from './feeInput';
 import type { ShareBp } from './shares';
 import { TWO_HOURS } from './timeSteps';
 
@@ -71,6 +71,11 @@ export const BLANK_FEE_CASE: FeeCase = {
 /** Only then may the Ministry pay a part. */
 export function kindMatters({ outcome, type }: Pick<FeeCase, 'outcome' | 'type'>): boolean {
   return outcome === 'noAgreement' || type === 'consumer';
+}
+
+/** Such a case would charge its consumer what the Ministry must pay. */
+export function lacksConsumer(feeCase: Pick<FeeCase, 'kind' | 'type' | 'payers'>): boolean {
+  return coversConsumers(feeCase) && !feeCase.payers.some(({ isConsumer }) => isConsumer);
 }
 
 /** A farm can be leased too. */

@@ -5,7 +5,7 @@ import type { ShareBp } from './shares';
 
 /** A partial agreement counts as an agreement (Yön. 26/1), and every other ending as none. */
 export const FEE_OUTCOMES = ['agreement', 'noAgreement'] as const;
-export type FeeOutcome = (typeof FEE_OUTCOMES)[number];
+type FeeOutcome = (typeof FEE_OUTCOMES)[number];
 
 /** Whether a share has VAT in it, and whether it is grossed up so that withholding takes nothing from it. */
 export const TAX_SCENARIOS = ['vatOnTop', 'vatOnTopGrossedUp', 'vatInside', 'vatInsideGrossedUp'] as const;

@@ -10,6 +10,7 @@ import { OUTCOME_NAMES, TYPE_NAMES } from '../../content/names';
 import { DISPUTE_TYPES } from '../../domain/caseFile';
 import { kindMatters } from '../../domain/fees/feeCase';
 import { coversConsumers, FEE_OUTCOMES } from '../../domain/fees/feeInput';
+import { formatLira } from '../../domain/money';
 import { KIND_OPTIONS } from '../files/fileOptions';
 import { ConsumerFields } from './ConsumerFields';
 import { SubjectChips } from './SubjectChips';
@@ -43,7 +44,8 @@ export function CaseCard({ form }: { form: FeeForm }) {
         {shown.agreedAmount && (
           <MoneyField
             {...field('agreedAmount')}
-            placeholder={leaseSums.length > 0 ? t('fees.fields.ifAny') : undefined}
+            suffix=""
+            placeholder={leaseSums.length > 0 ? t('fees.fields.ifAny') : formatLira(0)}
           />
         )}
         {kindMatters(typed) && (
@@ -56,13 +58,9 @@ export function CaseCard({ form }: { form: FeeForm }) {
         )}
       </FieldRow>
       {typed.outcome === 'agreement' && <SubjectChips form={form} />}
-      {leaseSums.length > 0 && (
-        <FieldRow>
-          {leaseSums.map((name) => (
-            <MoneyField key={name} {...field(name)} hint={t(`fees.fields.${name}Hint`)} />
-          ))}
-        </FieldRow>
-      )}
+      {leaseSums.map((name) => (
+        <MoneyField key={name} {...field(name)} hint={t(`fees.fields.${name}Hint`)} />
+      ))}
       {shown.hours && (
         <FieldRow>
           <TextField {...field('hours')} suffix={t('fees.fields.hourUnit')} keyboardType="decimal-pad" />

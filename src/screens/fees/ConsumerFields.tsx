@@ -15,7 +15,7 @@ export function ConsumerFields({ form: { typed, rows, edit, editRows } }: { form
     <>
       <MultiChoiceField
         label={t('fees.fields.consumers')}
-        warning={consumers.length === 0 ? t('fees.fields.noConsumer') : undefined}
+        error={consumers.length === 0 ? t('fees.invalid.noConsumer') : undefined}
         options={optionsOf(positions, (position) => payerName(rows, position))}
         shownAtFirst={SHOWN_AT_FIRST}
         value={consumers}

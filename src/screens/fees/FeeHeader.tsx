@@ -1,22 +1,37 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateTimePrompt } from '../../components/form/DateTimePrompt';
 import { GradientHeader } from '../../components/GradientHeader';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { dayOf, toDate } from '../../domain/day';
-import { formatLira } from '../../domain/money';
+import { kindMatters } from '../../domain/fees/feeCase';
+import { formatLira, type Kurus } from '../../domain/money';
+import { i18n } from '../../i18n';
 import { fonts, radii, space, TOUCH_SIZE, typography } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { signedAmount, stampDutyLines, totalsLines, type AmountLine } from './amountLines';
+import { NO_AMOUNT, signedAmount, stampDutyLines, totalsLines } from './amountLines';
 import type { FeeForm } from './useFeeForm';
 
-/** `1.000.000,00 TL` and longer do not fit a small phone in the largest type. */
-const LONGEST_FIGURE = 14;
+/** A million lira and more does not fit a small phone in the largest type. */
+const LONG_TOTAL: Kurus = 1_000_000_00;
 
-const totalOf = ({ calculated }: FeeForm) => (calculated ? formatLira(calculated.figures.total) : '— TL');
+/** As many with no result as with one, so that the field in use does not jump at a keystroke. */
+function headerLines({ calculated, typed }: FeeForm): { label: string; amount: string }[] {
+  if (calculated) {
+    const lines = [...totalsLines(calculated), ...stampDutyLines(calculated)];
+    return lines.map((line) => ({ label: line.label, amount: signedAmount(line) }));
+  }
+  const labels: string[] = [
+    i18n.t('fees.lines.gross'),
+    i18n.t('fees.lines.plainVat'),
+    i18n.t('fees.lines.plainWithholding'),
+  ];
+  if (typed.kind === 'precondition' && kindMatters(typed)) labels.push(i18n.t('fees.lines.stampDutyOutside'));
+  return labels.map((label) => ({ label, amount: NO_AMOUNT }));
+}
 
 interface FeeHeaderProps {
   form: FeeForm;
@@ -27,9 +42,7 @@ interface FeeHeaderProps {
 export function FeeHeader({ form, fileNo, toolbar }: FeeHeaderProps) {
   const { t } = useTranslation();
   const { calculated, obstacle } = form;
-  const total = totalOf(form);
-  // As tall with no result as with one, so that the field in use does not jump at a keystroke.
-  const minHeight = 3 * typography.caption.lineHeight * useWindowDimensions().fontScale + 2 * space.sm;
+  const total = calculated && formatLira(calculated.figures.total);
 
   return (
     <GradientHeader
@@ -38,45 +51,39 @@ export function FeeHeader({ form, fileNo, toolbar }: FeeHeaderProps) {
       toolbar={toolbar}
       actions={<TariffButton form={form} />}
     >
-      <View accessible aria-live="polite">
+      <View accessible aria-label={t('fees.total')} aria-valuetext={total ?? obstacle} aria-live="polite">
         <Text variant="caption" ink="onBrandSecondary">
           {t('fees.total')}
         </Text>
-        <Text
-          variant={total.length > LONGEST_FIGURE ? 'display' : 'figure'}
-          ink="onBrand"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.total}
-        >
-          {total}
-        </Text>
+        <View style={styles.total}>
+          {calculated ? (
+            <Text
+              variant={calculated.figures.total < LONG_TOTAL ? 'figure' : 'display'}
+              ink="onBrand"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {total}
+            </Text>
+          ) : (
+            <Text variant="rowTitle" ink="onBrand">
+              {obstacle}
+            </Text>
+          )}
+        </View>
       </View>
-      <View style={[styles.lines, { minHeight }]}>
-        {calculated ? (
-          <>
-            <HeaderLines lines={totalsLines(calculated)} ink="onBrand" />
-            <HeaderLines lines={stampDutyLines(calculated)} ink="onBrandSecondary" />
-          </>
-        ) : (
-          <Text ink="onBrand">{obstacle}</Text>
-        )}
-      </View>
+      {headerLines(form).map(({ label, amount }) => (
+        <View key={label} accessible style={layout.row}>
+          <Text variant="caption" ink="onBrand" style={layout.fill}>
+            {label}
+          </Text>
+          <Text variant="caption" ink="onBrand" style={styles.amount}>
+            {amount}
+          </Text>
+        </View>
+      ))}
     </GradientHeader>
   );
-}
-
-function HeaderLines({ lines, ink }: { lines: AmountLine[]; ink: 'onBrand' | 'onBrandSecondary' }) {
-  return lines.map((line) => (
-    <View key={line.label} accessible style={layout.row}>
-      <Text variant="caption" ink={ink} style={layout.fill}>
-        {line.label}
-      </Text>
-      <Text variant="caption" ink={ink} style={styles.amount}>
-        {signedAmount(line)}
-      </Text>
-    </View>
-  ));
 }
 
 /** The end date picks the tariff, so that is what a tap asks for. */
@@ -125,15 +132,14 @@ export function PinnedTotal({ form }: { form: FeeForm }) {
         {form.obstacle ?? t('fees.total')}
       </Text>
       <Text variant="heading" ink="onBrand" maxFontSizeMultiplier={1.3}>
-        {totalOf(form)}
+        {form.calculated && formatLira(form.calculated.figures.total)}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  total: { lineHeight: typography.figure.lineHeight },
-  lines: { gap: space.sm },
+  total: { minHeight: typography.figure.lineHeight, justifyContent: 'center' },
   amount: { fontFamily: fonts.bold },
   target: { minHeight: TOUCH_SIZE },
   pill: { borderRadius: radii.pill, paddingHorizontal: space.md, paddingVertical: space.sm },

@@ -5,7 +5,6 @@ import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Notice } from '../../components/Notice';
-import { changedFields } from '../../domain/changedFields';
 import type { CalculatedCase } from '../../domain/fees/feeCalculation';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
@@ -16,7 +15,7 @@ import { forgetUnsavedForm, keepUnsavedForm, useUnsavedForm } from '../../stores
 import { useAutosave } from '../../stores/useAutosave';
 import { together } from '../../stores/useLiveQuery';
 import { FeeCalculator } from './FeeCalculator';
-import { feeFormId, typedFee, type TypedFee } from './typedFee';
+import { feeFormId, type TypedFee } from './typedFee';
 import { useFeeForm } from './useFeeForm';
 
 export function FileFeeScreen({ route: { params } }: ScreenProps<'FileFee'>) {
@@ -39,9 +38,7 @@ function FileCalculator({ fileFee, unsaved }: { fileFee: FileFee; unsaved: Parti
   const { file, feeCase, saved } = fileFee;
   const formId = feeFormId(file.id);
   const resumed = Object.keys(unsaved).length > 0;
-  const autosave = useAutosave(() =>
-    keepUnsavedForm(app, formId, changedFields(form.typed, typedFee(feeCase))),
-  );
+  const autosave = useAutosave(() => keepUnsavedForm(app, formId, form.changes));
   const form = useFeeForm(feeCase, unsaved, autosave.touch);
 
   async function leaveAfter(write: Promise<void>) {

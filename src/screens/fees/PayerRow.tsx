@@ -8,9 +8,10 @@ import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatLira, type Kurus } from '../../domain/money';
+import type { Kurus } from '../../domain/money';
 import { formatPercent } from '../../domain/quantity';
 import { fonts, space, TOUCH_SIZE } from '../../theme/tokens';
+import { liraOrDash } from './amountLines';
 import { payerName } from './payerName';
 import { ShareInput, useShareWidth } from './ShareInput';
 import type { TypedPayer } from './typedFee';
@@ -71,7 +72,7 @@ export function MinistryRow({ net, onOpen }: { net: Kurus; onOpen(): void }) {
   const { t } = useTranslation();
   const tile = (
     <View style={[layout.centred, { width: useShareWidth() }]}>
-      <IconTile icon="library" size={48} />
+      <IconTile icon="business" size={48} />
     </View>
   );
   return (
@@ -92,7 +93,7 @@ interface PayerProps {
 
 function Payer({ name, net, leading, onOpen, children }: PayerProps) {
   const { t } = useTranslation();
-  const amount = net === undefined ? '—' : formatLira(net);
+  const amount = liraOrDash(net);
   return (
     <View style={styles.row}>
       {leading}

@@ -1,25 +1,24 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Disclosure } from '../../components/Disclosure';
-import { DateField } from '../../components/form/DateField';
-import { FieldRow } from '../../components/form/Field';
-import { SelectField } from '../../components/form/SelectField';
-import { TextField } from '../../components/form/TextField';
-import { optionsOf } from '../../components/options';
-import { SwitchRow } from '../../components/SwitchRow';
+import { RowGroup } from '../../components/Card';
+import { Field } from '../../components/form/Field';
+import { ListRow } from '../../components/ListRow';
 import { formatDay } from '../../domain/day';
-import { TAX_SCENARIOS } from '../../domain/fees/feeInput';
-import { NO_TARIFF, type FeeForm } from './useFeeForm';
+import { RareOptionsSheet } from './RareOptionsSheet';
+import type { FeeForm } from './useFeeForm';
 
+const COUNTS = ['partyCount', 'mediators', 'unreachedCount'] as const;
+
+/** Names whatever changes or blocks the result from inside its sheet. */
 export function RareOptions({ form }: { form: FeeForm }) {
   const { t } = useTranslation();
-  const { typed, shown, errors, endDay, tariff, edit, field } = form;
-  const agreed = typed.outcome === 'agreement';
-
-  // Whatever changes the result from inside the fold is named on it.
+  const [open, setOpen] = useState(false);
+  const { typed, shown, errors, endDay } = form;
+  const faulty = COUNTS.find((name) => errors[name]);
   const inForce = [
     formatDay(endDay),
     t(`fees.scenarios.${typed.scenario}`),
-    agreed && typed.serial && t('fees.fields.serial'),
+    typed.outcome === 'agreement' && typed.serial && t('fees.fields.serial'),
     Number(typed.mediators) > 1 && t('fees.options.mediators', { number: typed.mediators }),
     shown.unreachedCount &&
       Number(typed.unreachedCount) > 0 &&
@@ -27,44 +26,21 @@ export function RareOptions({ form }: { form: FeeForm }) {
   ];
 
   return (
-    <Disclosure
-      title={t('fees.options.title')}
-      subtitle={inForce.filter(Boolean).join(' · ')}
-      needsAttention={!tariff || Boolean(errors.partyCount ?? errors.mediators ?? errors.unreachedCount)}
+    <Field
+      labelHidden
+      label={t('fees.options.title')}
+      error={faulty && `${t(`fees.fields.${faulty}`)}: ${errors[faulty]}`}
     >
-      <SelectField
-        label={t('fees.fields.scenario')}
-        hint={t(`fees.scenarioHints.${typed.scenario}`)}
-        options={optionsOf(TAX_SCENARIOS, (scenario) => t(`fees.scenarios.${scenario}`))}
-        value={typed.scenario}
-        onChange={(scenario) => edit({ scenario })}
-      />
-      <DateField
-        label={t('fees.fields.endDay')}
-        hint={t('fees.fields.endDayHint')}
-        error={tariff ? undefined : NO_TARIFF}
-        value={endDay}
-        onChange={(day) => edit({ endDay: day })}
-      />
-      <FieldRow>
-        <TextField {...field('partyCount')} keyboardType="number-pad" />
-        <TextField {...field('mediators')} keyboardType="number-pad" />
-      </FieldRow>
-      {shown.unreachedCount && (
-        <TextField
-          {...field('unreachedCount')}
-          hint={t('fees.fields.unreachedCountHint')}
-          keyboardType="number-pad"
+      <RowGroup>
+        <ListRow
+          icon="options"
+          tone={faulty ? 'red' : 'brand'}
+          title={t('fees.options.title')}
+          subtitle={inForce.filter(Boolean).join(' · ')}
+          onPress={() => setOpen(true)}
         />
-      )}
-      {agreed && (
-        <SwitchRow
-          title={t('fees.fields.serial')}
-          subtitle={t('fees.fields.serialHint')}
-          value={typed.serial}
-          onChange={(serial) => edit({ serial })}
-        />
-      )}
-    </Disclosure>
+      </RowGroup>
+      {open && <RareOptionsSheet form={form} onClose={() => setOpen(false)} />}
+    </Field>
   );
 }

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { ChipsField } from '../../components/form/ChipsField';
 import { optionsOf } from '../../components/options';
-import { BASE_SUMS, mayConcernLease } from '../../domain/fees/feeCase';
+import { mayConcernLease } from '../../domain/fees/feeCase';
 import type { FeeForm } from './useFeeForm';
 
 const SUBJECTS = ['eviction', 'rentDetermination', 'nonMonetary'] as const;
 
-/** What an agreement is about besides a sum. "Not about money" is offered until a sum is typed. */
+/** What an agreement is about besides a sum. "Not about money" is offered until it has one. */
 export function SubjectChips({ form: { typed, shown, edit } }: { form: FeeForm }) {
   const { t } = useTranslation();
-  const hasSum = BASE_SUMS.some((name) => shown[name] && /[1-9]/.test(typed[name]));
+  const hasSum =
+    shown.evictionYearlyRent ||
+    shown.yearlyRentDifference ||
+    (shown.agreedAmount && /[1-9]/.test(typed.agreedAmount));
   const offered = SUBJECTS.filter((subject) =>
     subject === 'nonMonetary' ? !hasSum : mayConcernLease(typed.type),
   );

@@ -1,7 +1,7 @@
 import type { Calculation } from '../../domain/fees/calculateFee';
 import type { MinistryReceipt, Receipt } from '../../domain/fees/receipts';
 import type { Taxes } from '../../domain/fees/tariff';
-import { formatAmount, type Kurus } from '../../domain/money';
+import { formatAmount, formatLira, type Kurus } from '../../domain/money';
 import { formatPercent, formatQuantity } from '../../domain/quantity';
 import { i18n } from '../../i18n';
 
@@ -13,6 +13,12 @@ export interface AmountLine {
   amount: Kurus;
   sign?: '+' | '−';
   isTotal?: boolean;
+}
+
+export const NO_AMOUNT = '—';
+
+export function liraOrDash(amount: Kurus | undefined): string {
+  return amount === undefined ? NO_AMOUNT : formatLira(amount);
 }
 
 export function signedAmount({ amount, sign }: AmountLine): string {
@@ -40,7 +46,7 @@ export function totalsLines({ figures, tariff: { taxes } }: Calculation): Amount
   ];
 }
 
-/** It stands below the total and outside it. None where the Ministry pays nothing. */
+/** Stamp duty stands below the total and outside it. None where the Ministry pays nothing. */
 export function stampDutyLines({ figures: { ministry } }: Calculation): AmountLine[] {
   return ministry ? [{ label: i18n.t('fees.lines.stampDutyOutside'), amount: ministry.stampDuty }] : [];
 }

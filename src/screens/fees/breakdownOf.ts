@@ -11,14 +11,14 @@ import { receiptLines, stampDutyLines, totalsLines, type AmountLine } from './am
 import { payerName } from './payerName';
 import { citeTariff, stepLine } from './stepLine';
 
-export interface BreakdownSection {
+interface BreakdownSection {
   title: string;
   subtitle?: string;
   lines: AmountLine[];
 }
 
 /** A calculation in words. The sheet and the shared text are both made from it. */
-export interface Breakdown {
+interface Breakdown {
   summary: string;
   source: string;
   sections: BreakdownSection[];
@@ -81,7 +81,7 @@ function receiptSections({ feeCase, figures, tariff }: CalculatedCase): Breakdow
       names.length > 1
         ? t('fees.breakdown.receiptOfEach', { number: names.length })
         : t('fees.breakdown.receiptOf', { name: joinWithAnd(names) }),
-    subtitle: names.length > 1 ? `${joinWithAnd(names)} · ${describeShare(receipt)}` : describeShare(receipt),
+    subtitle: names.length > 1 ? `${joinWithAnd(names)}\n${describeShare(receipt)}` : describeShare(receipt),
     lines: receiptLines(receipt, tariff.taxes),
   }));
 }

@@ -1,7 +1,7 @@
 import { minutesInHour } from 'date-fns/constants';
 import { z, type ZodType } from 'zod';
 import * as rules from '../../components/form/rules';
-import { sumsThatCount, type BaseSums, type FeeCase, type Payer } from '../../domain/fees/feeCase';
+import { sumsThatCount, type BaseSums, type FeeCase } from '../../domain/fees/feeCase';
 import { MAX_MEDIATORS, MAX_MINUTES, MAX_PARTIES, MIN_PARTIES } from '../../domain/fees/feeInput';
 import { WHOLE_BP } from '../../domain/fees/rounding';
 import type { ShareBp } from '../../domain/fees/shares';
@@ -35,13 +35,13 @@ const hoursRule = rules.line.transform((text, context) => {
 });
 const minutesRule = rules.line.transform((text) => text || '0').pipe(rules.wholeNumber(0, minutesInHour - 1));
 const mediatorsRule = rules.wholeNumber(1, MAX_MEDIATORS);
+const partyCountRule = rules.wholeNumber(MIN_PARTIES, MAX_PARTIES);
+const unreachedRule = rules.wholeNumber(0, MAX_PARTIES);
 
-function readPayer({ share, ...payer }: TypedPayer): Payer | null {
-  if (['', '%'].includes(share.trim())) return { ...payer, shareBp: null };
-  const parsed = parsePercent(share);
-  return 'problem' in parsed || parsed.basisPoints > WHOLE_BP
-    ? null
-    : { ...payer, shareBp: parsed.basisPoints };
+function readShare(text: string): ShareBp | 'faulty' {
+  if (['', '%'].includes(text.trim())) return null;
+  const parsed = parsePercent(text);
+  return 'problem' in parsed || parsed.basisPoints > WHOLE_BP ? 'faulty' : parsed.basisPoints;
 }
 
 export function readFeeForm(typed: TypedFee): FeeFormReading {
@@ -73,14 +73,20 @@ export function readFeeForm(typed: TypedFee): FeeFormReading {
   }
 
   const namedCount = typed.payers.filter(({ partyId }) => partyId).length;
-  const count = read('partyCount', rules.wholeNumber(Math.max(namedCount, MIN_PARTIES), MAX_PARTIES));
+  const count = read('partyCount', partyCountRule) ?? typed.payers.length;
+  if (count < namedCount) errors.partyCount = i18n.t('fees.invalid.fewerThanInFile', { number: namedCount });
   const rows = Array.from(
-    { length: count ?? typed.payers.length },
+    { length: Math.max(count, namedCount) },
     (_, position) => typed.payers[position] ?? UNNAMED_TYPED_PAYER,
   );
-  const payers = rows.map(readPayer);
-  const shares = payers.map((payer) => payer?.shareBp ?? null);
-  const faultyShares = [...payers.keys()].filter((position) => !payers[position]);
+
+  const unreachedCount = read('unreachedCount', unreachedRule) ?? 0;
+  if (unreachedCount > rows.length && shown.unreachedCount)
+    errors.unreachedCount = i18n.t('fees.invalid.moreThanParties');
+
+  const readShares = rows.map(({ share }) => readShare(share));
+  const shares = readShares.map((share) => (share === 'faulty' ? null : share));
+  const faultyShares = [...rows.keys()].filter((position) => readShares[position] === 'faulty');
 
   const feeCase: FeeCase = {
     ...choices,
@@ -89,8 +95,14 @@ export function readFeeForm(typed: TypedFee): FeeFormReading {
     yearlyRentDifference: readSum('yearlyRentDifference'),
     minutes: (read('hours', hoursRule) ?? 0) * minutesInHour + (read('minutes', minutesRule) ?? 0),
     mediators: read('mediators', mediatorsRule) ?? 1,
-    unreachedCount: read('unreachedCount', rules.wholeNumber(0, rows.length)) ?? 0,
-    payers: payers.filter((payer) => payer !== null),
+    unreachedCount: Math.min(unreachedCount, rows.length),
+    payers: rows.map(({ partyId, name, withholds, isConsumer }, position) => ({
+      partyId,
+      name,
+      shareBp: shares[position] ?? null,
+      withholds,
+      isConsumer,
+    })),
   };
   const isSound = Object.keys(errors).length === 0 && faultyShares.length === 0;
   return { rows, shown, errors, shares, faultyShares, feeCase: isSound ? feeCase : null };

@@ -1,12 +1,14 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { TARIFFS } from '../../content/tariffs';
+import { changedFields } from '../../domain/changedFields';
 import { formatDay, type Day } from '../../domain/day';
 import type { CalculatedCase } from '../../domain/fees/feeCalculation';
-import { BASE_SUMS, type FeeCase } from '../../domain/fees/feeCase';
+import { BASE_SUMS, lacksConsumer, type FeeCase } from '../../domain/fees/feeCase';
 import { WHOLE_BP } from '../../domain/fees/rounding';
 import { totalOfShares } from '../../domain/fees/shares';
 import { tariffOn, type Tariff } from '../../domain/fees/tariff';
+import { formatPercent } from '../../domain/quantity';
 import { i18n } from '../../i18n';
 import { calculateCase } from '../../stores/fees/calculateCase';
 import { useToday } from '../../stores/nowStore';
@@ -15,6 +17,8 @@ import { typedFee, withEdits, type NumberField, type TypedFee, type TypedPayer }
 
 export interface FeeForm extends FeeFormReading {
   typed: TypedFee;
+  /** The fields that differ from what the calculator opened with. */
+  changes: Partial<TypedFee>;
   isEdited: boolean;
   endDay: Day;
   tariff: Tariff | undefined;
@@ -35,7 +39,9 @@ export const NO_TARIFF = i18n.t('fees.invalid.noTariff', { day: formatDay(TARIFF
 export function useFeeForm(start: FeeCase, unsaved: Partial<TypedFee> = {}, onEdit?: () => void): FeeForm {
   const today = useToday();
   const [edits, setEdits] = useState(unsaved);
-  const typed = withEdits(typedFee(start), edits);
+  const untouched = useMemo(() => typedFee(start), [start]);
+  const typed = withEdits(untouched, edits);
+  const changes = changedFields(typed, untouched);
   const reading = readFeeForm(typed);
   const endDay = typed.endDay ?? today;
   const tariff = tariffOn(endDay, TARIFFS);
@@ -48,15 +54,18 @@ export function useFeeForm(start: FeeCase, unsaved: Partial<TypedFee> = {}, onEd
 
   function findObstacle() {
     const emptySum = BASE_SUMS.find((name) => reading.errors[name] && typed[name] === '');
+    const totalBp = totalOfShares(reading.shares);
     if (!tariff) return NO_TARIFF;
-    if (totalOfShares(reading.shares) !== WHOLE_BP) return i18n.t('fees.invalid.shares');
+    if (totalBp !== WHOLE_BP) return i18n.t('fees.invalid.shares', { total: formatPercent(totalBp) });
+    if (reading.feeCase && lacksConsumer(reading.feeCase)) return i18n.t('fees.invalid.noConsumer');
     return emptySum ? reading.errors[emptySum] : i18n.t('fees.invalid.form');
   }
 
   return {
     ...reading,
     typed,
-    isEdited: Object.keys(edits).length > 0,
+    changes,
+    isEdited: Object.keys(changes).length > 0,
     endDay,
     tariff,
     calculated,

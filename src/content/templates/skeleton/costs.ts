@@ -58,6 +58,7 @@ export const costs: ClauseSet = {
     {
       key: 'fee',
       title: 'Arabuluculuk ücreti',
+      when: [{ key: 'mediatorStatus', is: ['selfEmployed'] }],
       text: feeClause('arabulucunun {{mediatorIban}} hesabına'),
     },
     {
