@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { App } from './App';
 import { expoClipboard } from './src/services/clipboard';
 import { systemClock } from './src/services/clock';
+import { linkedContactApps } from './src/services/contactApps';
 import { systemDatePicker } from './src/services/datePicker';
 import { expoDictation } from './src/services/expoDictation';
 import { expoFileExchange } from './src/services/fileExchange';
@@ -25,6 +26,7 @@ const services: Services = {
   openSqlite: openExpoSqlite,
   clipboard: expoClipboard,
   clock: systemClock,
+  contactApps: linkedContactApps,
   datePicker: systemDatePicker,
   dictation: expoDictation,
   fileExchange: expoFileExchange,

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { expoClipboard } from '../src/services/clipboard';
+import { linkedContactApps } from '../src/services/contactApps';
 import { systemDatePicker } from '../src/services/datePicker';
 import { expoFileExchange } from '../src/services/fileExchange';
 import { expoHaptics } from '../src/services/haptics';
@@ -14,6 +15,7 @@ import { openExpoSqlite } from '../src/services/sqlite';
 import { asyncStorage } from '../src/services/storage';
 import { expoSystemLook } from '../src/services/systemLook';
 import { systemTextSharing } from '../src/services/textSharing';
+import { browserContactApps } from './standIns/browserContactApps';
 import { browserDatePicker } from './standIns/browserDatePicker';
 import { browserFileExchange } from './standIns/browserFileExchange';
 import { browserPhoneLock } from './standIns/browserPhoneLock';
@@ -34,6 +36,7 @@ export const devServices = {
   openSqlite: openExpoSqlite,
   clipboard: expoClipboard,
   clock,
+  contactApps: inBrowser ? browserContactApps : linkedContactApps,
   datePicker: inBrowser ? browserDatePicker : systemDatePicker,
   dictation: devDictation,
   fileExchange: inBrowser ? browserFileExchange : expoFileExchange,

@@ -106,6 +106,7 @@ export function sampleDossier(
         Object.fromEntries(parties.map((party) => [party.id, cameInFull(party, representatives)])),
       ),
     ],
+    contacts: [],
     profile: PROFILE,
   };
 }

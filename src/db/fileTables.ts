@@ -1,4 +1,5 @@
 import type { FileRow } from '../domain/row';
+import { contacts } from './contacts';
 import { documents } from './documents';
 import { documentVersions } from './documentVersions';
 import { draftClauses } from './draftClauses';
@@ -16,6 +17,7 @@ export const FILE_TABLES: Table<FileRow>[] = [
   parties,
   representatives,
   sessions,
+  contacts,
   documents,
   draftClauses,
   draftValues,

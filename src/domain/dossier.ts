@@ -1,4 +1,5 @@
 import type { CaseFile } from './caseFile';
+import type { Contact } from './contacts/contact';
 import type { Party, Representative } from './party';
 import type { Profile } from './profile';
 import type { Session } from './session';
@@ -11,5 +12,7 @@ export interface Dossier {
   representatives: Representative[];
   /** Earliest first. */
   sessions: Session[];
+  /** The contact log, earliest first. */
+  contacts: Contact[];
   profile: Profile;
 }

@@ -1,6 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
+import { ContactEditorScreen } from '../screens/contacts/ContactEditorScreen';
+import { ContactLogScreen } from '../screens/contacts/ContactLogScreen';
 import { DocumentPickerScreen } from '../screens/documents/DocumentPickerScreen';
 import { DocumentPreviewScreen } from '../screens/documents/DocumentPreviewScreen';
 import { DraftEditorScreen } from '../screens/drafts/DraftEditorScreen';
@@ -8,6 +10,8 @@ import { ScreenGuard } from '../screens/failures/ScreenGuard';
 import { FileFeeScreen } from '../screens/fees/FileFeeScreen';
 import { FileDetailScreen } from '../screens/files/FileDetailScreen';
 import { FileEditorScreen } from '../screens/files/FileEditorScreen';
+import { SimilarFileScreen } from '../screens/files/SimilarFileScreen';
+import { FormImportScreen } from '../screens/formImport/FormImportScreen';
 import { NotificationTaps } from '../screens/notifications/NotificationTaps';
 import { ScheduledNotificationsScreen } from '../screens/notifications/ScheduledNotificationsScreen';
 import { PartyEditorScreen } from '../screens/parties/PartyEditorScreen';
@@ -51,6 +55,10 @@ export function RootNavigator() {
         <Stack.Screen name="RecordQuestions" component={RecordQuestionsScreen} />
         <Stack.Screen name="InvitationLetters" component={InvitationLettersScreen} />
         <Stack.Screen name="FileFee" component={FileFeeScreen} />
+        <Stack.Screen name="FormImport" component={FormImportScreen} />
+        <Stack.Screen name="SimilarFile" component={SimilarFileScreen} />
+        <Stack.Screen name="ContactLog" component={ContactLogScreen} />
+        <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />
       </Stack.Navigator>
       <NotificationTaps />
     </NavigationContainer>

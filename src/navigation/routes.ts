@@ -18,8 +18,12 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   FileEditor: { fileId: string } | undefined;
+  FormImport: undefined;
+  SimilarFile: { fileId: string };
   FileDetail: { fileId: string };
   PartyEditor: { fileId: string; partyId?: string; role?: PartyRole };
+  ContactLog: { fileId: string };
+  ContactEditor: { fileId: string; contactId?: string; personId?: string };
   SessionEditor: { fileId: string; sessionId?: string; day?: Day };
   DocumentPicker: { fileId: string };
   RecordQuestions: { documentId: string };

@@ -1,7 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 export interface Clipboard {
   copy(text: string): Promise<unknown>;
+  /** Empty also where the mediator tells iOS not to allow it. */
+  paste(): Promise<string>;
 }
 
-export const expoClipboard: Clipboard = { copy: (text) => setStringAsync(text) };
+export const expoClipboard: Clipboard = {
+  copy: (text) => setStringAsync(text),
+  paste: () => getStringAsync(),
+};

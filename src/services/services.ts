@@ -2,6 +2,7 @@ import type { SqlConnection } from '../db/sql';
 import type { SyncServer } from '../sync/protocol';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
+import type { ContactApps } from './contactApps';
 import type { DatePicker } from './datePicker';
 import type { Dictation } from './dictation';
 import type { FileExchange } from './fileExchange';
@@ -20,6 +21,7 @@ export interface Services {
   openSqlite(): Promise<SqlConnection>;
   clipboard: Clipboard;
   clock: Clock;
+  contactApps: ContactApps;
   datePicker: DatePicker;
   dictation: Dictation;
   fileExchange: FileExchange;

@@ -8,6 +8,7 @@ import { toDate } from '../../src/domain/day';
 import type { DatePickerProps } from '../../src/services/datePicker';
 import type { Services } from '../../src/services/services';
 import { createDirectServer } from '../sync-server/directServer';
+import { createMemoryContactApps } from './memoryContactApps';
 import { createMemoryFileExchange } from './memoryFileExchange';
 import { createMemoryPhoneLock } from './memoryPhoneLock';
 import { createMemoryPrinter } from './memoryPrinter';
@@ -26,6 +27,7 @@ export function createTestServices(sqlite = openNodeSqlite()) {
     openSqlite: async () => sqlite,
     clipboard: createMemoryClipboard(),
     clock,
+    contactApps: createMemoryContactApps(),
     datePicker: { presentation: 'dialog', View: TestDatePicker },
     dictation: createScriptedDictation(),
     fileExchange: createMemoryFileExchange(),
@@ -71,6 +73,10 @@ function createMemoryStorage() {
 }
 
 function createMemoryClipboard() {
-  const clipboard = { text: '', copy: async (text: string) => void (clipboard.text = text) };
+  const clipboard = {
+    text: '',
+    copy: async (text: string) => void (clipboard.text = text),
+    paste: async (): Promise<string> => clipboard.text,
+  };
   return clipboard;
 }

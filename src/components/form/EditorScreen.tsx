@@ -14,10 +14,12 @@ interface EditorScreenProps {
   form: EditorControls;
   /** Deletes the record that is being edited. */
   removal?: Action;
+  /** Stays in view above the keyboard, as suggestions for what is being typed must. */
+  aboveSave?: ReactNode;
   children: ReactNode;
 }
 
-export function EditorScreen({ title, subtitle, form, removal, children }: EditorScreenProps) {
+export function EditorScreen({ title, subtitle, form, removal, aboveSave, children }: EditorScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -33,7 +35,12 @@ export function EditorScreen({ title, subtitle, form, removal, children }: Edito
       actions={
         removal && <IconButton icon="trash-outline" tone="red" label={removal.label} onPress={remove} />
       }
-      footer={<Button label={t('common.save')} onPress={form.submit} />}
+      footer={
+        <>
+          {aboveSave}
+          <Button label={t('common.save')} onPress={form.submit} />
+        </>
+      }
     >
       {form.resumed && (
         <Notice

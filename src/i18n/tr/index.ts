@@ -1,10 +1,12 @@
 import { calendar } from './calendar';
 import { common } from './common';
+import { contacts } from './contacts';
 import { dictation } from './dictation';
 import { documents } from './documents';
 import { drafts } from './drafts';
 import { fees } from './fees';
 import { files } from './files';
+import { formImport } from './formImport';
 import { lock } from './lock';
 import { notifications } from './notifications';
 import { parties } from './parties';
@@ -18,11 +20,13 @@ import { sync } from './sync';
 export const tr = {
   calendar,
   common,
+  contacts,
   dictation,
   documents,
   drafts,
   fees,
   files,
+  formImport,
   lock,
   notifications,
   parties,
