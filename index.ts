@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
+import { storeBilling } from './modules/store-billing';
+import { createBillingAdapter } from './src/services/billingAdapter';
 import { expoClipboard } from './src/services/clipboard';
 import { systemClock } from './src/services/clock';
 import { linkedContactApps } from './src/services/contactApps';
@@ -24,6 +26,7 @@ import { systemTextSharing } from './src/services/textSharing';
 
 const services: Services = {
   openSqlite: openExpoSqlite,
+  billing: createBillingAdapter(storeBilling, systemClock),
   clipboard: expoClipboard,
   clock: systemClock,
   contactApps: linkedContactApps,

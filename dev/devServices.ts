@@ -15,6 +15,7 @@ import { openExpoSqlite } from '../src/services/sqlite';
 import { asyncStorage } from '../src/services/storage';
 import { expoSystemLook } from '../src/services/systemLook';
 import { systemTextSharing } from '../src/services/textSharing';
+import { createBillingFake } from './billing-fake';
 import { browserContactApps } from './standIns/browserContactApps';
 import { browserDatePicker } from './standIns/browserDatePicker';
 import { browserFileExchange } from './standIns/browserFileExchange';
@@ -34,6 +35,7 @@ export const notificationStandIn = inBrowser ? createMemoryNotifications(clock) 
 /** The phone's own services, with a stand-in wherever Expo Go or a browser lacks one. */
 export const devServices = {
   openSqlite: openExpoSqlite,
+  billing: createBillingFake(clock, asyncStorage),
   clipboard: expoClipboard,
   clock,
   contactApps: inBrowser ? browserContactApps : linkedContactApps,

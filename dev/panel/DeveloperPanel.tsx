@@ -14,6 +14,7 @@ import { createNowStore, useToday } from '../../src/stores/nowStore';
 import { useTheme } from '../../src/theme/useTheme';
 import { devServices, notificationStandIn } from '../devServices';
 import { loadPractice } from '../practice/loadPractice';
+import { BillingControls } from './BillingControls';
 import { DictationControls } from './DictationControls';
 import { NotificationControls } from './NotificationControls';
 
@@ -54,6 +55,7 @@ export function DeveloperPanel({ relaunch }: { relaunch(): void }) {
             />
           </RowGroup>
           <ClockControls />
+          <BillingControls />
           {notificationStandIn && (
             <NotificationControls standIn={notificationStandIn} closePanel={() => setOpen(false)} />
           )}

@@ -18,7 +18,9 @@ import { PartyEditorScreen } from '../screens/parties/PartyEditorScreen';
 import { InvitationLettersScreen } from '../screens/records/InvitationLettersScreen';
 import { RecordQuestionsScreen } from '../screens/records/questions/RecordQuestionsScreen';
 import { SessionEditorScreen } from '../screens/sessions/SessionEditorScreen';
+import { PolicyScreen } from '../screens/settings/PolicyScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 import { BackupScreen } from '../screens/sync/BackupScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { palettes } from '../theme/palettes';
@@ -59,6 +61,9 @@ export function RootNavigator() {
         <Stack.Screen name="SimilarFile" component={SimilarFileScreen} />
         <Stack.Screen name="ContactLog" component={ContactLogScreen} />
         <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />
+        <Stack.Screen name="Policy" component={PolicyScreen} />
+        {/* Not a native modal, which on iOS would stand above the app lock. */}
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
       </Stack.Navigator>
       <NotificationTaps />
     </NavigationContainer>

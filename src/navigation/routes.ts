@@ -5,6 +5,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PolicyKey } from '../content/policies';
 import type { Day } from '../domain/day';
 import type { PartyRole } from '../domain/party';
 
@@ -36,6 +37,7 @@ export type StackRoutes = {
   Backup: undefined;
   ScheduledNotifications: undefined;
   Paywall: undefined;
+  Policy: { policy: PolicyKey };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

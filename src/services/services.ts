@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../db/sql';
 import type { SyncServer } from '../sync/protocol';
+import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { ContactApps } from './contactApps';
@@ -19,6 +20,7 @@ import type { TextSharing } from './textSharing';
 /** Everything that the app takes from the phone. An entry point builds these and hands them to `<App>`. */
 export interface Services {
   openSqlite(): Promise<SqlConnection>;
+  billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
   contactApps: ContactApps;

@@ -6,6 +6,7 @@ import { followLock } from './lock/followLock';
 import { followClock } from './nowStore';
 import { createPreferencesStore } from './preferencesStore';
 import { followReminders } from './reminders/followReminders';
+import { createEntitlementStore, followEntitlement } from './subscription/entitlementStore';
 import { followArchive } from './suggestions/learningStore';
 import { keepInSync } from './sync/syncRuns';
 import { createSyncStore, loadSyncStatus } from './sync/syncStore';
@@ -16,6 +17,7 @@ export async function openApp(services: Services): Promise<AppCore> {
   const db = await openDatabase(await services.openSqlite(), services.clock);
   const app = createAppCore(db, services);
   await app.store(createPreferencesStore).getState().load();
+  await app.store(createEntitlementStore).getState().load();
   await loadSyncStatus(app);
   // With sync on, the purge follows the first run, which may show that another phone has restored a file.
   if (!app.store(createSyncStore).getState().enabled) {
@@ -31,6 +33,7 @@ export function startBackgroundWork(app: AppCore): () => void {
   const stops = [
     followClock(app),
     followLock(app),
+    followEntitlement(app),
     followReminders(app),
     followArchive(app),
     keepInSync(app),

@@ -1,10 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 import type { AppStateStatus } from 'react-native';
+import { createBillingFake } from '../../dev/billing-fake';
 import { createMemoryNotifications } from '../../dev/standIns/memoryNotifications';
 import { createMovableClock } from '../../dev/standIns/movableClock';
 import { createScriptedDictation } from '../../dev/standIns/scriptedRecogniser';
 import { toDate } from '../../src/domain/day';
+import type { Clock } from '../../src/services/clock';
 import type { DatePickerProps } from '../../src/services/datePicker';
 import type { Services } from '../../src/services/services';
 import { createDirectServer } from '../sync-server/directServer';
@@ -25,6 +27,7 @@ export function createTestServices(sqlite = openNodeSqlite()) {
   const clock = createMovableClock(() => toDate(TODAY, '10:00').getTime());
   const services = {
     openSqlite: async () => sqlite,
+    billing: createSubscribedBilling(clock),
     clipboard: createMemoryClipboard(),
     clock,
     contactApps: createMemoryContactApps(),
@@ -49,6 +52,12 @@ export function createTestServices(sqlite = openNodeSqlite()) {
   return { ...services, sqlite };
 }
 
+function createSubscribedBilling(clock: Clock) {
+  const billing = createBillingFake(clock, createMemoryStorage());
+  void billing.sellOutsideTheApp('yearly');
+  return billing;
+}
+
 function TestDatePicker(props: DatePickerProps) {
   return createElement('DatePicker', { ...props, testID: 'datePicker' });
 }
@@ -64,7 +73,7 @@ function createTestLifecycle() {
   };
 }
 
-function createMemoryStorage() {
+export function createMemoryStorage() {
   const items = new Map<string, string>();
   return {
     getItem: async (key: string) => items.get(key) ?? null,

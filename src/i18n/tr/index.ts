@@ -14,6 +14,7 @@ import { profile } from './profile';
 import { records } from './records';
 import { sessions } from './sessions';
 import { settings } from './settings';
+import { subscription } from './subscription';
 import { suggestions } from './suggestions';
 import { sync } from './sync';
 
@@ -34,6 +35,7 @@ export const tr = {
   records,
   sessions,
   settings,
+  subscription,
   suggestions,
   sync,
 };

@@ -12,8 +12,10 @@ import { changePreferences, THEME_CHOICES, usePreferences } from '../../stores/p
 import { OnlineDictationRow } from '../dictation/OnlineDictationRow';
 import { AppLockRow } from '../lock/AppLockRow';
 import { NotificationSettings } from '../notifications/NotificationSettings';
+import { SubscriptionSettings } from '../subscription/SubscriptionSettings';
 import { BackupRow } from '../sync/BackupRow';
 import { SyncRow } from '../sync/SyncRow';
+import { PolicyLinks } from './PolicyLinks';
 import { ProfileHeader } from './ProfileHeader';
 
 export function SettingsScreen() {
@@ -30,6 +32,7 @@ export function SettingsScreen() {
         <AppLockRow />
         {preferences.onlineDictation && <OnlineDictationRow />}
       </RowGroup>
+      <SubscriptionSettings />
       <SectionHeader title={t('settings.look')} />
       <Card>
         <Segmented
@@ -39,6 +42,7 @@ export function SettingsScreen() {
           onChange={(theme) => changePreferences(app, { theme })}
         />
       </Card>
+      <PolicyLinks />
       <Text variant="caption" ink="secondary" style={layout.centredText}>
         {t('settings.version', { version: appConfig.expo.version })}
       </Text>
