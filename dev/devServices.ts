@@ -26,6 +26,7 @@ import { devDictation } from './standIns/devDictation';
 import { devSyncServer } from './standIns/devSyncServer';
 import { createMemoryNotifications } from './standIns/memoryNotifications';
 import { createMovableClock } from './standIns/movableClock';
+import { openBrowserSqlite } from './standIns/openBrowserSqlite';
 
 const inBrowser = Platform.OS === 'web';
 const clock = createMovableClock(Date.now);
@@ -34,7 +35,7 @@ export const notificationStandIn = inBrowser ? createMemoryNotifications(clock) 
 
 /** The phone's own services, with a stand-in wherever Expo Go or a browser lacks one. */
 export const devServices = {
-  openSqlite: openExpoSqlite,
+  openSqlite: inBrowser ? openBrowserSqlite : openExpoSqlite,
   billing: createBillingFake(clock, asyncStorage),
   clipboard: expoClipboard,
   clock,
