@@ -9,5 +9,6 @@ export const settings = {
   look: 'Görünüm',
   theme: 'Tema',
   themes: { light: 'Açık', dark: 'Koyu', system: 'Sistem' },
+  revisedOn: 'Son güncelleme {{day}}',
   version: 'Mutabık · sürüm {{version}}',
 } as const;
