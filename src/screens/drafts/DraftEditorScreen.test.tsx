@@ -85,6 +85,15 @@ describe('adding a clause', () => {
     expect(cardHeadings()).toContain('7. Taşınma katkısı');
   });
 
+  test('leaves its card in the list, marked as added', async () => {
+    await inAgreementEditor();
+    await tap('Madde ekle');
+    await tap('Taşınma katkısı: ekle');
+
+    expect(screen.getByText('Taşınma katkısı')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Taşınma katkısı: ekle')).toBeNull();
+  });
+
   test('finds one of another sub-topic in the library, however its letters are typed', async () => {
     await inAgreementEditor();
     await tap('Madde ekle');

@@ -22,9 +22,24 @@ interface AddClauseSheetProps {
   onClose(): void;
 }
 
+const offeredIn = ({ kind, document, rendered }: Draft) => kind.offeredClauses?.(document, rendered) ?? [];
+
+/** An added clause keeps its place, or the next one would slide under the finger and take a double tap. */
+function stillOffered(atFirst: readonly BundledClause[], draft: Draft): BundledClause[] {
+  const now = offeredIn(draft);
+  return [...new Set([...atFirst, ...now])].filter(
+    (clause) => now.includes(clause) || isSaid(clause, draft.rendered.clauses),
+  );
+}
+
 /** The clauses that can be added, each group under its heading. A search covers the whole library. */
-function listedFor(query: string, { kind, document, rendered }: Draft): (string | Offer)[] {
-  const offered = query.trim() === '' ? (kind.offeredClauses?.(document, rendered) ?? []) : [];
+function listedFor(
+  query: string,
+  draft: Draft,
+  offeredAtFirst: readonly BundledClause[],
+): (string | Offer)[] {
+  const { kind, rendered } = draft;
+  const offered = query.trim() === '' ? stillOffered(offeredAtFirst, draft) : [];
   const library =
     kind.searchLibrary?.(query, rendered).filter(({ clause }) => !offered.includes(clause)) ?? [];
   const group = (heading: string, offers: Offer[]) => (offers.length > 0 ? [heading, ...offers] : []);
@@ -58,7 +73,11 @@ function OfferList({ draft, onAdd }: Pick<AddClauseSheetProps, 'draft' | 'onAdd'
   const list = useRef<FlashListRef<string | Offer>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const listed = useMemo(() => listedFor(deferredQuery, draft), [deferredQuery, draft]);
+  const [offeredAtFirst] = useState(() => offeredIn(draft));
+  const listed = useMemo(
+    () => listedFor(deferredQuery, draft, offeredAtFirst),
+    [deferredQuery, draft, offeredAtFirst],
+  );
 
   function search(text: string) {
     setQuery(text);

@@ -64,7 +64,7 @@ test('labour items are each net or gross, and their table has a total', async ()
   await tap('Tamam');
 
   expect(screen.getByLabelText('Kıdem ve ihbar kalemleri: 2 satır')).toHaveTextContent(
-    /kıdem tazminatı.*net.*ihbar tazminatı.*brüt.*Toplam: 360\.000,50 TL/,
+    /Kıdem tazminatı.*Net.*İhbar tazminatı.*Brüt.*Toplam: 360\.000,50 TL/,
   );
 });
 

@@ -76,7 +76,7 @@ export function useValueForm<Typed>({ question, actions, ref }: InputProps, form
     ]);
     saved.current = input;
   }
-  // A tap on a button also blurs the field, and the two must not both save.
+  // A blur and a button can ask at the same moment, and only the first has anything to save.
   const save = () => inTurn(saveLatest);
   const autosave = useAutosave(save);
 
