@@ -16,8 +16,8 @@ export const documents = {
     all: 'Sürümler',
     allKept: 'Her sürüm olduğu gibi saklanır',
     current: 'Güncel',
-    old: 'Bu eski bir sürüm',
-    openCurrent: 'Güncel sürümü aç',
+    old: 'Eski sürüm',
+    openCurrent: 'Günceli aç',
     twins: 'Harfli sürümler iki ayrı telefonda hazırlandı. Paylaşmadan önce ikisine de bakın.',
     source: { generated: 'Taslaktan oluşturuldu', imported: 'Dışarıdan alındı' },
     incomplete:
@@ -26,12 +26,13 @@ export const documents = {
   paper: {
     blank: 'Bu sürümde metin yok.',
     pageBreak: 'Sayfa sonu',
+    wideTable: 'Devamı için tabloyu kaydırın →',
     picture: 'Belgedeki resim',
   },
   pdf: {
     short: 'PDF',
     title: 'PDF ve yazdırma',
-    hint: 'Islak imza ve UDF editörü olmayan taraflar için: A4, sayfa numaralı. UDF’deki e-imza PDF’e geçmez.',
+    hint: 'A4 boyutunda ve sayfa numaralı hazırlanır. UDF’deki e-imza PDF’e geçmez.',
     share: 'PDF olarak paylaş',
     print: 'Yazdır',
   },

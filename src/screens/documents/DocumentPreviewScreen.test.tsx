@@ -29,13 +29,13 @@ describe('versions', () => {
     await previewOfAnOldVersion();
 
     expect(await screen.findByText('İlk metin')).toBeOnTheScreen();
-    expect(screen.getByText('Bu eski bir sürüm')).toBeOnTheScreen();
+    expect(screen.getByText('Eski sürüm')).toBeOnTheScreen();
   });
 
   test('the warning leads back to the current version', async () => {
     await previewOfAnOldVersion();
 
-    await tap('Güncel sürümü aç');
+    await tap('Günceli aç');
 
     expect(await screen.findByText('İkinci metin')).toBeOnTheScreen();
   });

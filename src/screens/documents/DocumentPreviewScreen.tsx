@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { layout } from '../../components/layout';
@@ -21,10 +21,13 @@ import {
 } from '../../stores/documents/documentQueries';
 import { documentIdOf } from '../../stores/drafts/openDraft';
 import { space } from '../../theme/tokens';
-import { Paper } from './paper/Paper';
+import { Paper, PAPER_SURROUND } from './paper/Paper';
 import { PreviewFooter } from './PreviewFooter';
 import { VersionChooser } from './VersionChooser';
 import { versionDay } from './versionDay';
+
+/** On a narrower screen, the version beside the title would fold the header into four lines. */
+const NARROWEST_SHARED_HEADER = 350;
 
 export function DocumentPreviewScreen({ route }: ScreenProps<'DocumentPreview'>) {
   const { t } = useTranslation();
@@ -56,45 +59,52 @@ function useEditDraft({ fileId, docType }: CaseDocument): () => void {
 
 function Preview({ document, fileNo, versions, current }: VersionedDocument & { current: LabelledVersion }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const editDraft = useEditDraft(document);
   const [shownId, setShownId] = useState(current.id);
   const shown = versions.find(({ id }) => id === shownId) ?? current;
-  const isOld = shown.number < current.number;
+
+  const chooser = <VersionChooser versions={versions} shown={shown} onChoose={setShownId} />;
+  const chooserFitsHeader = width / fontScale >= NARROWEST_SHARED_HEADER;
 
   return (
     <Screen
       title={DOCUMENT_NAMES[document.docType]}
       subtitle={`${document.addressee?.name ?? fileNo} · ${versionDay(shown)}`}
-      actions={<VersionChooser versions={versions} shown={shown} onChoose={setShownId} />}
+      actions={chooserFitsHeader && chooser}
       footer={<PreviewFooter document={document} version={shown} />}
       scrolls={false}
     >
-      <View style={[layout.spread, styles.origin]}>
-        <Text variant="caption" ink="secondary">
-          {t(`documents.version.source.${shown.source}`)}
-        </Text>
+      <View style={[layout.spread, styles.toolbar]}>
+        {chooserFitsHeader ? (
+          <Text variant="caption" ink="secondary">
+            {t(`documents.version.source.${shown.source}`)}
+          </Text>
+        ) : (
+          chooser
+        )}
         <LinkButton icon="create-outline" label={t('documents.editDraft')} onPress={editDraft} />
       </View>
-      {(isOld || isTwin(shown)) && (
-        <View style={styles.warning}>
-          {isOld ? (
-            <Notice
-              icon="time"
-              text={t('documents.version.old')}
-              action={{ label: t('documents.version.openCurrent'), onPress: () => setShownId(current.id) }}
-            />
-          ) : (
-            <Notice text={t('documents.version.twins')} />
-          )}
-        </View>
-      )}
-      <VersionPaper key={shown.id} versionId={shown.id} />
+      <View style={styles.body}>
+        {shown.number < current.number ? (
+          <Notice
+            icon="time"
+            text={t('documents.version.old')}
+            action={{ label: t('documents.version.openCurrent'), onPress: () => setShownId(current.id) }}
+          />
+        ) : (
+          isTwin(shown) && <Notice text={t('documents.version.twins')} />
+        )}
+        <VersionPaper key={shown.id} versionId={shown.id} />
+      </View>
     </Screen>
   );
 }
 
 function VersionPaper({ versionId }: { versionId: string }) {
-  return <Loaded from={useVersionBody(versionId)}>{(body) => <Paper body={body} />}</Loaded>;
+  const body = useVersionBody(versionId);
+  const content = <Loaded from={body}>{(loaded) => <Paper body={loaded} />}</Loaded>;
+  return body.status === 'failed' ? <ScrollView>{content}</ScrollView> : content;
 }
 
 function NotGenerated({ document }: { document: CaseDocument }) {
@@ -114,6 +124,6 @@ function NotGenerated({ document }: { document: CaseDocument }) {
 }
 
 const styles = StyleSheet.create({
-  origin: { paddingHorizontal: space.xl },
-  warning: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  toolbar: { paddingHorizontal: PAPER_SURROUND },
+  body: { flex: 1, gap: space.sm, paddingHorizontal: PAPER_SURROUND, paddingBottom: space.md },
 });

@@ -9,7 +9,12 @@ export function AppLock({ children }: { children: ReactNode }) {
   const covered = useIsCovered();
   return (
     <>
-      <View collapsable={false} aria-hidden={covered} style={layout.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={covered}
+        pointerEvents={covered ? 'none' : 'auto'}
+        style={layout.fill}
+      >
         {children}
       </View>
       {covered && <LockScreen />}

@@ -37,6 +37,13 @@ test('a table inside a table shows its text', async () => {
   expect(screen.getByText('İçteki hücre')).toBeOnTheScreen();
 });
 
+test('a table that is wider than the paper says that there is more', async () => {
+  const row = Array(8).fill({ blocks: [line('1.250.000,00 TL')] });
+  await show([{ type: 'table', bordered: true, columnWidths: row.map(() => 1), rows: [row] }]);
+
+  expect(screen.getByText(/tabloyu kaydırın/)).toBeOnTheScreen();
+});
+
 test('a picture keeps its proportions', async () => {
   const picture = { uri: 'data:image/png;base64,', width: 450, height: 150 };
   await show([paragraph('center', { text: '', picture })]);

@@ -11,13 +11,14 @@ import { PaperBlock } from './PaperBlock';
 import { paperItems } from './paperItems';
 import type { Room } from './room';
 
-const SURROUND = space.lg;
+/** The gap that the screen leaves on each side of the paper. */
+export const PAPER_SURROUND = space.lg;
 const MARGIN = space.lg;
 
 function useRoom({ sideMargins }: DocumentBody): Room {
   const window = useWindowDimensions();
   const { left = PAGE.margin, right = PAGE.margin } = sideMargins ?? {};
-  const width = window.width - 2 * (SURROUND + MARGIN);
+  const width = window.width - 2 * (PAPER_SURROUND + MARGIN);
   const bodySize = typography.caption.fontSize * Math.min(window.fontScale, MAX_TEXT_SCALE);
   return { width, scale: { text: bodySize / BODY_TEXT_SIZE, across: width / (PAGE.width - left - right) } };
 }
@@ -34,7 +35,10 @@ export function Paper({ body }: { body: DocumentBody }) {
       <FlashList
         data={items}
         getItemType={({ type }) => type}
-        renderItem={({ item }) => <PaperBlock item={item} {...room} />}
+        // Without a key, a recycled table would keep the sideways scroll of the one before.
+        renderItem={({ item, index }) => (
+          <PaperBlock key={item.type === 'tableRows' ? index : undefined} item={item} {...room} />
+        )}
         contentContainerStyle={styles.margins}
         indicatorStyle="black"
         ListEmptyComponent={
@@ -48,13 +52,7 @@ export function Paper({ body }: { body: DocumentBody }) {
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    flex: 1,
-    marginHorizontal: SURROUND,
-    marginBottom: space.md,
-    borderRadius: 6,
-    boxShadow: shadows.card,
-  },
+  sheet: { flex: 1, borderRadius: 6, boxShadow: shadows.card },
   margins: { paddingHorizontal: MARGIN, paddingVertical: space.xl },
   blank: { paddingVertical: space.page },
 });

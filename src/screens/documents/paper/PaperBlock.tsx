@@ -89,9 +89,22 @@ function PaperTable({ table, rows, width, scale }: Room & TableRows) {
 
   if (Math.round(tableWidth) <= Math.ceil(width)) return grid;
   return (
-    <ScrollView horizontal persistentScrollbar indicatorStyle="black">
-      <View>{grid}</View>
-    </ScrollView>
+    <>
+      <WideTableHint />
+      <ScrollView horizontal persistentScrollbar indicatorStyle="black">
+        <View>{grid}</View>
+      </ScrollView>
+    </>
+  );
+}
+
+/** The column that is out of sight is often the one with the sums. */
+function WideTableHint() {
+  const { t } = useTranslation();
+  return (
+    <Text variant="small" style={[styles.hint, { color: useTheme().onPaperSecondary }]}>
+      {t('documents.paper.wideTable')}
+    </Text>
   );
 }
 
@@ -99,6 +112,7 @@ const styles = StyleSheet.create({
   line: { flex: 1, height: BORDER, opacity: 0.5 },
   rule: { paddingVertical: space.sm },
   pageBreak: { paddingVertical: space.xl },
+  hint: { textAlign: 'right', marginTop: space.xs },
   row: { flexDirection: 'row' },
   cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 2 },
   bordered: { borderRightWidth: BORDER, borderBottomWidth: BORDER },

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../../components/layout';
 import type { Alignment, Paragraph, Run } from '../../../documents/documentBody';
 import { PaperText } from './PaperText';
 import type { Room } from './room';
@@ -74,12 +73,13 @@ function TabColumn({ runs, ...room }: Room & { runs: Run[] }) {
   return (
     <View style={[styles.column, { width: room.width }]}>
       {hasColon && <PaperText runs={[{ ...first, text: ':' }]} {...room} />}
-      <PaperText runs={value} {...room} style={layout.fill} />
+      <PaperText runs={value} {...room} style={styles.value} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'flex-end' },
+  value: { flex: 1, minWidth: 0 },
   column: { flexDirection: 'row', gap: COLUMN_GAP, paddingRight: COLUMN_GAP },
 });

@@ -1,4 +1,4 @@
-import type { Table } from '../../../documents/documentBody';
+import { TEXT_AREA, type Table } from '../../../documents/documentBody';
 import { paragraphsOf } from '../../../documents/plainText';
 import { longestWordWidth } from './textWidth';
 
@@ -12,24 +12,31 @@ const ROWS_MEASURED = 60;
 
 const sum = (lengths: readonly number[]) => lengths.reduce((total, length) => total + length, 0);
 
-/**
- * Keeps the document's proportions, but widens a column rather than break a sum or a date in the middle. The widths
- * add up to more than `width` when even that cannot be done within it.
- */
-export function tableColumnWidths({ columnWidths, rows }: Table, width: number, textScale: number): number[] {
+function longestWords({ columnWidths, rows }: Table): number[] {
   const measured = [...rows.slice(0, ROWS_MEASURED), ...rows.slice(-1)].filter(
     (row) => row.length === columnWidths.length,
   );
-  const statedTotal = sum(columnWidths);
-  const columns = columnWidths.map((stated, column) => {
-    const runs = paragraphsOf(measured.flatMap((row) => row[column]?.blocks ?? [])).flatMap(
-      (each) => each.runs,
-    );
-    const least = Math.min(longestWordWidth(runs) * textScale + CELL_ALLOWANCE, width / 2);
-    return { least, wanted: Math.max((width * stated) / statedTotal - least, 0) };
+  return columnWidths.map((_, column) => {
+    const paragraphs = paragraphsOf(measured.flatMap((row) => row[column]?.blocks ?? []));
+    return longestWordWidth(paragraphs.flatMap(({ runs }) => runs));
   });
+}
 
-  const spare = width - sum(columns.map(({ least }) => least));
-  const granted = spare > 0 ? spare / sum(columns.map(({ wanted }) => wanted)) : 0;
-  return columns.map(({ least, wanted }) => least + wanted * granted);
+/** Each column gets its least width, and what is left goes to those that are short of their stated part. */
+function shareOut(total: number, stated: readonly number[], least: readonly number[]): number[] {
+  const unit = total / sum(stated);
+  const shortfalls = least.map((width, column) => Math.max((stated[column] ?? 0) * unit - width, 0));
+  const spare = total - sum(least);
+  const granted = spare > 0 ? spare / sum(shortfalls) : 0;
+  return least.map((width, column) => width + (shortfalls[column] ?? 0) * granted);
+}
+
+/**
+ * Keeps the document's proportions, but widens a column rather than break a sum or a date in the middle. A table
+ * that cannot fit `width` even so gets its printed width.
+ */
+export function tableColumnWidths(table: Table, width: number, textScale: number): number[] {
+  const least = longestWords(table).map((word) => Math.min(word * textScale + CELL_ALLOWANCE, width / 2));
+  const total = sum(least) <= width ? width : TEXT_AREA.width * textScale;
+  return shareOut(total, table.columnWidths, least);
 }
