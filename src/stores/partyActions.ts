@@ -3,8 +3,10 @@ import { listRepresentatives, representatives } from '../db/representatives';
 import { findRow } from '../db/table';
 import type { Transaction } from '../db/transaction';
 import { BLANK_PARTY, BLANK_REPRESENTATIVE } from '../domain/blankRows';
+import type { CaseFile } from '../domain/caseFile';
 import { representativesOf, type Party, type Representative } from '../domain/party';
 import { i18n } from '../i18n';
+import type { Random } from '../services/random';
 import type { AppCore } from './appCore';
 import { showToast } from './toastStore';
 
@@ -42,6 +44,40 @@ export async function writeParty(
   const party = await transaction.save(parties, { ...base, ...fields });
   await setRepresentatives(transaction, party, actingForIt);
   return party;
+}
+
+/** A representative who acts for several of them has the same `id` under each. */
+export type NewParty = Omit<PartyFields, 'id' | 'fileId'> & { representatives: RepresentativeFields[] };
+
+/** Gives a new file its parties in this order. Every row gets an id of its own, so they may be another file's. */
+export async function insertParties(
+  transaction: Transaction,
+  { id: fileId, createdAt }: CaseFile,
+  newParties: readonly NewParty[],
+  { uuid }: Random,
+): Promise<void> {
+  const actingByOldId = new Map<string, RepresentativeFields & { partyIds: string[] }>();
+  for (const [index, { representatives: actingForIt, ...fields }] of newParties.entries()) {
+    const party = await transaction.save(parties, {
+      ...BLANK_PARTY,
+      ...fields,
+      id: uuid(),
+      fileId,
+      position: index + 1,
+    });
+    for (const acting of actingForIt) {
+      const partyIds = [...(actingByOldId.get(acting.id)?.partyIds ?? []), party.id];
+      actingByOldId.set(acting.id, { ...acting, partyIds });
+    }
+  }
+  for (const fields of actingByOldId.values())
+    await transaction.save(representatives, {
+      ...BLANK_REPRESENTATIVE,
+      ...fields,
+      id: uuid(),
+      fileId,
+      createdAt,
+    });
 }
 
 export function saveParty(

@@ -30,6 +30,10 @@ export const parties = {
   withholdingHint: 'Ücret payından stopaj keser',
   note: 'Not',
   noteHint: 'Yalnızca siz görürsünüz; belgelere yazılmaz.',
+  earlier: {
+    title: 'Önceki dosyalardan',
+    filled: 'Bilgiler {{fileNo}} numaralı dosyadan alındı.',
+  },
   representatives: {
     title: 'Vekil ve temsilciler',
     add: 'Vekil veya temsilci ekle',

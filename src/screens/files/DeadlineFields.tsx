@@ -10,10 +10,10 @@ import { Text } from '../../components/Text';
 import { formatDayInFull } from '../../domain/day';
 import { deadlineOf, statutoryPeriod } from '../../domain/deadline';
 import { DeadlineDayNotice } from '../calendar/DeadlineDayNotice';
-import type { FileForm } from './fileForm';
+import type { FileFields } from './fileForm';
 
 /** The statutory deadline as the dates are picked, or a voluntary file's own. */
-export function DeadlineFields({ form }: { form: FileForm }) {
+export function DeadlineFields({ form }: { form: FileFields }) {
   const { t } = useTranslation();
   const [kind, type, subTopics, assignmentDate, extended, manualDeadline] = useWatch({
     control: form.control,
@@ -33,7 +33,8 @@ export function DeadlineFields({ form }: { form: FileForm }) {
     );
   }
 
-  const deadline = type && deadlineOf({ kind, type, subTopics, assignmentDate, extended, manualDeadline });
+  const deadline =
+    type && assignmentDate && deadlineOf({ kind, type, subTopics, assignmentDate, extended, manualDeadline });
   if (!type || !deadline) return null;
   const { weeks, extensionWeeks } = statutoryPeriod({ type, subTopics });
   return (

@@ -154,3 +154,14 @@ test('an edit is saved three seconds after the last keystroke, and not before', 
   await wait(200);
   expect(await storedFiles(app)).toMatchObject([{ subject: 'Tahliye' }]);
 });
+
+test('the bureau last used is one tap away', async () => {
+  const app = await openNewFile();
+  await meanwhile(() => givenFile(app, { bureau: 'Ankara' }));
+  app.services.clock.advanceDays(1);
+  await meanwhile(() => givenFile(app, { bureau: 'İzmir' }));
+  await tap('Diğer bilgiler');
+  await tap('Son kullanılan: İzmir');
+
+  expect(screen.getByLabelText('Arabuluculuk bürosu')).toHaveDisplayValue('İzmir');
+});

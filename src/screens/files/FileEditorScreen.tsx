@@ -1,26 +1,27 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Bound } from '../../components/form/Bound';
-import { DateField } from '../../components/form/DateField';
+import { RowGroup } from '../../components/Card';
 import { EditorScreen } from '../../components/form/EditorScreen';
-import { FieldRow } from '../../components/form/Field';
-import { TextField } from '../../components/form/TextField';
 import { useEditorForm } from '../../components/form/useEditorForm';
+import { ListRow } from '../../components/ListRow';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import type { CaseFile } from '../../domain/caseFile';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
-import { createFile, FileNoTakenError, updateFile } from '../../stores/fileActions';
+import { createFile, updateFile } from '../../stores/fileActions';
 import { useToday } from '../../stores/nowStore';
 import { useUnsavedForm } from '../../stores/unsavedForms';
 import { useDossier } from '../../stores/useDossier';
 import { together } from '../../stores/useLiveQuery';
-import { DeadlineFields } from './DeadlineFields';
-import { blankTypedFile, fileSchema, typedFile, type FileForm, type TypedFile } from './fileForm';
-import { MatterFields } from './MatterFields';
-import { OptionalFileFields } from './OptionalFileFields';
+import { AllFileFields } from './AllFileFields';
+import {
+  blankTypedFile,
+  fieldAtFault,
+  fileSchema,
+  typedFile,
+  type FileForm,
+  type TypedFile,
+} from './fileForm';
 
 const formKeyOf = (fileId = 'new') => `file/${fileId}`;
 
@@ -62,38 +63,23 @@ function FileEditor({ file, unsaved }: { file?: CaseFile; unsaved: Partial<Typed
     unsaved,
     isNew: !file,
     save: (fields) => (file ? updateFile(app, fileId, fields) : createFile(app, { ...fields, id: fileId })),
-    fieldAtFault: (error) => (error instanceof FileNoTakenError ? 'fileNo' : null),
+    fieldAtFault,
     onSaved: () => (file ? navigation.goBack() : navigation.replace('FileDetail', { fileId })),
   });
-  const kind = useWatch({ control: form.control, name: 'kind' });
 
   return (
     <EditorScreen form={form} title={t(file ? 'files.editor.edit' : 'files.new')}>
-      <MatterFields form={form} />
-      <Card>
-        <FieldRow>
-          <Bound form={form} name="fileNo">
-            {(field) => (
-              <TextField
-                {...field}
-                label={t(`files.editor.fileNo.${kind}`)}
-                placeholder={t('files.editor.fileNoExample')}
-                keyboardType="numbers-and-punctuation"
-              />
-            )}
-          </Bound>
-          <Bound form={form} name="assignmentDate">
-            {(field) => <DateField {...field} label={t(`files.editor.assignmentDate.${kind}`)} />}
-          </Bound>
-        </FieldRow>
-        <DeadlineFields form={form} />
-      </Card>
-      <Card>
-        <Bound form={form} name="subject">
-          {(field) => <TextField {...field} multiline dictation label={t('files.editor.subject')} />}
-        </Bound>
-      </Card>
-      <OptionalFileFields form={form} kind={kind} />
+      {!file && (
+        <RowGroup>
+          <ListRow
+            icon="document-attach"
+            title={t('formImport.title')}
+            subtitle={t('formImport.hint')}
+            onPress={() => navigation.replace('FormImport')}
+          />
+        </RowGroup>
+      )}
+      <AllFileFields form={form} />
     </EditorScreen>
   );
 }

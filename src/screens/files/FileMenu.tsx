@@ -20,7 +20,14 @@ export function FileMenu({ file }: { file: CaseFile }) {
     navigation.goBack();
   }
 
-  const items: MenuItem[] = [];
+  const items: MenuItem[] = [
+    {
+      icon: 'copy',
+      title: t('files.similar.open'),
+      subtitle: t('files.similar.hint'),
+      onPress: () => navigation.navigate('SimilarFile', { fileId: file.id }),
+    },
+  ];
   if (file.extended) {
     items.push({
       icon: 'hourglass',

@@ -8,6 +8,7 @@ import { layout } from '../../components/layout';
 import { SearchField } from '../../components/SearchField';
 import { FILE_STATUSES } from '../../domain/caseFile';
 import { formatDayWeekday } from '../../domain/day';
+import { useStackNavigation } from '../../navigation/routes';
 import { useAppStore } from '../../stores/appCore';
 import { createFileListStore } from '../../stores/fileListStore';
 import { useToday } from '../../stores/nowStore';
@@ -16,6 +17,7 @@ import { FilterSheet } from './FilterSheet';
 
 export function FilesHeader() {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { list, filter, changeFilter } = useAppStore(createFileListStore, (state) => state);
   const [filtering, setFiltering] = useState(false);
   const today = formatDayWeekday(useToday());
@@ -29,6 +31,14 @@ export function FilesHeader() {
         loaded?.sessionsToday
           ? t('files.todayWithSessions', { today, sessions: loaded.sessionsToday })
           : today
+      }
+      actions={
+        <IconButton
+          tone="onBrand"
+          icon="document-attach-outline"
+          label={t('formImport.short')}
+          onPress={() => navigation.navigate('FormImport')}
+        />
       }
     >
       <View style={[layout.row, styles.search]}>

@@ -1,20 +1,18 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
 import { Bound } from '../../components/form/Bound';
 import { MultiChoiceField } from '../../components/form/MultiChoiceField';
 import { SelectField } from '../../components/form/SelectField';
-import { Segmented } from '../../components/Segmented';
 import { subTopicsFor } from '../../content/templates/catalogue';
 import type { DisputeType } from '../../domain/caseFile';
-import type { FileForm } from './fileForm';
-import { KIND_OPTIONS, TYPE_OPTIONS } from './fileOptions';
+import type { FileFields } from './fileForm';
+import { TYPE_OPTIONS } from './fileOptions';
 import { MatterWarnings } from './MatterWarnings';
 
 const SUB_TOPICS_SHOWN_AT_FIRST = 4;
 
-/** What the file is about: its kind, type and sub-topics. */
-export function MatterFields({ form }: { form: FileForm }) {
+/** What the file is about: its type and sub-topics. */
+export function MatterFields({ form, typeHint }: { form: FileFields; typeHint?: string }) {
   const { t } = useTranslation();
   const [kind, type, subTopics] = useWatch({ control: form.control, name: ['kind', 'type', 'subTopics'] });
 
@@ -27,15 +25,13 @@ export function MatterFields({ form }: { form: FileForm }) {
   }
 
   return (
-    <Card>
-      <Bound form={form} name="kind">
-        {(field) => <Segmented {...field} label={t('files.editor.kind')} options={KIND_OPTIONS} />}
-      </Bound>
+    <>
       <Bound form={form} name="type">
         {(field) => (
           <SelectField
             {...field}
             label={t('files.editor.type')}
+            hint={typeHint}
             options={TYPE_OPTIONS}
             onChange={(chosen) => {
               keepSubTopicsOf(chosen);
@@ -57,6 +53,6 @@ export function MatterFields({ form }: { form: FileForm }) {
         />
       )}
       {type && <MatterWarnings kind={kind} type={type} subTopics={subTopics} />}
-    </Card>
+    </>
   );
 }

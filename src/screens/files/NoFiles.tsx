@@ -33,6 +33,12 @@ export function NoFiles({ counts }: Pick<FileList, 'counts'>) {
       {...words(counts.archived + counts.trashed === 0 ? 'first' : 'active')}
     >
       <Button icon="add" label={t('files.empty.create')} onPress={() => navigation.navigate('FileEditor')} />
+      <Button
+        variant="tinted"
+        icon="document-attach-outline"
+        label={t('formImport.title')}
+        onPress={() => navigation.navigate('FormImport')}
+      />
     </EmptyState>
   );
 }

@@ -2,11 +2,12 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Disclosure } from '../../components/Disclosure';
 import { Bound } from '../../components/form/Bound';
-import { DateField } from '../../components/form/DateField';
 import { MoneyField } from '../../components/form/MoneyField';
 import { TextField } from '../../components/form/TextField';
 import type { FileKind } from '../../domain/caseFile';
-import type { FileForm } from './fileForm';
+import { BureauField } from './BureauField';
+import { FileField } from './FileField';
+import type { FileFields } from './fileForm';
 
 const FOLDED_FIELDS = [
   'bureau',
@@ -18,7 +19,7 @@ const FOLDED_FIELDS = [
   'suitNo',
 ] as const;
 
-export function OptionalFileFields({ form, kind }: { form: FileForm; kind: FileKind }) {
+export function OptionalFileFields({ form, kind }: { form: FileFields; kind: FileKind }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
   return (
@@ -29,46 +30,12 @@ export function OptionalFileFields({ form, kind }: { form: FileForm; kind: FileK
     >
       {kind === 'precondition' && (
         <>
-          <Bound form={form} name="bureau">
-            {(field) => (
-              <TextField
-                {...field}
-                label={t('files.editor.bureau')}
-                hint={t('files.editor.bureauHint')}
-                autoCapitalize="words"
-              />
-            )}
-          </Bound>
-          <Bound form={form} name="mediationNo">
-            {(field) => (
-              <TextField
-                {...field}
-                label={t('files.editor.mediationNo')}
-                keyboardType="numbers-and-punctuation"
-              />
-            )}
-          </Bound>
+          <BureauField form={form} />
+          <FileField form={form} name="mediationNo" />
         </>
       )}
-      <Bound form={form} name="applicationDate">
-        {(field) => (
-          <DateField
-            {...field}
-            label={t('files.editor.applicationDate')}
-            onClear={() => field.onChange(null)}
-          />
-        )}
-      </Bound>
-      <Bound form={form} name="claims">
-        {(field) => (
-          <TextField
-            {...field}
-            multiline
-            label={t('files.editor.claims')}
-            hint={t('files.editor.claimsHint')}
-          />
-        )}
-      </Bound>
+      <FileField form={form} name="applicationDate" />
+      <FileField form={form} name="claims" />
       <Bound form={form} name="agreedAmount">
         {(field) => <MoneyField {...field} label={t('files.editor.agreedAmount')} />}
       </Bound>

@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import * as rules from '../../components/form/rules';
 import type { EditorForm } from '../../components/form/useEditorForm';
@@ -7,6 +8,7 @@ import type { Day } from '../../domain/day';
 import { normaliseFileNo } from '../../domain/fileNumber';
 import { formatAmount } from '../../domain/money';
 import { i18n } from '../../i18n';
+import { FileNoTakenError } from '../../stores/fileActions';
 
 export const fileNoRule = rules
   .requiredLine(i18n.t('files.editor.fileNoRequired'))
@@ -21,7 +23,10 @@ export const fileSchema = z
       .pipe(z.enum(DISPUTE_TYPES, i18n.t('files.editor.typeRequired'))),
     subTopics: z.array(z.string()),
     fileNo: fileNoRule,
-    assignmentDate: z.string(),
+    assignmentDate: z
+      .string()
+      .nullable()
+      .pipe(z.string(i18n.t('files.editor.assignmentDateRequired'))),
     manualDeadline: z.string().nullable(),
     extended: z.boolean(),
     subject: rules.paragraphs,
@@ -57,7 +62,10 @@ export const fileSchema = z
 
 export type TypedFile = z.input<typeof fileSchema>;
 export type ParsedFile = z.output<typeof fileSchema>;
+export type FileFields = UseFormReturn<TypedFile, unknown, ParsedFile>;
 export type FileForm = EditorForm<TypedFile, ParsedFile>;
+
+export const fieldAtFault = (refusal: Error) => (refusal instanceof FileNoTakenError ? 'fileNo' : null);
 
 export function typedFile(file: CaseFile): TypedFile {
   return {
@@ -67,13 +75,13 @@ export function typedFile(file: CaseFile): TypedFile {
   };
 }
 
-export function blankTypedFile(today: Day): TypedFile {
+export function blankTypedFile(assignmentDate: Day | null): TypedFile {
   return {
     ...BLANK_FILE,
     kind: 'precondition',
     type: null,
     fileNo: '',
-    assignmentDate: today,
+    assignmentDate,
     claims: '',
     agreedAmount: '',
   };

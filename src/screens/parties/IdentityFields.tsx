@@ -9,22 +9,21 @@ import { optionsOf } from '../../components/options';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { ROLE_NAMES } from '../../content/names';
-import { CAPACITIES_BY_TYPE, SIGNER_CAPACITIES, type Capacity } from '../../domain/capacity';
+import { CAPACITIES_BY_TYPE, SIGNER_CAPACITIES } from '../../domain/capacity';
 import type { DisputeType } from '../../domain/caseFile';
 import { ENTITY_TYPES, PARTY_ROLES, type EntityType, type PartyRole } from '../../domain/party';
-import { capitalise } from '../../domain/turkishText';
-import type { PartyForm } from './partyForm';
+import { CapacityField } from './CapacityField';
+import { usuallyWithholds, type PartyForm } from './partyForm';
 
 const ROLE_OPTIONS = optionsOf(PARTY_ROLES, (role) => ROLE_NAMES[role]);
-const CAPACITIES_SHOWN_AT_FIRST = 2;
 
-export function IdentityFields({ form, type }: { form: PartyForm; type: DisputeType }) {
+export function IdentityFields({ form, type }: { form: PartyForm; type: DisputeType | null }) {
   const { t } = useTranslation();
   const [role, entityType, capacity] = useWatch({
     control: form.control,
     name: ['role', 'entityType', 'capacity'],
   });
-  const capacities: readonly Capacity[] = role === 'signer' ? SIGNER_CAPACITIES : CAPACITIES_BY_TYPE[type];
+  const capacities = role === 'signer' ? SIGNER_CAPACITIES : type && CAPACITIES_BY_TYPE[type];
 
   function chooseRole(chosen: PartyRole) {
     if (chosen === role) return;
@@ -36,8 +35,7 @@ export function IdentityFields({ form, type }: { form: PartyForm; type: DisputeT
   function chooseEntityType(chosen: EntityType) {
     if (chosen === entityType) return;
     form.setValue('entityType', chosen);
-    // Companies and public bodies withhold tax from a professional's fee (193 md. 94).
-    form.setValue('withholdingAgent', chosen !== 'person');
+    form.setValue('withholdingAgent', usuallyWithholds(chosen));
   }
 
   return (
@@ -48,13 +46,14 @@ export function IdentityFields({ form, type }: { form: PartyForm; type: DisputeT
           {t('parties.signerHint')}
         </Text>
       )}
-      <ChoiceField
-        label={t('parties.capacity')}
-        options={optionsOf(capacities, capitalise)}
-        shownAtFirst={CAPACITIES_SHOWN_AT_FIRST}
-        value={capacity}
-        onChange={(chosen) => form.setValue('capacity', chosen)}
-      />
+      {capacities && (
+        <CapacityField
+          label={t('parties.capacity')}
+          capacities={capacities}
+          value={capacity}
+          onChange={(chosen) => form.setValue('capacity', chosen)}
+        />
+      )}
       <ChoiceField
         label={t('parties.entityType')}
         options={optionsOf(ENTITY_TYPES, (value) => t(`parties.entityTypes.${value}`))}

@@ -1,12 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Bound } from '../../components/form/Bound';
 import { EditorScreen } from '../../components/form/EditorScreen';
-import { TextField } from '../../components/form/TextField';
 import { useEditorForm } from '../../components/form/useEditorForm';
 import { LoadedScreen } from '../../components/LoadedScreen';
-import { SwitchRow } from '../../components/SwitchRow';
 import type { Dossier } from '../../domain/dossier';
 import type { PartyRole } from '../../domain/party';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
@@ -15,10 +11,9 @@ import { removeParty, saveParty } from '../../stores/partyActions';
 import { useUnsavedForm } from '../../stores/unsavedForms';
 import { useDossier } from '../../stores/useDossier';
 import { together } from '../../stores/useLiveQuery';
-import { ContactFields } from './ContactFields';
-import { IdentityFields } from './IdentityFields';
-import { blankTypedParty, partySchema, typedParty, type PartyForm, type TypedParty } from './partyForm';
-import { RepresentativeFields } from './RepresentativeFields';
+import { NameSuggestions } from './NameSuggestions';
+import { AllPartyFields } from './AllPartyFields';
+import { blankTypedParty, partySchema, typedParty, typedRepresentative, type TypedParty } from './partyForm';
 
 export function PartyEditorScreen({ route }: ScreenProps<'PartyEditor'>) {
   const { t } = useTranslation();
@@ -49,8 +44,9 @@ function PartyEditor({ dossier, partyId, role, formKey, unsaved }: PartyEditorPr
   const [id] = useState(() => partyId ?? app.services.random.uuid());
   const fileId = dossier.file.id;
   const party = dossier.parties.find((candidate) => candidate.id === partyId);
+  const inFile = dossier.representatives.map(typedRepresentative);
 
-  const form: PartyForm = useEditorForm({
+  const form = useEditorForm({
     id: { formKey, fileId },
     schema: partySchema,
     initial: party ? typedParty(party, dossier) : blankTypedParty(dossier, role),
@@ -66,28 +62,9 @@ function PartyEditor({ dossier, partyId, role, formKey, unsaved }: PartyEditorPr
       title={t(partyId ? 'parties.edit' : 'parties.new')}
       subtitle={dossier.file.fileNo}
       removal={party && { label: t('parties.remove'), onPress: () => removeParty(app, id) }}
+      aboveSave={<NameSuggestions form={form} fileId={fileId} inFile={inFile} />}
     >
-      <IdentityFields form={form} type={dossier.file.type} />
-      <Card>
-        <ContactFields form={form} />
-      </Card>
-      <RepresentativeFields form={form} inFile={dossier.representatives} />
-      <Card>
-        <Bound form={form} name="withholdingAgent">
-          {(field) => (
-            <SwitchRow
-              {...field}
-              title={t('parties.withholdingAgent')}
-              subtitle={t('parties.withholdingHint')}
-            />
-          )}
-        </Bound>
-        <Bound form={form} name="note">
-          {(field) => (
-            <TextField {...field} multiline label={t('parties.note')} hint={t('parties.noteHint')} />
-          )}
-        </Bound>
-      </Card>
+      <AllPartyFields form={form} type={dossier.file.type} inFile={inFile} />
     </EditorScreen>
   );
 }

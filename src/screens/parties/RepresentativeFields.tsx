@@ -10,14 +10,14 @@ import { ListRow } from '../../components/ListRow';
 import { optionsOf } from '../../components/options';
 import { SectionHeader } from '../../components/SectionHeader';
 import { REPRESENTATIVE_NAMES } from '../../content/names';
-import { REPRESENTATIVE_KINDS, titledName, type Representative } from '../../domain/party';
+import { REPRESENTATIVE_KINDS, titledName } from '../../domain/party';
 import { useApp } from '../../stores/appCore';
 import { ContactFields } from './ContactFields';
-import { blankTypedRepresentative, typedRepresentative, type PartyForm } from './partyForm';
+import { blankTypedRepresentative, type PartyForm, type TypedRepresentative } from './partyForm';
 
 const KIND_OPTIONS = optionsOf(REPRESENTATIVE_KINDS, (kind) => REPRESENTATIVE_NAMES[kind]);
 
-export function RepresentativeFields({ form, inFile }: { form: PartyForm; inFile: Representative[] }) {
+export function RepresentativeFields({ form, inFile }: { form: PartyForm; inFile: TypedRepresentative[] }) {
   const { t } = useTranslation();
   const { random } = useApp().services;
   const { fields, append, remove } = useFieldArray({
@@ -25,7 +25,12 @@ export function RepresentativeFields({ form, inFile }: { form: PartyForm; inFile
     name: 'representatives',
     keyName: 'key',
   });
-  const actingForOthers = inFile.filter(({ id }) => !fields.some((field) => field.id === id));
+  const ownIds = useWatch({
+    control: form.control,
+    name: 'representatives',
+    compute: (own) => own.map(({ id }) => id),
+  });
+  const actingForOthers = inFile.filter(({ id }) => !ownIds.includes(id));
 
   return (
     <>
@@ -42,7 +47,7 @@ export function RepresentativeFields({ form, inFile }: { form: PartyForm; inFile
             trailing={null}
             title={titledName(representative)}
             subtitle={t('parties.representatives.pick')}
-            onPress={() => append(typedRepresentative(representative))}
+            onPress={() => append(representative)}
           />
         ))}
         <ListRow

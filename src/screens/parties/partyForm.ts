@@ -1,6 +1,6 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import * as rules from '../../components/form/rules';
-import type { EditorForm } from '../../components/form/useEditorForm';
 import { BLANK_PARTY, BLANK_REPRESENTATIVE } from '../../domain/blankRows';
 import { counterpartOf, type Capacity } from '../../domain/capacity';
 import type { Dossier } from '../../domain/dossier';
@@ -10,6 +10,7 @@ import {
   REPRESENTATIVE_KINDS,
   representativesOf,
   withoutLawyerTitle,
+  type EntityType,
   type Party,
   type PartyRole,
   type Representative,
@@ -42,9 +43,12 @@ export const partySchema = z.object({
   representatives: z.array(representativeSchema),
 });
 
-type TypedRepresentative = z.input<typeof representativeSchema>;
+export type TypedRepresentative = z.input<typeof representativeSchema>;
 export type TypedParty = z.input<typeof partySchema>;
-export type PartyForm = EditorForm<TypedParty, z.output<typeof partySchema>>;
+export type PartyForm = UseFormReturn<TypedParty, unknown, z.output<typeof partySchema>>;
+
+/** Companies and public bodies withhold tax from a professional's fee (193 md. 94). */
+export const usuallyWithholds = (entityType: EntityType) => entityType !== 'person';
 
 export function typedRepresentative(representative: Representative): TypedRepresentative {
   return { ...representative, phones: representative.phones.join(', ') };
