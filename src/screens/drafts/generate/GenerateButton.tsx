@@ -6,9 +6,11 @@ import { usePress } from '../../../components/usePress';
 import { hasBothSides, type PartyRole } from '../../../domain/party';
 import { isProfileComplete } from '../../../domain/profile';
 import { useStackNavigation } from '../../../navigation/routes';
+import { untilBackOnScreen } from '../../../navigation/untilBackOnScreen';
 import { useApp } from '../../../stores/appCore';
 import { generateDocument } from '../../../stores/drafts/generateDocument';
 import { showToast } from '../../../stores/toastStore';
+import { useSubscriptionGate } from '../../subscription/useSubscriptionGate';
 import { GenerateSheet, type ReviewProps } from './GenerateSheet';
 import { MissingSidesSheet } from './MissingSidesSheet';
 
@@ -18,22 +20,19 @@ export function GenerateButton(props: ReviewProps) {
   const { t } = useTranslation();
   const app = useApp();
   const navigation = useStackNavigation();
+  const passGate = useSubscriptionGate();
   const [sheet, setSheet] = useState<'missingSides' | 'review' | null>(null);
   const close = () => setSheet(null);
 
   /** The file as it stands when the mediator is back on this screen. */
   async function dossierOnReturn() {
-    await new Promise<void>((resolve) => {
-      const stopListening = navigation.addListener('focus', () => {
-        stopListening();
-        resolve();
-      });
-    });
+    await untilBackOnScreen(navigation);
     return (await actions.refresh()).source.dossier;
   }
 
   /** The one way to a generated document. It asks for whatever is missing, and goes on from there. */
   async function start() {
+    if (!(await passGate())) return;
     const { kind, source } = await actions.refresh();
     if (kind.needsBothSides && !hasBothSides(source.dossier.parties)) return setSheet('missingSides');
 
@@ -52,6 +51,8 @@ export function GenerateButton(props: ReviewProps) {
   }
 
   async function generate() {
+    // The subscription may have ended while the sheet was open.
+    if (!(await passGate())) return;
     await generateDocument(app, documentId);
     app.services.haptics.success();
     close();
