@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { inventedIban } from '../dev/samples/inventedIban';
 import { saveProfile } from '../src/stores/profile';
 import { answerFor, chooseOutcome, finishDraft, sharedText } from './support/recordSteps';

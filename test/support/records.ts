@@ -1,6 +1,6 @@
+import { expandValues } from '../../dev/samples/expandValues';
 import { readableText } from '../../dev/samples/readableText';
 import { sampleRecord, type RecordOptions } from '../../dev/samples/records/sampleRecord';
-import { expandValues } from '../../dev/samples/expandValues';
 import type { Shorthand } from '../../dev/samples/scenario';
 import type { RecordType } from '../../src/content/records/documentSets';
 import { writeValue } from '../../src/db/draftValues';

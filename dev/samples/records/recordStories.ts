@@ -14,7 +14,7 @@ import { SAMPLE_DAY, sampleParty } from '../sampleDossier';
 import { withAbsent, withFirstSession, type RecordOptions } from './sampleRecord';
 
 /** What happened in an invented file, as far as one document tells it. */
-export interface Story extends RecordOptions {
+interface Story extends RecordOptions {
   dossier?: Dossier;
 }
 
@@ -200,7 +200,8 @@ function finalStories(dossier: Dossier): Stories {
     'partialAgreement-severalParties': {
       ...partial,
       dossier: withAbsent({ ...dossier, parties: [...dossier.parties, outsider] }, { sevgi: 'absent' }),
-      known: {
+      answers: {
+        ...partial.answers,
         contactAttempts: [{ party: 'sevgi', account: '29.12.2026: telefonla görüşüldü ve davet edildi.' }],
       },
     },

@@ -33,7 +33,7 @@ export const meetings: ClauseSet = {
       when: [filled('remoteParties')],
       text:
         'Katılanlar, 6325 sayılı Kanun’un 15/2. maddesi uyarınca telekonferans yöntemini kabul etmiştir. ' +
-        '{{remoteParties}} yönünden katılım {{remoteMeans}} ile sağlanmış; bu yolla katılanların kimliği ' +
+        '{{remoteParties}} yönünden katılım {{remoteMeans}} ile sağlanmış; bu yolla katılanların kimliği, ' +
         '{{identityCheck}} suretiyle doğrulanmıştır.',
     },
   ],

@@ -4,6 +4,9 @@ export const RECORD_WARNINGS = {
   attendanceUnknown: (day: string) => `${day} oturumunda katılımı girilmemiş taraf var; noktalı yazılır.`,
   officerUnnamed: (names: string) =>
     `${names} adına kimin katıldığı belli değil. Tarafın temsilcisini ekleyin.`,
+  commissionShort: (names: string) =>
+    `${names} için üç komisyon üyesi birlikte katılmalıdır; idareyi vekil temsil edemez (6325 md. 15/8; Yönetmelik md. 18/1).`,
+  excuseUnknown: (names: string) => `${names} için bildirilen mazeret yazılmadı; noktalı yazılır.`,
   nobodyRemote: (day: string) => `${day} oturumu karma, ancak telekonferansla katılan işaretlenmedi.`,
   notStarted: 'İki yan da katılmadığı için bu tutanak süreci başlatmaz (6325 md. 16/1).',
   bureauUnknown: 'Dosyada arabuluculuk bürosu yazılı değil.',
@@ -11,15 +14,21 @@ export const RECORD_WARNINGS = {
     'Dosyada başvuru tarihi yazılı değil. Zamanaşımı bu tarihte durduğu için mahkeme tutanakta onu arar.',
   laterThanRecord: (label: string) => `“${label}”, belgenin düzenlenme tarihinden sonra.`,
   meetingAfterRecord: 'Toplantı, belgenin düzenlenme tarihinden sonra.',
+  endsLater: 'Tutanak ileri tarihli. Oluşturduğunuzda dosya sona ermiş sayılır ve süre hatırlatmaları durur.',
   beforeAssignment: 'Sürecin bittiği tarih, görevlendirmeden önce.',
   afterDeadline: (day: string) => `Yasal süre ${day} günü doldu; süreç bundan sonra bitmiş görünüyor.`,
   periodRunning: (day: string) => `Yasal süre henüz dolmadı; son gün ${day}.`,
   agreedWithoutAttending: (names: string) =>
     `${names} hiçbir toplantıya katılmadığı hâlde anlaşmanın tarafı görünüyor.`,
+  agreedOnOneSide: 'Anlaşan taraflar arasında en az bir başvurucu ve bir karşı taraf olmalı.',
   sidesNeverCame: 'Yanlardan biri hiçbir toplantıya katılmadığı hâlde görüşme yapıldığı yazılıyor.',
   nobodyAbsent:
     'İlk toplantıya gelmeyip süreç boyunca da katılmayan bir taraf yok. Katılımı veya sebebi düzeltin.',
   unreachedAttended: (names: string) => `${names} toplantıya katıldığı hâlde ulaşılamadığı yazılıyor.`,
+  unreachedYetLogged: (names: string) =>
+    `İletişim kaydına göre ulaşıldığı hâlde ulaşılamadığı yazılıyor: ${names}.`,
+  absentYetMissed: (names: string) =>
+    `İletişim kaydına göre ulaşılamadığı hâlde davete gelmediği yazılıyor: ${names}.`,
   claimsUndecided: (claims: string) => `Şu taleplerin sonucu yazılı değil: ${claims}.`,
   claimsOnBothLists: (claims: string) => `Şu talepler hem anlaşılan hem anlaşılamayan görünüyor: ${claims}.`,
   scopeDiffers: 'Anlaşma belgesinin taslağındaki talepler bu tutanaktakilerle aynı değil.',

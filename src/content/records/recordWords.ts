@@ -1,5 +1,6 @@
 import type { Outcome } from '../../domain/caseFile';
 import { bureauKey } from '../../domain/fileNumber';
+import type { RepresentativeKind } from '../../domain/party';
 import type { SessionMode } from '../../domain/session';
 import type { SigningMethod } from '../../domain/value';
 import { OUTCOME_NAMES } from '../names';
@@ -9,6 +10,15 @@ export const MEETING_MODES: Record<SessionMode, string> = {
   inPerson: 'yüz yüze',
   remote: 'telekonferans yoluyla',
   mixed: 'yüz yüze ve telekonferans yoluyla',
+};
+
+/** `REPRESENTATIVE_RELATIONS` for several parties. */
+export const THEIR_REPRESENTATIVE: Record<RepresentativeKind, string> = {
+  lawyer: 'vekilleri',
+  legalRepresentative: 'kanuni temsilcileri',
+  companyOfficer: 'şirket yetkilileri',
+  authorisedEmployee: 'yetkili çalışanları',
+  commissionMember: 'komisyon üyesi',
 };
 
 export const SIGNING_WAYS: Record<Exclude<SigningMethod, 'none'>, string> = {

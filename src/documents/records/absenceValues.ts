@@ -1,4 +1,5 @@
 import type { Ground } from '../../content/records/grounds';
+import { soughtInVain } from '../../domain/contacts/reach';
 import { hasBothSides, type Party } from '../../domain/party';
 import {
   choiceValue,
@@ -9,6 +10,7 @@ import {
   type Value,
   type Values,
 } from '../../domain/value';
+import { contactAccounts } from '../contacts/contactAccounts';
 import { dottedBlank } from '../values/dottedBlank';
 import { mayHaveCome, partiesWho, type Meeting } from './meeting';
 import { partiesIn, partiesValue, without, type RecordSource } from './recordFacts';
@@ -54,7 +56,7 @@ export function absenceValues({ dossier, given }: RecordSource, meetings: readon
     absentParties: absent.length > 0 ? partiesValue(absent) : textValue(dottedBlank('Katılmayan taraf')),
     absenceRule: absenceRule(absent, consumers, partiesWho(mayHaveCome, meetings).length === 0),
     excusedParties: partiesValue(partiesWho(({ status }) => status === 'excused', meetings.slice(0, 1))),
-    unreachedParties: partiesValue(neverReached(meetings)),
+    unreachedParties: partiesValue([...neverReached(meetings), ...soughtInVain(dossier)]),
   };
 }
 
@@ -75,16 +77,17 @@ export function accountsValue(accounts: Iterable<readonly [partyId: string, acco
   );
 }
 
-/** One row for each party who never came, and no other: what the mediator wrote of it, or else what the file knows. */
+/** One row for each party who never came, and no other: what the mediator wrote of it, or else the contact log. */
 export function contactAttemptValues(
   source: RecordSource,
   meetings: readonly Meeting[],
   ground?: Ground,
 ): Values {
-  const { dossier, values, known, given } = source;
-  const named = ground === 'notReached' ? partiesIn(given('unreachedParties'), dossier.parties) : [];
+  const { dossier, values, given } = source;
+  const unreached = given('unreachedParties') ?? partiesValue(soughtInVain(dossier));
+  const named = ground === 'notReached' ? partiesIn(unreached, dossier.parties) : [];
   const missing = [...new Set([...neverCame(meetings), ...named])];
-  const accounts = new Map([...accountsIn(known?.contactAttempts), ...accountsIn(values.contactAttempts)]);
+  const accounts = new Map([...contactAccounts(dossier), ...accountsIn(values.contactAttempts)]);
   return {
     missingParties: partiesValue(missing),
     contactAttempts: accountsValue(missing.map(({ id }) => [id, accounts.get(id) ?? ''])),

@@ -3,7 +3,7 @@ import type { Attendance } from '../../domain/session';
 import { representedParties, type RepresentedParty } from '../representedParties';
 import { absenceOf, attendanceOf, type Meeting } from './meeting';
 
-export interface AttendanceShortcut {
+interface AttendanceShortcut {
   key: 'asBefore' | 'everyone' | 'representativesOnly' | 'absent' | 'notReached';
   /** By party id. */
   answers: Record<string, Attendance | null>;

@@ -1,6 +1,7 @@
 import { REINSTATEMENT_TERMS } from '../../content/checks/labourTraps';
 import { isAgreement } from '../../content/records/documentSets';
 import { RECORD_WARNINGS as WARNINGS } from '../../content/records/recordWarnings';
+import { reachByParty } from '../../domain/contacts/reach';
 import { formatDay } from '../../domain/day';
 import { deadlineOf } from '../../domain/deadline';
 import { hasBothSides } from '../../domain/party';
@@ -50,6 +51,22 @@ function groundFaults({ source, result, meetings, values }: RenderedRecord): Fau
   ];
 }
 
+/** Where the record contradicts the contact log. Only an invitation that arrived can bring the sanction for absence. */
+function contactFaults({ source: { dossier }, meetings, values }: RenderedRecord): Fault[] {
+  const reach = reachByParty(dossier);
+  const missed = dossier.parties.filter(({ id }) => reach.get(id) === 'notReached');
+  const reached = without(
+    dossier.parties.filter(({ id }) => reach.has(id)),
+    missed,
+  );
+  const unreachedYetLogged = namesOf(partiesIn(values.unreachedParties, reached));
+  const absentYetMissed = namesOf(absentFromTheStart(meetings).filter((party) => missed.includes(party)));
+  return [
+    unreachedYetLogged && WARNINGS.unreachedYetLogged(unreachedYetLogged),
+    absentYetMissed && WARNINGS.absentYetMissed(absentYetMissed),
+  ];
+}
+
 function partialFaults({ result, valueOf }: RenderedRecord): Fault[] {
   if (result?.outcome !== 'partialAgreement') return [];
   const settled = claimsIn(valueOf('settledClaims'));
@@ -76,6 +93,7 @@ function agreementFaults({ source, result, meetings, values }: RenderedRecord): 
   const reinstates = dossier.file.type === 'labour' && dossier.file.subTopics.includes('reinstatement');
 
   return [
+    !hasBothSides(agreeing) && WARNINGS.agreedOnOneSide,
     absentees && WARNINGS.agreedWithoutAttending(absentees),
     inAgreement.length > 0 && !isSameScope && WARNINGS.scopeDiffers,
     reinstates &&
@@ -88,9 +106,11 @@ export function checkFinalRecord(record: RenderedRecord): Fault[] {
   const { file } = record.source.dossier;
   return [
     ...groundFaults(record),
+    ...contactFaults(record),
     ...partialFaults(record),
     ...agreementFaults(record),
     ...periodFaults(record),
+    (dayIn(record.valueOf('recordDate')) ?? '') > record.source.today && WARNINGS.endsLater,
     file.kind === 'precondition' && !file.applicationDate && WARNINGS.applicationDateUnknown,
   ];
 }

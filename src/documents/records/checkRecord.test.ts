@@ -1,7 +1,7 @@
 import { withAbsent, withFirstSession } from '../../../dev/samples/records/sampleRecord';
 import { recordDossier } from '../../../dev/samples/records/sampleRecords';
 import { warningsOn } from '../../../test/support/records';
-import { attendanceOf } from './meeting';
+import { absenceOf, attendanceOf } from './meeting';
 
 const rentWith = (changes) => recordDossier('precondition', 'rent', changes);
 const rent = rentWith({});
@@ -32,6 +32,28 @@ test.each([
     'A.Ş. adına kimin katıldığı belli değil',
     withFirstSession(reinstatement, { attendance: { hasan: inPerson, ornek: inPerson } }),
     noAgreement('Görüşme sonuçsuz'),
+  ],
+  [
+    'üç komisyon üyesi',
+    {
+      ...reinstatement,
+      parties: [reinstatement.parties[0], { ...reinstatement.parties[1], entityType: 'publicBody' }],
+    },
+    noAgreement('Görüşme sonuçsuz'),
+  ],
+  [
+    'mazeret yazılmadı',
+    withFirstSession(rent, { attendance: { kemal: inPerson, zeynep: absenceOf('excused') } }),
+    noAgreement('Taraf gelmedi'),
+  ],
+  ['hatırlatmaları durur', rent, { outcome: 'agreement', today: '2027-01-06' }],
+  [
+    'en az bir başvurucu',
+    recordDossier('precondition', 'coownership', { claims: ['ecrimisil'] }),
+    {
+      outcome: 'partialAgreement',
+      answers: { settledClaims: claims('ecrimisil'), agreeingParties: ['elif', 'hasan'] },
+    },
   ],
   ['bürosu yazılı değil', rentWith({ bureau: '' }), { outcome: 'agreement' }],
   ['başvuru tarihi yazılı değil', rentWith({ applicationDate: null }), { outcome: 'agreement' }],

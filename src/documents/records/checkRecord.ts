@@ -4,7 +4,15 @@ import { placeholderOf } from '../../content/templates/catalogue';
 import { formatDay } from '../../domain/day';
 import type { Finding } from '../checks/finding';
 import { checkFinalRecord, type Fault } from './checkFinalRecord';
-import { isSettled, lacksOfficer, partiesWho, turnoutOf, type Meeting } from './meeting';
+import {
+  isSettled,
+  lacksExcuse,
+  lacksOfficer,
+  partiesWho,
+  turnoutOf,
+  type Meeting,
+  type Participation,
+} from './meeting';
 import { dayIn, namesOf } from './recordFacts';
 import type { RenderedRecord } from './renderRecord';
 import { ministryPays } from './resultOf';
@@ -19,6 +27,15 @@ const PAST_DATE_KEYS = [
   'finalRecordDate',
   'receiptDate',
 ];
+
+const COMMISSION_SIZE = 3;
+
+/** The body's own lawyer may be the third member. */
+function lacksCommission({ party, status, representatives }: Participation): boolean {
+  return (
+    party.entityType === 'publicBody' && status === 'present' && representatives.length < COMMISSION_SIZE
+  );
+}
 
 function attendanceFaults(meeting: Meeting): Fault[] {
   const { session, participations } = meeting;
@@ -36,9 +53,13 @@ function commonFaults({ type, source, meetings, values, valueOf }: RenderedRecor
   const isLater = (day = '') => day > recordDay;
   const firstMeetingDay = meetings[0]?.session?.day;
   const unnamed = namesOf(partiesWho(lacksOfficer, meetings));
+  const vaguelyExcused = namesOf(partiesWho(lacksExcuse, meetings));
+  const shortHanded = namesOf(partiesWho(lacksCommission, meetings));
   return [
     ...meetings.flatMap(attendanceFaults),
     unnamed && WARNINGS.officerUnnamed(unnamed),
+    vaguelyExcused && WARNINGS.excuseUnknown(vaguelyExcused),
+    shortHanded && WARNINGS.commissionShort(shortHanded),
     type !== 'invitationLetter' && isLater(meetings.at(-1)?.session?.day) && WARNINGS.meetingAfterRecord,
     ...PAST_DATE_KEYS.map(
       (key) => isLater(dayIn(values[key])) && WARNINGS.laterThanRecord(placeholderOf(key).label),

@@ -26,6 +26,15 @@ test('those of a side who took part in the same way share a sentence in the plur
   );
 });
 
+test('the lawyer of two parties is theirs, in the plural', () => {
+  const representatives = [{ ...coowners.representatives[0], id: 'lawyer', partyIds: ['elif', 'hasan'] }];
+  const attendance = { elif: attendanceOf(false, ['lawyer']), hasan: attendanceOf(false, ['lawyer']) };
+
+  expect(described({ ...coowners, representatives }, { attendance })).toContain(
+    'Hasan Farazi, toplantıya vekilleri Av. Deniz Emsal aracılığıyla',
+  );
+});
+
 test('attendance that nobody entered is a dotted blank', () => {
   expect(described(rent, { attendance: {} })).toBe(
     'Başvurucu Kemal Misal, ……………… (Katılım durumu). Karşı taraf Zeynep Numune, ……………… (Katılım durumu).',

@@ -1,26 +1,25 @@
 import { REPRESENTATIVE_RELATIONS, ROLE_PLURALS } from '../../content/documentWords';
 import { ROLE_NAMES } from '../../content/names';
-import { MEETING_MODES } from '../../content/records/recordWords';
+import { MEETING_MODES, THEIR_REPRESENTATIVE } from '../../content/records/recordWords';
 import { formatDay } from '../../domain/day';
-import { titledName, type Party } from '../../domain/party';
+import { titledName } from '../../domain/party';
 import { joinWithAnd, tidyLine } from '../../domain/turkishText';
 import { dottedBlank } from '../values/dottedBlank';
 import { lacksOfficer, type Meeting, type Participation } from './meeting';
 
-function wayOfAttending(part: Participation): string {
-  const agents = part.representatives.map(
-    (person) => `${REPRESENTATIVE_RELATIONS[person.kind]} ${titledName(person)}`,
-  );
+function wayOfAttending(part: Participation, plural: boolean): string {
+  const relations = plural ? THEIR_REPRESENTATIVE : REPRESENTATIVE_RELATIONS;
+  const agents = part.representatives.map((person) => `${relations[person.kind]} ${titledName(person)}`);
   if (lacksOfficer(part))
     return `${joinWithAnd([`yetkilisi ${dottedBlank('Adı soyadı')}`, ...agents])} aracılığıyla`;
   if (!part.inPerson) return `${joinWithAnd(agents)} aracılığıyla`;
   return agents.length > 0 ? `${joinWithAnd(agents)} ile birlikte bizzat` : 'bizzat';
 }
 
-function predicate(part: Participation): string {
+function predicate(part: Participation, plural = false): string {
   switch (part.status) {
     case 'present':
-      return `toplantıya ${wayOfAttending(part)}${part.remote ? ', telekonferansla' : ''} katılmıştır.`;
+      return `toplantıya ${wayOfAttending(part, plural)}${part.remote ? ', telekonferansla' : ''} katılmıştır.`;
     case 'absent':
       return 'toplantıya katılmamış ve mazeret bildirmemiştir.';
     case 'excused':
@@ -34,19 +33,19 @@ function predicate(part: Participation): string {
 
 /** A sentence for each party, but one for all on a side who took part in the same way. */
 export function describeAttendance({ participations }: Meeting): string {
-  const groups = new Map<string, { role: Party['role']; names: string[]; said: string }>();
+  const groups = new Map<string, { first: Participation; names: string[] }>();
   for (const part of participations) {
-    const { role, name } = part.party;
-    const said = predicate(part);
-    const group = groups.get(role + said) ?? { role, names: [], said };
-    group.names.push(name);
-    groups.set(role + said, group);
+    const key = part.party.role + predicate(part);
+    const group = groups.get(key) ?? { first: part, names: [] };
+    group.names.push(part.party.name);
+    groups.set(key, group);
   }
   return [...groups.values()]
-    .map(
-      ({ role, names, said }) =>
-        `${(names.length > 1 ? ROLE_PLURALS : ROLE_NAMES)[role]} ${joinWithAnd(names)}, ${said}`,
-    )
+    .map(({ first, names }) => {
+      const plural = names.length > 1;
+      const side = (plural ? ROLE_PLURALS : ROLE_NAMES)[first.party.role];
+      return `${side} ${joinWithAnd(names)}, ${predicate(first, plural)}`;
+    })
     .join(' ');
 }
 

@@ -7,8 +7,8 @@ const rent = recordDossier('precondition', 'rent');
 const consumer = recordDossier('precondition', 'consumer');
 const coowners = recordDossier('precondition', 'coownership');
 
-const finalRecord = (dossier, outcome, answers = {}, known = {}) =>
-  printedRecord('finalRecord', dossier, { outcome, answers, known });
+const finalRecord = (dossier, outcome, answers = {}) =>
+  printedRecord('finalRecord', dossier, { outcome, answers });
 
 describe('an agreement', () => {
   test('bars a suit on each claim by name', () => {
@@ -104,9 +104,15 @@ describe('absence from the first meeting', () => {
 describe('a party who was not reached', () => {
   const dossier = withAbsent(coowners, { elif: 'notReached', hasan: 'notReached' });
   const ground = { preconditionGround: 'Tarafa ulaşılamadı' };
-  const inTheFile = {
-    contactAttempts: ['kemal', 'elif', 'hasan'].map((party) => ({ party, account: 'Arandı.' })),
-  };
+  const contacts = dossier.parties.map(({ id, name }) => ({
+    person: { id, name, kind: null, partyIds: [id] },
+    day: '2026-12-29',
+    time: '11:00',
+    means: 'call',
+    target: '',
+    result: 'noAnswer',
+    remark: '',
+  }));
 
   test('is not said to have been sought in any way that nobody entered', () => {
     expect(finalRecord(dossier, 'noAgreement', ground)).toContain(
@@ -114,11 +120,11 @@ describe('a party who was not reached', () => {
     );
   });
 
-  test("has the mediator's account, or else the file's, and a party who came has none", () => {
+  test("has the mediator's account, or else the contact log's, and a party who came has none", () => {
     const answers = { ...ground, contactAttempts: [{ party: 'hasan', account: 'Mektup iade edildi.' }] };
 
-    expect(finalRecord(dossier, 'noAgreement', answers, inTheFile)).toContain(
-      'sonuç |\n| Elif Misal | Arandı. |\n| Hasan Farazi | Mektup iade edildi. |\n\n',
+    expect(finalRecord({ ...dossier, contacts }, 'noAgreement', answers)).toMatch(
+      /sonuç \|\n\| Elif Misal \| 29.12.2026 saat 11:00: .*\n\| Hasan Farazi \| Mektup iade edildi. \|\n\n/,
     );
   });
 
@@ -136,6 +142,12 @@ describe('no agreement', () => {
     expect(finalRecord(rent, 'noAgreement', { preconditionGround: 'Görüşme sonuçsuz' })).not.toContain(
       'öneri',
     );
+  });
+
+  test('names a sole respondent who withdrew, whoever an earlier draft named', () => {
+    const answers = { preconditionGround: 'Karşı taraf çekildi', withdrawingParty: 'kemal' };
+
+    expect(finalRecord(rent, 'noAgreement', answers)).toMatch(/\nZeynep Numune, .*çekildiğini/);
   });
 
   test('gives the deadline and its extension when the period ran out', () => {

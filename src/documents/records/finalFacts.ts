@@ -20,8 +20,8 @@ import {
   type RecordSource,
 } from './recordFacts';
 import { recordSigners, signingValues } from './recordSigners';
+import { respondentsIn } from './respondentsIn';
 import { resultOf } from './resultOf';
-import { venueObjector } from './venueObjector';
 
 /** A meeting that one side missed was no talk, however long it was planned to last. */
 function talksValues(file: CaseFile, meetings: readonly Meeting[]): Values {
@@ -87,7 +87,11 @@ export function finalFacts(source: RecordSource): RecordFacts {
     },
     binding: {
       ...contactAttemptValues(source, meetings, result.ground),
-      venueObjector: venueObjector(source),
+      venueObjector: respondentsIn('venueObjector', source, { oneMustBe: true }),
+      withdrawingParty:
+        result.ground === 'respondentWithdrew'
+          ? respondentsIn('withdrawingParty', source, { oneMustBe: true })
+          : undefined,
     },
   };
 }

@@ -6,7 +6,7 @@ import { describeAttendance } from './describeAttendance';
 import { meetingAt, partiesWho, turnoutOf, type Participation } from './meeting';
 import { partiesValue, type RecordFacts, type RecordSource } from './recordFacts';
 import { recordSigners, signingValues } from './recordSigners';
-import { venueObjector } from './venueObjector';
+import { respondentsIn } from './respondentsIn';
 
 /** The most that signatures alone can do for an agreement in this file. */
 function bestEnforceability(file: CaseFile) {
@@ -50,6 +50,6 @@ export function firstMeetingFacts(source: RecordSource): RecordFacts {
       feeReferences: textValue(referencesOn('fee', file, 'brief')),
       recordReferences: textValue(referencesOn('information', file)),
     },
-    binding: { venueObjector: venueObjector(source) },
+    binding: { venueObjector: respondentsIn('venueObjector', source) },
   };
 }

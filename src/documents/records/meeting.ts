@@ -99,11 +99,15 @@ export function lacksOfficer({ party, inPerson }: Participation): boolean {
   return inPerson && party.entityType !== 'person';
 }
 
+export function lacksExcuse({ status, excuse }: Participation): boolean {
+  return status === 'excused' && !excuse;
+}
+
 /** It prints with no dotted blank. */
 export function isComplete(meeting: Meeting): boolean {
-  const lacksDetail = (part: Participation) =>
-    lacksOfficer(part) || (part.status === 'excused' && !part.excuse);
-  return isSettled(meeting) && !meeting.participations.some(lacksDetail);
+  return (
+    isSettled(meeting) && !meeting.participations.some((part) => lacksOfficer(part) || lacksExcuse(part))
+  );
 }
 
 export function hasAttendance({ attendance }: Session): boolean {

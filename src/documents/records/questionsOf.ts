@@ -39,6 +39,8 @@ export function fileGapsOf({ type, source }: RenderedRecord): FileGap[] {
 /** The placeholders that are asked one by one, in reading order. One that has been answered here stays. */
 export function askedKeysOf({ type, source, fields }: RenderedRecord): string[] {
   function isAsked({ key, filled, optional }: Field): boolean {
+    // These two are worked out, and are too weighty to go into a document unseen.
+    if (key === 'ministryFee') return true;
     if (key === 'agreeingParties') return source.dossier.parties.length > 2;
     if (optional || placeholderOf(key).kind === 'items' || CONFIRMED_KEYS[type].includes(key)) return false;
     return !filled || key in source.values;

@@ -2,6 +2,7 @@ import { isAgreement } from '../../content/records/documentSets';
 import { TO_THE_BUREAU } from '../../content/records/receipt';
 import { resultName } from '../../content/records/recordWords';
 import { referencesOn } from '../../content/references';
+import { reachByParty } from '../../domain/contacts/reach';
 import { lowerTr } from '../../domain/turkishText';
 import { choiceValue, dateValue, textValue, type Value } from '../../domain/value';
 import { unreachedParties } from '../fees/unreachedParties';
@@ -12,7 +13,10 @@ import { resultOf } from './resultOf';
 
 /** The fee rises with each party reached (Tarife 5/5), so nobody counts as reached unless the mediator has said so. */
 function reachedCount({ dossier, given }: RecordSource): Value | undefined {
-  const isKnown = dossier.sessions.some((session) => isSettled(meetingAt(session, dossier)));
+  const logged = reachByParty(dossier);
+  const isKnown =
+    dossier.parties.every(({ id }) => logged.has(id)) ||
+    dossier.sessions.some((session) => isSettled(meetingAt(session, dossier)));
   return isKnown ? countValue(dossier.parties.length - unreachedParties(dossier, given).length) : undefined;
 }
 

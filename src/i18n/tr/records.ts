@@ -67,7 +67,7 @@ export const records = {
     excuse: 'Bildirilen mazeret',
     addOfficer: 'Katılan yetkilinin adını ekleyin',
   },
-  attempts: { title: 'Gelmeyenlere nasıl ulaşılmaya çalışıldı?', copy: 'Boş olanlara da aynısını yaz' },
+  attempts: { title: 'Nasıl ulaşılmaya çalışıldı?', copy: 'Boş olanlara da aynısını yaz' },
   letters: {
     title: 'Davet mektupları',
     editText: 'Mektup metnini düzenle',

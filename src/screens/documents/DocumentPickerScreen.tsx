@@ -18,6 +18,7 @@ import { useFileResult } from '../../stores/records/useFileResult';
 import { together } from '../../stores/useLiveQuery';
 import { DocumentStepRow } from '../records/DocumentStepRow';
 import { OutcomeSheet } from '../records/OutcomeSheet';
+import { useSubscriptionGate } from '../subscription/useSubscriptionGate';
 
 export function DocumentPickerScreen({ route: { params } }: ScreenProps<'DocumentPicker'>) {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ function DocumentPicker({ file, result, documents }: DocumentPickerProps) {
   const { t } = useTranslation();
   const app = useApp();
   const navigation = useStackNavigation();
+  const passGate = useSubscriptionGate();
   const [askingOutcome, setAskingOutcome] = useState(false);
   const fileId = file.id;
   const generated = documents.filter(({ currentVersion }) => currentVersion).map(({ docType }) => docType);
@@ -48,6 +50,7 @@ function DocumentPicker({ file, result, documents }: DocumentPickerProps) {
 
   /** The one way in which a new document is begun. */
   async function begin(docType: DocumentType, outcome?: Outcome) {
+    if (!(await passGate())) return;
     const { document, hasQuestions } = await beginDocument(app, { fileId, docType, outcome });
     if (hasQuestions) navigation.navigate('RecordQuestions', { documentId: document.id });
     else if (docType === 'invitationLetter') navigation.navigate('InvitationLetters', { fileId });

@@ -9,6 +9,7 @@ import { Refusal } from '../../stores/describeFailure';
 import type { DraftActions } from '../../stores/drafts/draftStore';
 import { generateInvitations, type Invitation } from '../../stores/records/invitations';
 import { showToast } from '../../stores/toastStore';
+import { useSubscriptionGate } from '../subscription/useSubscriptionGate';
 
 interface GenerateLettersButtonProps {
   invitations: Invitation[];
@@ -19,10 +20,12 @@ interface GenerateLettersButtonProps {
 export function GenerateLettersButton({ invitations, actions }: GenerateLettersButtonProps) {
   const { t } = useTranslation();
   const app = useApp();
+  const passGate = useSubscriptionGate();
   const [progress, setProgress] = useState<{ written: number; count: number } | null>(null);
   const due = invitations.filter(({ version, outdated }) => !version || outdated);
 
   async function generate() {
+    if (!(await passGate())) return;
     const draft = await actions.refresh();
     if (lacksBasics(draft.source.dossier)) throw new Refusal(t('records.letters.incomplete'));
 

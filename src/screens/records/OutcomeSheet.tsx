@@ -40,7 +40,7 @@ export function OutcomeSheet({ file, initial, onChoose, onClose }: OutcomeSheetP
       onClose={onClose}
     >
       <Card>
-        <SelectField
+        <SelectField<Outcome>
           label={t('records.outcome.label')}
           error={submitted && !outcome ? t('records.outcome.required') : undefined}
           options={optionsOf(outcomes, (option) => OUTCOME_NAMES[option])}

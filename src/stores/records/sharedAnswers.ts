@@ -39,8 +39,11 @@ async function readAnswers(
   return Object.fromEntries(inWorkingOrder.map(({ key, value }) => [key, value]));
 }
 
-export function answersIn(docTypes: readonly DocumentType[], keys: readonly string[]): KnownValues {
-  return { tables: [], read: (reader, fileId) => readAnswers(reader, fileId, docTypes, keys) };
+export function answersIn(docTypes: readonly DocumentType[], keys: readonly string[]) {
+  return {
+    tables: [],
+    read: (reader, fileId) => readAnswers(reader, fileId, docTypes, keys),
+  } satisfies KnownValues;
 }
 
 export function answersOutside(own: DocumentType): KnownValues {
@@ -68,10 +71,10 @@ export const scopeInFinalRecord: KnownValues = {
 /** For the final record: it must not bar a suit on a claim that an agreement drafted before it leaves out. */
 export const scopeInAgreement: KnownValues = {
   tables: [],
-  async read(reader, fileId) {
+  async read(reader, fileId, today) {
     const file = await findRow(reader, files, fileId);
     const values = await readValues(reader, documentIdOf({ fileId, docType: 'agreement' }));
-    const fromRecord = await scopeInFinalRecord.read(reader, fileId);
+    const fromRecord = await scopeInFinalRecord.read(reader, fileId, today);
     const followsRecord = fromRecord.agreementExtent && !SCOPE_KEYS.some((key) => key in values);
     if (!file || Object.keys(values).length === 0 || followsRecord) return {};
 

@@ -21,5 +21,5 @@ export function AutosavedField({ onSave, ...field }: AutosavedFieldProps) {
     autosave.touch();
   }
 
-  return <TextField {...field} error={error} onChange={type} onBlur={autosave.flush} />;
+  return <TextField {...field} dictation error={error} onChange={type} onBlur={autosave.flush} />;
 }

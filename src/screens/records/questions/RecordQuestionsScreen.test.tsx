@@ -98,6 +98,15 @@ test('how one unreached party was tried can be copied to the others', async () =
   expect(await finishDraft(app)).toContain('Paydaş 2\nMektup iade edildi.\nPaydaş 3\nMektup iade edildi.');
 });
 
+test('a party who is marked absent stops showing as one of those who agreed', async () => {
+  await openPicker({ partyCount: 3, allCame: false });
+  await chooseOutcome('Kısmi anlaşma');
+  await answerFor('Paydaş 3: katılım', 'Gelmedi');
+  await answerFor('Paydaş 3: katılım', 'Mazeretsiz');
+
+  expect(screen.getByRole('checkbox', { name: 'Paydaş 3' })).not.toBeChecked();
+});
+
 test("only respondents are offered as having contested the bureau's authority", async () => {
   await openPicker({ partyCount: 3 });
   await chooseOutcome('Yetkisizlik');

@@ -7,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { DOCUMENT_NAMES, OUTCOME_NAMES } from '../../../content/names';
+import { placeholderOf } from '../../../content/templates/catalogue';
 import { askedKeysOf, hasOpenQuestions, isLeadingKey } from '../../../documents/records/questionsOf';
 import { useStackNavigation, type ScreenProps } from '../../../navigation/routes';
 import { Refusal } from '../../../stores/describeFailure';
@@ -72,12 +73,14 @@ function RecordQuestions({ draft, actions, formKey, unsaved }: RecordQuestionsPr
 
   const askedKeys = askedKeysOf(record);
   const laterKeys = askedKeys.filter((key) => !isLeadingKey(key));
+  // An input keeps the draft that it first saw, so a choice of parties starts again when they or their attendance change.
+  const peopleStamp = [...dossier.parties, ...dossier.sessions].map(({ updatedAt }) => updatedAt).join();
   const answerFields = (keys: string[]) =>
     keys.length > 0 && (
       <Card>
         {keys.map((key) => (
           <AnswerField
-            key={key}
+            key={placeholderOf(key).kind === 'party' ? key + peopleStamp : key}
             ref={(input) => void inputs.set(key, input)}
             answerKey={key}
             draft={draft}
