@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { generateAgreement, importFile, launchAtAgreement } from '../../../test/support/previewScreen';
-import { meanwhile, tap } from '../../../test/support/screens';
+import { launch, meanwhile, tap } from '../../../test/support/screens';
 import { givenTwinVersion, phoneWithAgreement, udfSaying } from '../../../test/support/versions';
 import { selectRows } from '../../db/table';
 import { saveVersionBytes, versionParts } from '../../db/versionParts';
@@ -72,6 +72,15 @@ describe('versions', () => {
 
     expect(await screen.findByText('Yoldaki metin')).toBeOnTheScreen();
   });
+});
+
+test('copies of shared documents are cleared from the cache at each start', async () => {
+  const { services } = await phoneWithAgreement();
+  const discardCopies = jest.spyOn(services.fileExchange, 'discardCopies');
+
+  await launch(services);
+
+  expect(discardCopies).toHaveBeenCalled();
 });
 
 describe('importing', () => {

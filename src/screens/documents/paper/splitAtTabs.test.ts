@@ -29,8 +29,10 @@ test('so is a row of spaces', () => {
   expect(stretchesOf(`${' '.repeat(100)}İmza`)).toEqual([[300, 'İmza']]);
 });
 
-test('a stray tab deep in a paragraph opens no column', () => {
-  expect(stretchesOf(`${'Taraflar anlaşmıştır. '.repeat(10)}\tSon söz.`)).toHaveLength(1);
+test('a stray tab in running text opens no column', () => {
+  const sentences = 'Taraflar anlaşmıştır. '.repeat(3);
+
+  expect(stretchesOf([sentences, '\t', sentences])).toHaveLength(1);
 });
 
 test('a line of only tabs and spaces is empty', () => {

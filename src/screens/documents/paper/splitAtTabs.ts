@@ -1,8 +1,7 @@
-import { PAGE, type Paragraph, type Run } from '../../../documents/documentBody';
+import { TEXT_AREA, type Paragraph, type Run } from '../../../documents/documentBody';
 import { textWidth } from './textWidth';
 
 const DEFAULT_TAB = 72;
-const LINE_END = PAGE.width - PAGE.margin;
 
 /** A tab, or the row of spaces with which many people place text instead. */
 const GAP = /(\t+| {4,})/;
@@ -14,13 +13,15 @@ export interface Stretch {
   runs: Run[];
 }
 
+function nextStop(position: number, tabStops: readonly number[]): number {
+  return tabStops.find((stop) => stop > position) ?? (Math.floor(position / DEFAULT_TAB) + 1) * DEFAULT_TAB;
+}
+
 function positionAfter(gap: Run, from: number, tabStops: readonly number[]): number {
   let position = from;
   for (const character of gap.text) {
     if (character === ' ') position += textWidth([{ ...gap, text: character }]);
-    else
-      position =
-        tabStops.find((stop) => stop > position) ?? (Math.floor(position / DEFAULT_TAB) + 1) * DEFAULT_TAB;
+    else position = nextStop(position, tabStops);
   }
   return position;
 }
@@ -30,6 +31,7 @@ function positionAfter(gap: Run, from: number, tabStops: readonly number[]): num
  * empty line has no stretch.
  */
 export function splitAtTabs({ runs, tabStops = [], firstLineIndent = 0 }: Paragraph): Stretch[] {
+  const wraps = textWidth(runs) > TEXT_AREA.width;
   const stretches: Stretch[] = [];
   let open: Stretch | undefined;
   let position = Math.max(firstLineIndent, 0);
@@ -45,8 +47,8 @@ export function splitAtTabs({ runs, tabStops = [], firstLineIndent = 0 }: Paragr
     if (!GAP.test(piece.text)) {
       open?.runs.push(piece);
       position += textWidth([piece]);
-    } else if (open && position > LINE_END) {
-      // Past the first line, a new column would tear a sentence in two.
+    } else if (open && wraps && position > TEXT_AREA.width / 2) {
+      // What comes before is no label, and a new column would tear a sentence in two.
       open.runs.push({ ...piece, text: ' ' });
     } else {
       open = undefined;
