@@ -7,7 +7,7 @@ import { seedAgreement } from '../../src/documents/agreement/seedAgreement';
 import type { DraftClause } from '../../src/domain/draft';
 import { findOrCreateDocument } from '../../src/stores/drafts/openDraft';
 
-export type OwnClause = Pick<DraftClause, 'title' | 'text'>;
+type OwnClause = Pick<DraftClause, 'title' | 'text'>;
 
 const METERS = {
   title: 'Sayaçlar',
@@ -28,7 +28,7 @@ export const OWN_CLAUSES: Partial<Record<number, OwnClause[]>> = {
     },
     {
       title: 'Tebligat adresi',
-      text: 'TOLGA DENEME’ye yapılacak bildirimler, yeni bir adres yazıyla bildirilmedikçe Örnek Mah. 102. Sok. No: 4 Bornova/İzmir adresine gönderilir.',
+      text: 'TOLGA DENEME’ye yapılacak bildirimler, tahliyeden sonra, teslim tutanağına yazdıracağı adrese gönderilir.',
     },
   ],
   39511: [

@@ -23,8 +23,6 @@ export interface SpeechSettings {
   permitted: boolean;
 }
 
-export type ScriptedRecogniser = ReturnType<typeof createScriptedRecogniser>;
-
 /** Stands in for the native module. It has no microphone, and hears only what it is told. */
 export function createScriptedRecogniser(system: SpeechSystem) {
   const settings: SpeechSettings = { turkish: 'installed', permitted: true };

@@ -5,7 +5,7 @@ import type { Transaction } from './transaction';
 
 // A group has the id of its oldest wording.
 
-export interface NewWording {
+interface NewWording {
   wordingKey: string;
   type: DisputeType;
   letters: string;

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { writePhrases, type DictatedText, type Insertion } from '../../domain/dictation/writePhrases';
 import type { RecognitionPlace } from '../../services/dictation';
@@ -10,6 +10,7 @@ import {
   type RunningDictation,
 } from '../../stores/dictation/dictationStore';
 import { showToast } from '../../stores/toastStore';
+import { useLatest } from '../useLatest';
 
 export interface LiveDictation {
   place: RecognitionPlace;
@@ -31,11 +32,7 @@ export function useDictation(field: DictatedField) {
   const running = useRef<RunningDictation>(null);
   const [live, setLive] = useState<LiveDictation | null>(null);
   const [ending, setEnding] = useState<DictationEnding | null>(null);
-
-  const latestField = useRef(field);
-  useLayoutEffect(() => {
-    latestField.current = field;
-  });
+  const latestField = useLatest(field);
 
   useEffect(() => {
     const leave = () => running.current?.stop('leftScreen');
@@ -43,6 +40,7 @@ export function useDictation(field: DictatedField) {
     return () => {
       stopListening?.();
       leave();
+      running.current = null;
     };
   }, [screen]);
 
@@ -56,7 +54,8 @@ export function useDictation(field: DictatedField) {
         setLive({ place, text: { settled: insertion.before, unfinished: '', after: insertion.after } });
       },
       onHeard(phrases) {
-        if (!insertion) return;
+        // The last words of a field that has gone would land in the row that took its place in the form.
+        if (!insertion || !running.current) return;
         const text = writePhrases(phrases, insertion);
         const upToCursor = text.settled + text.unfinished;
         setLive((current) => current && { ...current, text });

@@ -1,16 +1,16 @@
-import { useContext, useEffect, useRef, useState, type RefObject } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { View, type TextInputProps, type TextInputSelectionChangeEvent } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useApp } from '../../stores/appCore';
 import { finishDictation } from '../../stores/dictation/dictationStore';
-import { space, typography } from '../../theme/tokens';
-import { SchemeContext, useTheme } from '../../theme/useTheme';
 import { DictationBox } from '../dictation/DictationBox';
 import { DictationEnded } from '../dictation/DictationEnded';
 import { MicrophoneButton } from '../dictation/MicrophoneButton';
 import { useDictation } from '../dictation/useDictation';
-import { MAX_TEXT_SCALE, Text } from '../Text';
+import { Text } from '../Text';
+import { useLatest } from '../useLatest';
 import { Field, useInputBox, type FieldProps } from './Field';
+import { SteadyInput } from './SteadyInput';
 
 type InputProps = Pick<
   TextInputProps,
@@ -70,8 +70,6 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const app = useApp();
-  const theme = useTheme();
-  const scheme = useContext(SchemeContext);
   const [focused, setFocused] = useState(false);
   const [shown, setShown] = useState({ text: value, initialText: value, generation: 0 });
   const [lastValue, setLastValue] = useState(value);
@@ -126,11 +124,19 @@ export function TextField({
     onBlur?.();
   }
 
-  const returnKey: TextInputProps = {
-    returnKeyType: onSubmit ? 'done' : 'next',
-    submitBehavior: 'submit',
+  function select(event: TextInputSelectionChangeEvent) {
+    cursor.current = event.nativeEvent.selection;
+    onSelectionChange?.(event);
+  }
+
+  const events = useLatest({
+    onChangeText: type,
+    onSelectionChange: select,
+    onFocus: enter,
+    onBlur: leave,
     onSubmitEditing: () => (onSubmit ? onSubmit() : KeyboardController.setFocusTo('next')),
-  };
+  });
+  const returnKey: TextInputProps = { returnKeyType: onSubmit ? 'done' : 'next', submitBehavior: 'submit' };
 
   return (
     <Field label={label} labelHidden={labelHidden} error={error} warning={warning} hint={hint}>
@@ -138,27 +144,13 @@ export function TextField({
         <DictationBox {...speech.live} />
       ) : (
         <View style={box}>
-          <TextInput
+          <SteadyInput
             key={shown.generation}
             aria-label={label}
-            {...(retype ? { value: shown.text } : { defaultValue: shown.initialText })}
-            onChangeText={type}
-            onSelectionChange={(event) => {
-              cursor.current = event.nativeEvent.selection;
-              onSelectionChange?.(event);
-            }}
+            events={events}
+            large={large}
             autoFocus={autoFocus && shown.generation === 0 && !speech.ending}
-            onFocus={enter}
-            onBlur={leave}
-            placeholderTextColor={theme.secondary}
-            keyboardAppearance={scheme}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={[
-              large ? typography.title : typography.input,
-              styles.input,
-              input.multiline && styles.multiline,
-              { color: theme.text },
-            ]}
+            {...(retype ? { value: shown.text } : { defaultValue: shown.initialText })}
             {...(!input.multiline && returnKey)}
             {...input}
           />
@@ -176,15 +168,3 @@ export function TextField({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    paddingHorizontal: 0,
-    paddingVertical: space.md,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
-});

@@ -1,4 +1,4 @@
-import { PLACEHOLDERS } from '../../content/templates/catalogue';
+import { PLACEHOLDERS, placeholderOf } from '../../content/templates/catalogue';
 import type { FreeKind } from '../../content/templates/freePlaceholders';
 import { representativesOf, type Party, type Representative } from '../../domain/party';
 import type { FillSource } from '../../domain/suggestions/learnedClause';
@@ -70,14 +70,23 @@ function partyDetails(party: Party, agreement: Agreement): KnownDetail[] {
 
 /** What the mediator put in a placeholder, and may have typed again in a clause. */
 function valueDetails(valueKey: string, value: Value | undefined): KnownDetail[] {
-  const placeholder = PLACEHOLDERS.get(valueKey);
-  const sameValue = (kind: FreeKind): Blank => ({ kind, key: placeholder && valueKey });
+  const sameValue = (kind: FreeKind): Blank => ({
+    kind,
+    key: PLACEHOLDERS.has(valueKey) ? valueKey : undefined,
+  });
 
   switch (value?.kind) {
     case 'text':
-      return /add?res/.test(fold(placeholder?.label ?? valueKey))
-        ? [{ text: value.text, form: 'place', blank: sameValue('address') }]
-        : [{ text: value.text, form: 'phrase', blank: sameValue('text') }];
+      if (fold(placeholderOf(valueKey).label).includes('adres'))
+        return [{ text: value.text, form: 'place', blank: sameValue('address') }];
+      // One word, such as a town, can stand in a clause for another reason than it stands in the placeholder.
+      return [
+        {
+          text: value.text,
+          form: 'phrase',
+          blank: value.text.includes(' ') ? sameValue('text') : { kind: 'name' },
+        },
+      ];
     case 'iban':
       return [
         { text: value.iban, form: 'code', blank: sameValue('iban') },

@@ -10,7 +10,7 @@ export interface KnownSearch extends KnownDetail {
   words: string[];
   /** All of its words in order, with any spacing and punctuation. */
   whole?: RegExp;
-  /** Any run of its words. */
+  /** Any run of its words that opens with more than an initial. */
   part?: RegExp;
 }
 
@@ -21,20 +21,37 @@ const CODE_ENDING_LENGTH = 10;
 
 const isTelling = (word: string) => !isOrdinary(word) && !/^\d{1,2}$/.test(word);
 
+/** With the words that are abbreviated one time and spelt out the next. */
+function partsOf(form: KnownDetail['form'], words: string[]): string[] {
+  const named = words.filter((word) => word !== 've');
+  switch (form) {
+    case 'personName':
+      return named;
+    case 'companyName':
+      return [...named, ...wordsIn('sanayi san. ticaret tic. limited ltd. anonim sirketi sti. a.s.')];
+    case 'place':
+      return [...words.filter(isTelling), 'mahalle', 'cadde', 'sokak'];
+    default:
+      return [];
+  }
+}
+
 export function knownSearch(detail: KnownDetail): KnownSearch {
   const { form } = detail;
   const words = wordsIn(plainLetters(detail.text)).slice(0, MOST_WORDS);
-  const isName = form === 'personName' || form === 'companyName';
   const search: KnownSearch = { ...detail, words };
-  if (form === 'code') return search;
+  if (form === 'code' || words.length === 0) return search;
 
   if (words.some(isTelling) || (form !== 'phrase' && words.length > 1))
     search.whole = new RegExp(`\\b${words.join("[\\s.,:;/&()'-]{0,4}")}${WORD_END}`, 'g');
 
-  const parts = words.filter((word) => (isName ? word !== 've' : form === 'place' && isTelling(word)));
-  const anyPart = `(?:${parts.sort((a, b) => b.length - a.length).join('|')})`;
+  const parts = partsOf(form, words).sort((a, b) => b.length - a.length);
+  const anyPart = `(?:${parts.join('|')})`;
   if (parts.length > 0)
-    search.part = new RegExp(`\\b${anyPart}(?:(?: ve |[ .&-]{1,3})${anyPart})*${WORD_END}`, 'g');
+    search.part = new RegExp(
+      `\\b(?=\\w\\w)${anyPart}(?:(?:\\.? ve |[ .&-]{1,3})${anyPart})*${WORD_END}`,
+      'g',
+    );
   return search;
 }
 
@@ -65,7 +82,7 @@ function givesAway(passage: Passage, span: Span, { form, words }: KnownSearch): 
 
   const isWrittenAsName =
     found.length > 1 || passage.isCapitalised(span.start) || passage.hasApostrophe(span);
-  return isWrittenAsName && (form === 'personName' || found[0] === words[0]);
+  return isWrittenAsName && (form === 'personName' || found.includes(words[0] ?? ''));
 }
 
 /** The longest finds come first, so `Ömer Farazi` is not taken for his sister's surname. */
@@ -91,6 +108,10 @@ export function takeKnown(
     );
     // A town is not the address that it is a part of.
     const isPartOfAddress = extent === 'part' && blank.kind === 'address';
-    passage.take(find, isPartOfAddress ? { kind: 'address' } : blank, extent === 'part');
+    passage.take(
+      find,
+      isPartOfAddress ? { kind: 'address' } : blank,
+      extent === 'part' || find.search.words.length === 1,
+    );
   }
 }

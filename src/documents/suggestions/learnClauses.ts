@@ -1,66 +1,15 @@
 import { placeholderOf, type BundledClause } from '../../content/templates/catalogue';
-import { freeKey } from '../../content/templates/freePlaceholders';
 import type { LearnedClause } from '../../domain/suggestions/learnedClause';
 import { fold } from '../../domain/turkishText';
 import type { Agreement } from '../agreement/renderAgreement';
 import type { SeededDocument } from '../draft/reseed';
 import type { ShownClause } from '../draft/shownClauses';
-import { slotsIn, writeTokens, type Piece, type Token } from '../notation/tokens';
-import { findDetails } from './findDetails';
 import { knownDetails } from './knownDetails';
-import { knownSearch, type KnownSearch } from './knownSearches';
-import { Passage, type Blank } from './Passage';
-
-function withoutDetails(
-  tokens: readonly Token[],
-  known: readonly KnownSearch[],
-): Pick<LearnedClause, 'text' | 'fills'> {
-  const takenKeys = new Set(slotsIn(tokens).map(({ key }) => key));
-  const keysByDetail = new Map<string, string>();
-  const fills: LearnedClause['fills'] = {};
-
-  /** A detail that the clause repeats is asked for once. */
-  function freeKeyFor({ kind, source, ownerId }: Blank, typed: string): string {
-    const identity = ownerId ?? `${kind} ${fold(typed)}`;
-    let ordinal = 1;
-    while (takenKeys.has(freeKey(kind, ordinal))) ordinal += 1;
-
-    const key = keysByDetail.get(identity) ?? freeKey(kind, ordinal);
-    keysByDetail.set(identity, key);
-    takenKeys.add(key);
-    if (source) fills[key] = source;
-    return key;
-  }
-
-  function scrubText(text: string, opensClause: boolean): Piece[] {
-    const passage = new Passage(text, opensClause);
-    const details = findDetails(passage, known);
-    const pieces = details.flatMap(({ start, end, blank }, index): Piece[] => [
-      { type: 'slot', key: blank.key ?? freeKeyFor(blank, passage.text.slice(start, end)) },
-      // Only after an apostrophe is a suffix refitted to the new value.
-      { type: 'text', text: passage.text.slice(end, details[index + 1]?.start).replace(/^\p{L}/u, '’$&') },
-    ]);
-    return [{ type: 'text', text: passage.text.slice(0, details[0]?.start) }, ...pieces];
-  }
-
-  function scrub(piece: Piece): Piece[] {
-    if (piece.type === 'text') return scrubText(piece.text, piece === tokens[0]);
-    const hidesDetail = piece.type === 'plural' && hasDetails(`${piece.one}\n${piece.many}`, known);
-    return hidesDetail ? scrubText(piece.one, true) : [piece];
-  }
-
-  const scrubbed = tokens.flatMap((token): Token[] =>
-    token.type === 'optional' ? [{ ...token, pieces: token.pieces.flatMap(scrub) }] : scrub(token),
-  );
-  return { text: writeTokens(scrubbed), fills };
-}
-
-function hasDetails(text: string, known: readonly KnownSearch[]): boolean {
-  return findDetails(new Passage(text, true), known).length > 0;
-}
+import { knownSearch } from './knownSearches';
+import { scrubClause } from './scrubClause';
 
 /** Such as the enforceability clause: the app picks it by the file's facts, so in another file it may be false. */
-function isPickedByApp(template: BundledClause | undefined): boolean {
+export function isPickedByApp(template: BundledClause | undefined): boolean {
   return template?.when?.some(({ key }) => placeholderOf(key).computed) ?? false;
 }
 
@@ -74,10 +23,5 @@ export function learnClauses(document: SeededDocument, agreement: Agreement): Le
   const known = knownDetails(agreement).map(knownSearch);
   return agreement.clauses
     .filter((clause) => !isUntouchedSeed(clause, document) && !isPickedByApp(clause.template))
-    .map(({ title, tokens, template }) => ({
-      // A title cannot hold a placeholder.
-      title: hasDetails(title, known) ? (template?.title ?? '') : title,
-      originKey: template?.originKey ?? null,
-      ...withoutDetails(tokens, known),
-    }));
+    .map((clause) => scrubClause(clause, known));
 }

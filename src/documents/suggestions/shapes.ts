@@ -9,7 +9,7 @@ const matching = (...patterns: string[]) => new RegExp(patterns.join('|'), 'g');
 const { raw } = String;
 
 /** The word ends here, or after a case ending that was typed without its apostrophe. */
-export const WORD_END = raw`(?=(?:n?[iu]n|[yn]?[aeiu]|n?[dt][ae](?:n|ki)?|y?l[ae]|[dt][iu]r|l[iu]k)?(?![a-z0-9]))`;
+export const WORD_END = raw`(?=(?:l[ae]r)?(?:n?[iu]n|[yn]?[aeiu]|n?[dt][ae](?:n|ki)?|y?l[ae]|[dt][iu]r|l[iu]k)?(?![a-z0-9]))`;
 
 const NUMBER_WORD =
   '(?:bir|iki|uc|dort|bes|alti|yedi|sekiz|dokuz|on|yirmi|otuz|kirk|elli|altmis|yetmis|seksen|doksan|yuz|bin|milyon|milyar|bucuk)';
@@ -72,6 +72,7 @@ export const SHAPES: [FreeKind, RegExp][] = [
     matching(
       raw`\b(?:[a-z]+|\d+(?:/\d+)?\.?) ${STREET}${WORD_END}`,
       raw`\b\d+(?:/\d+)?\.? ?(?:sokak|cadde)`,
+      raw`\b[a-z]\d? blok\b`,
       raw`\b(?:no|daire|kat|blok|[dk](?= ?[:.]))${DOOR}`,
     ),
   ],

@@ -1,6 +1,7 @@
 import { plainLetters, wordsIn, type Passage, type Span } from './Passage';
-import { isFamiliar } from './vocabulary';
+import { FIRST_NAMES, isFamiliar } from './vocabulary';
 
+const FIRST_NAME = new RegExp(`\\b(?:${wordsIn(plainLetters(FIRST_NAMES)).join('|')})\\b`, 'g');
 const CAPITALISED_WORD = /(?<![\wÀ-\u1FFF]['’]?)[A-ZÀ-ÞĞİŞ][a-zA-ZÀ-\u1FFF]+/g;
 const REST_OF_NAME = /^(?: [A-ZÀ-ÞĞİŞ][a-zß-ÿğış]+)*/;
 const TITLE_BEFORE = /\b(?:av|dr|sn|arb)\. ?$/;
@@ -25,17 +26,26 @@ function showsItselfAsName(passage: Passage, word: Span): boolean {
   return detail ? detail.isPart : !isFamiliar(nextWord) || /^(?:bey|hanim)/.test(nextWord);
 }
 
-/** Takes the names that the file does not know, such as a relative's or a town's, by their capitals. */
+/** Takes the capitalised words after the first one too, since a surname can be any word. */
+function takeName(passage: Passage, first: Span): void {
+  const name = {
+    ...first,
+    end: first.end + (REST_OF_NAME.exec(passage.text.slice(first.end))?.[0].length ?? 0),
+  };
+  passage.take(passage.isOpen(name) ? name : first, { kind: 'name' }, true);
+}
+
+/** Takes the names that the file does not know, such as a relative's or a town's. */
 export function takeOtherNames(passage: Passage): void {
+  for (const firstName of passage.find(FIRST_NAME)) {
+    const [, surname = ''] = /^ ([a-z]+)/.exec(passage.rest.slice(firstName.end)) ?? [];
+    const end = surname && !isFamiliar(surname) ? firstName.end + 1 + surname.length : firstName.end;
+    if (passage.isOpen(firstName)) takeName(passage, { ...firstName, end });
+  }
+
   for (const match of passage.text.matchAll(CAPITALISED_WORD)) {
     const word = { start: match.index, end: match.index + match[0].length };
     if (!passage.isOpen(word) || isFamiliar(passage.restOf(word))) continue;
-    if (opensSentence(passage, word) && !showsItselfAsName(passage, word)) continue;
-
-    const name = {
-      ...word,
-      end: word.end + (REST_OF_NAME.exec(passage.text.slice(word.end))?.[0].length ?? 0),
-    };
-    passage.take(passage.isOpen(name) ? name : word, { kind: 'name' }, true);
+    if (!opensSentence(passage, word) || showsItselfAsName(passage, word)) takeName(passage, word);
   }
 }

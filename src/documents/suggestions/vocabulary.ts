@@ -11,7 +11,16 @@ const MORE_WORDS = `
   tbk tmk ttk tck hmk iik kmk huak tkhk kvkk kdv ötv mtv tüfe üfe yi tüik tcmb sgk işkur dask uyap uets kep
   ptt eft fast atm pos sms whatsapp iban tc tckn vkn mersis tl usd eur gbp
   ltd şti limited anonim şirketi sanayi san ticaret tic inşaat gıda tekstil turizm otomotiv lojistik nakliyat
-  pazarlama gayrimenkul holding bankası belediyesi`;
+  pazarlama gayrimenkul holding bankası belediyesi mahalle cadde sokak`;
+
+/** Common first names that are no ordinary word, and so are names with or without a capital. */
+export const FIRST_NAMES = `
+  abdullah adem ahmet ali ayhan aynur aysel ayşe ayten bekir berna burak burcu büşra canan cem cemal cengiz derya
+  ebru ece elif emine emre enes ercan erkan ersin esra fadime fatih fatma ferhat filiz furkan gamze gizem
+  gökhan gülşen hacer hakan halil hasan hatice havva hülya hüseyin ibrahim ilker irem ismail kadir kemal kenan kerem
+  kübra leyla mahmut mehmet meltem mert merve meryem muhammed murat musa mustafa necati nermin nihat nuray nurten
+  oğuz orhan osman ömer özge özlem pınar rabia recep salih seda selim selin selma sema serkan serpil sevim sibel sinan
+  songül süleyman şerife şule tolga tuğba volkan yasemin yasin yunus yusuf zehra zeynep`;
 
 const STEM_LENGTH = 5;
 

@@ -25,29 +25,31 @@ export interface Phrases {
 
 export const NOTHING_HEARD: Transcript = { closed: [], words: [], isFinal: false, pauses: [] };
 
-const OPENING_WORD_COUNT = 12;
-/** A recogniser corrects a few letters of what it repeats. */
-const REPEAT_SIMILARITY = 0.7;
-/** A shorter result can be corrected beyond recognition, as `ki ra` is to `kira`. */
-const SETTLED_WORD_COUNT = 4;
+/** A recogniser corrects a few letters of what it repeats, and more of what is still being said. */
+const REPEATED_FROM = 0.7;
+const CORRECTED_FROM = 0.4;
+/** Fewer words can be corrected beyond recognition. */
+const FEWEST_STEADY_WORDS = 3;
+const MOST_WORDS_COMPARED = 12;
 
 /** No event says that a result starts afresh, and some iPhones do it without a final result first. */
 function startsAfresh(last: Transcript, words: string[], isFinal: boolean): boolean {
-  const shared = Math.min(last.words.length, words.length, OPENING_WORD_COUNT);
-  const openingOf = (all: string[]) => lettersOf(all.slice(0, shared).join(''));
-  const opensAlike = similarity(openingOf(last.words), openingOf(words)) >= REPEAT_SIMILARITY;
+  const compared = Math.min(last.words.length, words.length, MOST_WORDS_COMPARED);
+  const openingOf = (all: string[]) => lettersOf(all.slice(0, compared).join(''));
+  const likeness = similarity(openingOf(last.words), openingOf(words));
 
   if (last.isFinal) {
     const saysOneWordAgain = words.length === 1 && !isFinal;
-    return !opensAlike || words.length < last.words.length || saysOneWordAgain;
+    return likeness < 1 || words.length < last.words.length || saysOneWordAgain;
   }
-  if (isFinal) return false;
 
   const isMuchShorter = words.length <= last.words.length / 2;
-  if (last.pauses.includes(last.words.length)) return !opensAlike || isMuchShorter;
+  const followsPause = last.pauses.includes(last.words.length);
+  if (followsPause && !isFinal) return likeness < REPEATED_FROM || isMuchShorter;
 
-  const turnedIntoFigures = /\d/.test(words.join(''));
-  return !opensAlike && isMuchShorter && last.words.length >= SETTLED_WORD_COUNT && !turnedIntoFigures;
+  const turnedIntoFigures = /\d/.test(openingOf(words));
+  if (turnedIntoFigures || last.words.length < FEWEST_STEADY_WORDS) return false;
+  return likeness < (isMuchShorter ? REPEATED_FROM : CORRECTED_FROM);
 }
 
 export function phrasesOf({ closed, words, pauses }: Transcript): Phrases {

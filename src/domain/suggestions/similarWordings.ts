@@ -8,19 +8,20 @@ const SYLLABLE = /[^aeiou]?[aeiou](?:[^aeiou](?![aeiou]))*|./g;
 
 const syllablesOf = (letters: string): string[] => letters.match(SYLLABLE) ?? [];
 
-/** The share of the longer wording's syllables that need no edit to become the other wording. */
-export function wordingSimilarity(a: string, b: string): number {
+/** Whether four in five of the longer wording's syllables need no edit to become the other wording. */
+export function areSimilar(a: string, b: string): boolean {
+  const [first, second] = [syllablesOf(a), syllablesOf(b)];
+  if (Math.min(first.length, second.length) / Math.max(first.length, second.length) < SIMILAR_FROM)
+    return false;
+
+  // `similarity` compares characters, so each syllable is written as one.
   const signs = new Map<string, string>();
   function signOf(syllable: string): string {
     const sign = signs.get(syllable) ?? String.fromCharCode(signs.size);
     signs.set(syllable, sign);
     return sign;
   }
-  return similarity(a.replace(SYLLABLE, signOf), b.replace(SYLLABLE, signOf));
-}
-
-export function areSimilar(a: string, b: string): boolean {
-  return wordingSimilarity(a, b) >= SIMILAR_FROM;
+  return similarity(first.map(signOf).join(''), second.map(signOf).join('')) >= SIMILAR_FROM;
 }
 
 /**

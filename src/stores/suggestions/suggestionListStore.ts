@@ -40,6 +40,7 @@ export function createSuggestionListStore(app: AppCore, { source, rendered }: Dr
   const inTurn = createQueue();
   const openIds = new Set<number>();
   let hiddenCount = 0;
+  let reachedEnd = false;
 
   return createStore<SuggestionListState>((set, get) => {
     const filter = (): SuggestionFilter => ({
@@ -65,12 +66,16 @@ export function createSuggestionListStore(app: AppCore, { source, rendered }: Dr
       };
     }
 
-    const page = (offset: number, limit = PAGE_SIZE) => listSuggestionGroups(db, filter(), { offset, limit });
+    async function page(offset: number, limit = PAGE_SIZE): Promise<SuggestionGroup[]> {
+      const groups = await listSuggestionGroups(db, filter(), { offset, limit });
+      reachedEnd = groups.length < limit;
+      return groups;
+    }
 
     const reload = () =>
       change(async (listed) => {
         hiddenCount = await countHidden(db);
-        return page(0, Math.max(listed.length + 1, PAGE_SIZE));
+        return page(0, Math.max(listed.length, PAGE_SIZE));
       });
 
     /** Adding a clause marks it too, and must not move the cards under the mediator's finger. */
@@ -85,11 +90,17 @@ export function createSuggestionListStore(app: AppCore, { source, rendered }: Dr
         set({ search });
         return change(() => page(0));
       },
-      showMore: () =>
-        change(async (listed) => {
-          const more = await page(listed.length);
-          return [...listed, ...more.filter(({ id }) => !listed.some((group) => group.id === id))];
-        }),
+      async showMore() {
+        if (reachedEnd) return;
+        await change(async (listed) => {
+          // While an archive is being learned, a listed group can slip to the next page.
+          const more = (await page(listed.length)).filter(
+            ({ id }) => !listed.some((group) => group.id === id),
+          );
+          reachedEnd ||= more.length === 0;
+          return [...listed, ...more];
+        });
+      },
       toggle(groupId) {
         if (!openIds.delete(groupId)) openIds.add(groupId);
         return change(async (listed) => listed);
