@@ -1,28 +1,86 @@
+import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
-// `npm run bundles` exports what the stores would get, and fails if a module of dev/ or test/ is in it.
+// `npm run bundles` exports what the stores would get. It fails on a stand-in, on a way round the subscription's
+// gate, and if a native build would lack the billing module.
+
+interface Source {
+  path: string;
+  code: string;
+}
 
 const OUTPUT = join('dist', 'release');
+const PLATFORMS = [
+  { platform: 'ios', autolinkedAs: 'apple', billingClass: 'StoreBillingModule' },
+  {
+    platform: 'android',
+    autolinkedAs: 'android',
+    billingClass: 'app.mutabik.storebilling.StoreBillingModule',
+  },
+];
+
+const GENERATING_FILES = ['generateDocument.ts', 'invitations.ts'];
+const GATED_CALL = /(?<!function )\b(beginDocument|generateDocument|generateInvitations)\(/;
+const GATE = 'if (!(await passGate())) return;';
+
+function readBundle(platform: string) {
+  const folder = join(OUTPUT, '_expo', 'static', 'js', platform);
+  const [bundle, sourceMap] = readdirSync(folder)
+    .sort()
+    .map((name) => join(folder, name));
+  const { sources, sourcesContent } = JSON.parse(readFileSync(sourceMap, 'utf8'));
+  const own: Source[] = sources
+    .map((path, index) => ({ path, code: sourcesContent[index] ?? '' }))
+    .filter(({ path }) => !path.includes('node_modules/'));
+  return { megabytes: statSync(bundle).size / 1e6, own };
+}
+
+function checkNoStandIn(own: Source[]) {
+  const paths = own.map(({ path }) => path);
+  const strays = paths.filter((path) => /(^|\/)(dev|test|bench|server)\/|\.test\./.test(path));
+  assert.deepEqual(strays, [], 'The bundle holds code that is not for release');
+  assert(
+    paths.some((path) => path.endsWith('modules/store-billing/index.ts')),
+    'The bundle does not use the stores’ own billing',
+  );
+}
+
+function checkGate(own: Source[]) {
+  const namesOf = (sources: Source[]) => sources.map(({ path }) => basename(path)).sort();
+
+  const generating = own.filter(({ code }) => /source: 'generated',/.test(code));
+  assert.deepEqual(
+    namesOf(generating),
+    GENERATING_FILES,
+    'Each function that generates belongs in GATED_CALL',
+  );
+
+  const ungated = own.filter(({ code }) => GATED_CALL.test(code) && !code.includes(GATE));
+  assert.deepEqual(namesOf(ungated), [], 'A document is begun or generated without passing the gate');
+}
+
+function checkAutolinking(platform: string, billingClass: string) {
+  const command = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+  const { modules: packages } = JSON.parse(execFileSync('npx', command, { encoding: 'utf8' }));
+  const billing = packages.find(({ packageName }) => packageName === 'store-billing');
+  assert(billing, `Autolinking does not find modules/store-billing for ${platform}`);
+
+  const linked = platform === 'apple' ? billing.modules[0].class : billing.projects[0].modules[0].classifier;
+  assert.equal(linked, billingClass);
+}
 
 execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT, ...process.argv.slice(2)], {
   stdio: 'inherit',
 });
 
-for (const platform of ['ios', 'android']) {
-  const folder = join(OUTPUT, '_expo', 'static', 'js', platform);
-  const [bundle, sourceMap] = readdirSync(folder)
-    .sort()
-    .map((name) => join(folder, name));
-  const { sources } = JSON.parse(readFileSync(sourceMap, 'utf8'));
-  const own = sources.filter((source) => !source.includes('node_modules/'));
-  if (!own.some((source) => source.endsWith('App.tsx')))
-    throw new Error(`The ${platform} source map does not list the app`);
-
-  const strays = own.filter((source) => /(^|\/)(dev|test|bench|server)\/|\.test\./.test(source));
-  if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
+for (const { platform, autolinkedAs, billingClass } of PLATFORMS) {
+  const { megabytes, own } = readBundle(platform);
+  checkNoStandIn(own);
+  checkGate(own);
+  checkAutolinking(autolinkedAs, billingClass);
   console.log(
-    `${platform}: ${(statSync(bundle).size / 1e6).toFixed(1)} MB, ${own.length} own modules, no stand-in`,
+    `${platform}: ${megabytes.toFixed(1)} MB, ${own.length} own modules, no stand-in, gated, billing linked`,
   );
 }

@@ -30,16 +30,15 @@ export const subscription = {
       'Aboneliğiniz mağazada kayıtlı, ancak etkin görünmüyor. Mağazadaki abonelik sayfanızı kontrol edin.',
     nothingToRestore:
       'Bu mağaza hesabında etkin abonelik bulunamadı. Başka bir hesapla aldıysanız o hesaba geçin.',
-    unreachable:
-      'Mağazaya ulaşılamadı. İnternet bağlantınızı ve mağaza hesabınızı kontrol edip yeniden deneyin.',
+    unreachable: 'Mağazaya ulaşılamadı. Bağlantınızı ve mağaza hesabınızı kontrol edip yeniden deneyin.',
   },
   settings: {
     title: 'Abonelik',
     manage: 'Aboneliği yönet',
     manageHint: '{{store}} abonelik sayfanızı açar',
     badges: { active: 'Etkin', grace: 'Ek süre' },
-    none: 'Abonelik yok · yeni belge oluşturmak için gerekir',
-    ended: 'Aboneliğiniz sona erdi · belgeleriniz sizde kalır',
+    none: 'Aboneliğiniz yok. Yeni belge oluşturmak için abone olun.',
+    ended: 'Aboneliğiniz sona erdi. Oluşturduğunuz belgeler sizde kalır.',
     active: {
       appStore: '{{plan}} plan\nDönem sonu {{day}}',
       googlePlay: '{{plan}} plan\nTahminî dönem sonu {{day}}',

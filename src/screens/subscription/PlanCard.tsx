@@ -19,8 +19,16 @@ interface PlanCardProps {
 export function PlanCard({ plan: { period, price }, chosen, disabled, onChoose }: PlanCardProps) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const name = t(`subscription.plans.${period}.name`);
+  const renewal = t(`subscription.plans.${period}.renewal`);
   return (
-    <Touchable role="radio" aria-checked={chosen} disabled={disabled} onPress={onChoose}>
+    <Touchable
+      role="radio"
+      aria-label={`${name}, ${price}, ${renewal}`}
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={onChoose}
+    >
       <Card style={[layout.row, styles.card, { borderColor: chosen ? theme.brand : theme.card }]}>
         <Icon
           name={chosen ? 'radio-button-on' : 'radio-button-off'}
@@ -29,9 +37,9 @@ export function PlanCard({ plan: { period, price }, chosen, disabled, onChoose }
         />
         <View style={[layout.fill, layout.spread]}>
           <View>
-            <Text variant="strong">{t(`subscription.plans.${period}.name`)}</Text>
+            <Text variant="strong">{name}</Text>
             <Text variant="caption" ink="secondary">
-              {t(`subscription.plans.${period}.renewal`)}
+              {renewal}
             </Text>
           </View>
           <Text variant="strong">{price}</Text>
