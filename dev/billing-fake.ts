@@ -71,10 +71,8 @@ export function createBillingFake(clock: Clock, account: Storage): BillingFake {
 
     async purchase(productId) {
       await reachStore();
-      const period = periodOfProduct(productId);
-      if (!period) return { outcome: 'refused' };
       if (switches.purchase !== 'succeeds') return { outcome: switches.purchase };
-      await sell(period);
+      await sell(periodOfProduct(productId));
       return { outcome: 'subscribed', entitlement: await readAccount() };
     },
 

@@ -21,7 +21,9 @@ const PLATFORMS = [
   },
 ];
 
-const GENERATING_FILES = ['generateDocument.ts', 'invitations.ts'];
+/** Whatever else comes to add a version must be listed here and, unless it imports, in `GATED_CALL`. */
+const VERSION_MAKERS = ['generateDocument.ts', 'importVersion.ts', 'invitations.ts'];
+const ADDS_VERSION = /(?<!function )\baddVersion\(/;
 const GATED_CALL = /(?<!function )\b(beginDocument|generateDocument|generateInvitations)\(/;
 const GATE = 'if (!(await passGate())) return;';
 
@@ -50,12 +52,8 @@ function checkNoStandIn(own: Source[]) {
 function checkGate(own: Source[]) {
   const namesOf = (sources: Source[]) => sources.map(({ path }) => basename(path)).sort();
 
-  const generating = own.filter(({ code }) => /source: 'generated',/.test(code));
-  assert.deepEqual(
-    namesOf(generating),
-    GENERATING_FILES,
-    'Each function that generates belongs in GATED_CALL',
-  );
+  const makers = own.filter(({ code }) => ADDS_VERSION.test(code));
+  assert.deepEqual(namesOf(makers), VERSION_MAKERS, 'A version is made in an unknown place');
 
   const ungated = own.filter(({ code }) => GATED_CALL.test(code) && !code.includes(GATE));
   assert.deepEqual(namesOf(ungated), [], 'A document is begun or generated without passing the gate');

@@ -19,8 +19,8 @@ export interface SubscriptionPlan {
   price: string;
 }
 
-export function periodOfProduct(productId: string | null): PlanPeriod | undefined {
-  return PLAN_PERIODS.find((period) => PRODUCT_IDS[period] === productId);
+export function periodOfProduct(productId: string): PlanPeriod {
+  return productId === PRODUCT_IDS.yearly ? 'yearly' : 'monthly';
 }
 
 /** When a subscription that has renewed on time ever since `start` is next due. */

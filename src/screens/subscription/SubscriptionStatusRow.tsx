@@ -33,11 +33,8 @@ export function SubscriptionStatusRow() {
     }
     const day = formatDay(dayOf(new Date(entitlement.expiresAt)));
     if (standing === 'unverified') return t('subscription.settings.unverified', { day });
-    const period = periodOfProduct(entitlement.productId);
-    return t(`subscription.settings.active.${billing.store}`, {
-      plan: period && t(`subscription.plans.${period}.name`),
-      day,
-    });
+    const plan = t(`subscription.plans.${periodOfProduct(entitlement.productId)}.name`);
+    return t(`subscription.settings.active.${billing.store}`, { plan, day });
   }
 
   const row = {
