@@ -101,11 +101,12 @@ function mediatorAsSigner({ profile }: Dossier): Person {
  * Everyone who could sign, each once and in signing order, with how they sign: as the mediator confirmed, or
  * else as presumed. Those who do not sign have the method `none`. The mediator always signs.
  */
-export function signersOf(dossier: Dossier, values: Values): Signer[] {
+export function signersOf(dossier: Dossier, values: Values, outsiderIds: readonly string[] = []): Signer[] {
   const confirmed = ofKind('signing', values[SIGNING_KEY])?.methods ?? {};
   const represented = representedParties(dossier);
   const parties = partiesById(dossier.parties);
-  const presumed = new Set(represented.flatMap((entry) => presumedSignerIds(entry, dossier)));
+  const joining = represented.filter(({ party }) => !outsiderIds.includes(party.id));
+  const presumed = new Set(joining.flatMap((entry) => presumedSignerIds(entry, dossier)));
 
   const people = new Map<string, Person>();
   for (const { party, representatives } of represented) {

@@ -32,7 +32,6 @@ export const BLANK_PARTY = {
   phones: [],
   email: '',
   withholdingAgent: false,
-  shareBp: null,
   note: '',
 } satisfies Partial<Party>;
 

@@ -20,8 +20,6 @@ export interface Party extends FileRow {
   phones: string[];
   email: string;
   withholdingAgent: boolean;
-  /** The party's part of the fee in hundredths of a percent, or null for an equal part. */
-  shareBp: number | null;
   /** For the mediator alone; never printed. */
   note: string;
   /** The party's place in the file's lists. */

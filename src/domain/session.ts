@@ -4,7 +4,15 @@ import type { FileRow } from './row';
 export const SESSION_MODES = ['inPerson', 'remote', 'mixed'] as const;
 export type SessionMode = (typeof SESSION_MODES)[number];
 
-export const PRESENCES = ['inPerson', 'represented', 'both', 'excused', 'absent', 'notReached'] as const;
+export const PRESENCES = [
+  'inPerson',
+  'represented',
+  'both',
+  'excused',
+  'absent',
+  'notReached',
+  'notInvited',
+] as const;
 export type Presence = (typeof PRESENCES)[number];
 
 /** How one party took part in one session. */

@@ -75,6 +75,9 @@ export function ofKind<K extends ValueKind>(kind: K, value: Value | undefined) {
   return value?.kind === kind ? (value as Extract<Value, { kind: K }>) : undefined;
 }
 
+export const dayIn = (value: Value | undefined) => ofKind('date', value)?.day;
+
+export const countValue = (count: number): SimpleValue => ({ kind: 'count', count });
 export const textValue = (text: string): SimpleValue => ({ kind: 'text', text });
 export const choiceValue = (option: string): SimpleValue => ({ kind: 'choice', option });
 export const dateValue = (day: Day): SimpleValue => ({ kind: 'date', day });

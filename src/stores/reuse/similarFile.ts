@@ -49,7 +49,6 @@ export async function readFilePattern(
     respondents: respondents.map((party) => ({
       ...party,
       note: '',
-      shareBp: null,
       representatives: representativesOf(party.id, dossier.representatives),
     })),
     seededSets: draft?.document.seededSets ?? [],
