@@ -8,7 +8,7 @@ import { mediatorName, type Profile } from '../../domain/profile';
 import type { Session } from '../../domain/session';
 import { capitalise, joinWithAnd } from '../../domain/turkishText';
 
-export interface ShortInvitation {
+interface ShortInvitation {
   subject: string;
   body: string;
   namesMeeting: boolean;

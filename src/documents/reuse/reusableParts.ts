@@ -72,9 +72,9 @@ function reusableClause(row: ClauseRow, values: Values, known: readonly KnownSea
 export function reusableParts(source: DraftSource): ReusableParts {
   const { dossier, clauses, values } = source;
   const { subject, claims } = dossier.file;
-  const agreement = renderAgreement(source);
-  // A hidden clause is carried over too, and can repeat a value that no longer shows.
-  const known = knownDetails({ ...agreement, values: { ...values, ...agreement.values } }).map(knownSearch);
+  // A hidden clause can repeat a value that no longer shows. The free terms would be taken for one long detail.
+  const entered = { ...values, agreedTerms: undefined };
+  const known = knownDetails({ ...renderAgreement(source), values: entered }).map(knownSearch);
 
   return {
     subject: hasDetails(subject, known) ? null : subject,

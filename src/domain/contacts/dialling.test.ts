@@ -21,6 +21,7 @@ test.each([
 test.each([
   ['05000000001', '0500 000 00 01'],
   ['0049300000000', '0049300000000'],
+  ['05000000001@example.com', '05000000001@example.com'],
 ])('%s is shown as %s', (phone, shown) => {
   expect(spacedPhone(phone)).toBe(shown);
 });

@@ -11,7 +11,7 @@ export function isLandline(phone: string): boolean {
   return /^(?:0[2-489]|444)/.test(numberToDial(phone));
 }
 
-/** `0532 123 45 67` */
+/** `0532 123 45 67`. Anything but a Turkish number stays as it is. */
 export function spacedPhone(phone: string): string {
-  return phone.replace(/^(0\d{3})(\d{3})(\d\d)(\d\d)\b/, '$1 $2 $3 $4');
+  return phone.replace(/^(0\d{3})(\d{3})(\d\d)(\d\d)(?= |$)/, '$1 $2 $3 $4');
 }

@@ -1,7 +1,7 @@
 import type { Dossier } from '../dossier';
 import { titledName, type Party } from '../party';
-import { isLandline } from './dialling';
 import type { Contact, ContactMeans, ContactPerson } from './contact';
+import { isLandline } from './dialling';
 
 /** A party or a representative, as someone to reach. */
 export type Person = ContactPerson & Pick<Party, 'address' | 'phones' | 'email'>;

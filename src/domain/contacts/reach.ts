@@ -5,7 +5,7 @@ import { contactLogOf } from './peopleOf';
 
 /** From worst to best. The party itself must be told even when its lawyer has been (6325 md. 18/A-7). */
 const REACHES = ['notReached', 'throughLawyer', 'reached'] as const;
-export type Reach = (typeof REACHES)[number];
+type Reach = (typeof REACHES)[number];
 
 function reachOf({ person, result }: Contact): Reach | null {
   if (result !== 'reached') return result && 'notReached';

@@ -107,6 +107,7 @@ export const files = {
     hint: 'Aynı konu, karşı taraf ve anlaşma maddeleriyle',
     title: 'Benzer dosya',
     subtitle: 'Örnek alınan: {{fileNo}}',
+    carried: 'Yeni dosyaya alınacaklar',
     clauses: 'Anlaşma taslağının maddeleri',
     clausesHint: 'Adlar, tutarlar ve tarihler boşaltılarak alınır',
     leftOut: {

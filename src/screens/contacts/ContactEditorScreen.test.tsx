@@ -28,6 +28,14 @@ async function openLog() {
   return { app, kemal, stored: () => listContacts(app.db, fileId) };
 }
 
+async function logForEveryParty(means) {
+  await tap('Kayıt ekle');
+  await select('Kime', 'Bütün taraflar (2)');
+  await tap(means);
+  await tap('Gönderildi, yanıt yok');
+  await tap('Kaydet');
+}
+
 test('a new entry presumes no result', async () => {
   await openLog();
   await tap('Kayıt ekle');
@@ -43,7 +51,7 @@ test('a reply that comes later changes the result', async () => {
   await tap('Ulaşıldı');
   await tap('Kaydet');
 
-  expect(screen.getByText('Telefon · Ulaşıldı 07.01.2027 09:30')).toBeOnTheScreen();
+  expect(screen.getByText('Ulaşıldı Telefon · 0500 000 00 02 07.01.2027 09:30')).toBeOnTheScreen();
 });
 
 test("an entry moved to another person takes that person's number", async () => {
@@ -65,16 +73,26 @@ test('an attempt cannot lie in the future', async () => {
 
 test('a letter posted to every party is logged for each, at their own address', async () => {
   const { stored } = await openLog();
-  await tap('Kayıt ekle');
-  await select('Kime', 'Bütün taraflar (2)');
-  await tap('Posta');
-  await tap('Gönderildi, yanıt yok');
-  await tap('Kaydet');
+  await logForEveryParty('Posta');
 
   expect((await stored()).slice(1)).toMatchObject([
     { person: { name: 'Kemal Misal' }, means: 'post', target: 'Defne Sok.' },
     { person: { name: 'Zeynep Numune' }, means: 'post', target: 'Çınar Sok.' },
   ]);
+});
+
+test('a message to every party is not logged for one who has no number', async () => {
+  const { stored } = await openLog();
+  await logForEveryParty('SMS');
+
+  expect((await stored()).slice(1)).toMatchObject([{ person: { name: 'Zeynep Numune' } }]);
+});
+
+test('an e-mail to every party is refused where none has an address', async () => {
+  await openLog();
+  await logForEveryParty('E-posta');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Hiçbir tarafın bu yol için/);
 });
 
 test('deleting an entry can be undone', async () => {

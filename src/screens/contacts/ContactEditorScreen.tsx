@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/form/EditorScreen';
 import { useEditorForm } from '../../components/form/useEditorForm';
 import { LoadedScreen } from '../../components/LoadedScreen';
-import type { ContactPerson } from '../../domain/contacts/contact';
-import { peopleOf, usualTarget } from '../../domain/contacts/peopleOf';
+import type { ContactMeans, ContactPerson } from '../../domain/contacts/contact';
+import { peopleOf, usualTarget, type Person } from '../../domain/contacts/peopleOf';
 import type { Dossier } from '../../domain/dossier';
 import { isDisputant } from '../../domain/party';
+import { i18n } from '../../i18n';
 import { useStackNavigation, type ScreenProps, type StackRoutes } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
 import { removeContact, saveContacts } from '../../stores/contacts/contactActions';
+import { Refusal } from '../../stores/describeFailure';
 import { useToday } from '../../stores/nowStore';
 import { useUnsavedForm } from '../../stores/unsavedForms';
 import { useDossier } from '../../stores/useDossier';
@@ -36,6 +38,15 @@ export function ContactEditorScreen({ route: { params } }: ScreenProps<'ContactE
       )}
     </LoadedScreen>
   );
+}
+
+/** A final record must not say that a letter went to a party whose address is unknown. */
+function everyoneReachableBy(means: ContactMeans, people: readonly Person[]) {
+  const sought = people
+    .map((person) => ({ person, target: usualTarget(person, means) }))
+    .filter(({ target }) => target !== '');
+  if (sought.length === 0) throw new Refusal(i18n.t('contacts.editor.nobodyReachable'));
+  return sought;
 }
 
 type ContactEditorProps = StackRoutes['ContactEditor'] & {
@@ -65,7 +76,7 @@ function ContactEditor({ fileId, contactId, personId, dossier, formKey, unsaved 
   function save({ personId: chosenId, target, ...fields }: ParsedContact) {
     const sought =
       chosenId === EVERY_PARTY
-        ? disputants.map((person) => ({ person, target: usualTarget(person, fields.means) }))
+        ? everyoneReachableBy(fields.means, disputants)
         : candidates.filter(({ id }) => id === chosenId).map((person) => ({ person, target }));
     return saveContacts(
       app,

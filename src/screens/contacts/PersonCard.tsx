@@ -25,9 +25,9 @@ export function PersonCard({ person, isInvited, onApproach, onLogByHand }: Perso
 
   const targetRow = (target: string, ways: readonly ('call' | 'sms' | 'email')[]) => (
     <View key={target} style={layout.row}>
-      <Text selectable style={layout.fill}>
-        {target === email ? email : spacedPhone(target)}
-      </Text>
+      <View style={layout.fill}>
+        <Text selectable>{spacedPhone(target)}</Text>
+      </View>
       {ways.map((means) => (
         <IconButton
           key={means}

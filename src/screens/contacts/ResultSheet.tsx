@@ -4,6 +4,7 @@ import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { CONTACT_RESULTS, type Contact } from '../../domain/contacts/contact';
+import { spacedPhone } from '../../domain/contacts/dialling';
 import type { Unstamped } from '../../domain/row';
 import { useApp } from '../../stores/appCore';
 import { discardContact, saveContacts } from '../../stores/contacts/contactActions';
@@ -17,7 +18,7 @@ export function ResultSheet({ contact, onClose }: { contact: Unstamped<Contact>;
   return (
     <Sheet
       title={t('contacts.question.title')}
-      subtitle={[contact.person.name, contact.target].filter(Boolean).join(' · ')}
+      subtitle={[contact.person.name, spacedPhone(contact.target)].filter(Boolean).join(' · ')}
       onClose={onClose}
       footer={
         <Button

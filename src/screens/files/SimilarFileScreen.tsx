@@ -6,6 +6,7 @@ import { useEditorForm } from '../../components/form/useEditorForm';
 import { ListRow } from '../../components/ListRow';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Notice } from '../../components/Notice';
+import { SectionHeader } from '../../components/SectionHeader';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
 import { createSimilarFile, useFilePattern, type FilePattern } from '../../stores/reuse/similarFile';
@@ -72,20 +73,23 @@ function SimilarFile({ formId, pattern, unsaved }: SimilarFileProps) {
       subtitle={t('files.similar.subtitle', { fileNo: pattern.firstFileNo })}
     >
       {(shown.length > 0 || hasClauses) && (
-        <RowGroup>
-          {shown.map((party, index) => (
-            <ListRow key={index} {...partyRow(party, party.representatives)} />
-          ))}
-          {unfoldButton}
-          {hasClauses && (
-            <ListRow
-              icon="create"
-              tone="amber"
-              title={t('files.similar.clauses')}
-              subtitle={t('files.similar.clausesHint')}
-            />
-          )}
-        </RowGroup>
+        <>
+          <SectionHeader title={t('files.similar.carried')} />
+          <RowGroup>
+            {shown.map((party, index) => (
+              <ListRow key={index} {...partyRow(party, party.representatives)} />
+            ))}
+            {unfoldButton}
+            {hasClauses && (
+              <ListRow
+                icon="create"
+                tone="amber"
+                title={t('files.similar.clauses')}
+                subtitle={t('files.similar.clausesHint')}
+              />
+            )}
+          </RowGroup>
+        </>
       )}
       {(['subject', 'claims'] as const).map(
         (name) =>

@@ -66,6 +66,13 @@ describe('what is refused', () => {
     expect(await storedRows(app)).toEqual(ONLY_THE_EXISTING_FILE);
   });
 
+  test('a missing assignment date is marked under its field', async () => {
+    await paste(FORM);
+    await tap('Dosyayı oluştur');
+
+    expect(screen.getByText('Görevlendirme tarihini seçin.')).toBeOnTheScreen();
+  });
+
   test('a party with no name stops the import', async () => {
     await create(await paste(withLines('KARŞI TARAF BİLGİLERİ', 'Adres: Defne Sok. No:4')));
 

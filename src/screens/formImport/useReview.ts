@@ -8,6 +8,7 @@ import { useApp } from '../../stores/appCore';
 import { Refusal } from '../../stores/describeFailure';
 import { finishDictation } from '../../stores/dictation/dictationStore';
 import { importFile } from '../../stores/formImport';
+import { reportFailure } from '../../stores/toastStore';
 import { blankTypedFile, fileSchema, type ParsedFile, type TypedFile } from '../files/fileForm';
 import { partySchema } from '../parties/partyForm';
 import { fittedTo, importedParties } from './importedParties';
@@ -37,19 +38,19 @@ export function useReview(application: ApplicationForm, onSaved: (fileId: string
   const parties = fittedTo(type, corrected);
 
   /** It names the cause, since the field at fault can be sixty parties away. */
-  function refuse(reason = ''): never {
-    throw new Refusal(t('formImport.review.notSaved', { reason }));
-  }
+  const refusal = (reason = '') => new Refusal(t('formImport.review.notSaved', { reason }));
 
   async function create(fields: ParsedFile) {
     const parsed = partySchema.array().safeParse(parties);
-    if (!parsed.success) refuse(t('formImport.review.partyAtFault'));
+    if (!parsed.success) throw refusal(t('formImport.review.partyAtFault'));
     onSaved((await importFile(app, fields, parsed.data)).id);
   }
 
   async function save() {
     await finishDictation(app);
-    await form.handleSubmit(create, (errors) => refuse(Object.values(errors)[0]?.message))();
+    await form.handleSubmit(create, (errors) =>
+      reportFailure(app, refusal(Object.values(errors)[0]?.message)),
+    )();
   }
 
   const isEdited = form.formState.isDirty || !isSameData(corrected, asRead);

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { fill, launch, tap } from '../../../test/support/screens';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fill, launch, meanwhile, tap, typeInto } from '../../../test/support/screens';
 import { givenFile, givenParty, openTestApp } from '../../../test/support/testApp';
 import { readDossier } from '../../db/dossier';
 
@@ -45,6 +45,16 @@ test("a tap brings a party's details, but not its side or its note", async () =>
   await tap('Kaydet');
 
   expect((await stored()).parties[1]).toMatchObject({ ...COMPANY, role: 'respondent', note: '' });
+});
+
+test('a name picked with the keyboard up replaces what was half typed, and is not offered again', async () => {
+  await beginSecondParty();
+  await typeInto('Adı soyadı', 'teks');
+  await tap('Deneme Tekstil A.Ş.');
+  await meanwhile(() => fireEvent(screen.getByLabelText('Unvanı'), 'blur'));
+
+  expect(screen.getByLabelText('Unvanı')).toHaveDisplayValue('Deneme Tekstil A.Ş.');
+  expect(screen.queryByLabelText('Önceki dosyalardan')).toBeNull();
 });
 
 test('two people of one name are told apart', async () => {

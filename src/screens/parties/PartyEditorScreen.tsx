@@ -11,8 +11,8 @@ import { removeParty, saveParty } from '../../stores/partyActions';
 import { useUnsavedForm } from '../../stores/unsavedForms';
 import { useDossier } from '../../stores/useDossier';
 import { together } from '../../stores/useLiveQuery';
-import { NameSuggestions } from './NameSuggestions';
 import { AllPartyFields } from './AllPartyFields';
+import { NameSuggestions } from './NameSuggestions';
 import { blankTypedParty, partySchema, typedParty, typedRepresentative, type TypedParty } from './partyForm';
 
 export function PartyEditorScreen({ route }: ScreenProps<'PartyEditor'>) {

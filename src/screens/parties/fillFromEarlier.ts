@@ -52,5 +52,8 @@ export function fillRepresentative(
     phones: phones.join(', '),
   };
   setValue(path, picked, { shouldValidate: true });
-  return () => setValue(path, before);
+  return () => {
+    const isStillThere = getValues('representatives')[index]?.id === picked.id;
+    if (isStillThere) setValue(path, before);
+  };
 }
