@@ -45,7 +45,7 @@ export async function readFilePattern(
     subTopics,
     bureau,
     firstFileNo: fileNo,
-    // A note and a share of the fee come from the talks with the first applicant.
+    // A note can tell of the talks with the first applicant.
     respondents: respondents.map((party) => ({
       ...party,
       note: '',
