@@ -1,24 +1,24 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { formatAmount, parseMoney } from '../../domain/money';
-import { retypeMoney, type Selection } from '../../domain/retypeMoney';
+import type { Selection } from '../../domain/retypeMoney';
+import { createMoneyTyping } from './createMoneyTyping';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** Groups a sum's thousands as it is typed, and writes it out in full on leaving. */
 export function MoneyField({ onBlur, ...field }: TextFieldProps) {
-  const lastSelection = useRef<Selection>(undefined);
+  const [typing] = useState(createMoneyTyping);
   const [movedCaret, setMovedCaret] = useState<Selection>();
   // Held for one render only: a selection that stays set would undo the mediator's own moves of the caret.
   useEffect(() => setMovedCaret(undefined), [movedCaret]);
 
   function retype(before: string, after: string): string {
-    const { text, caret } = retypeMoney(before, after, lastSelection.current);
-    lastSelection.current = { start: caret, end: caret };
-    if (text !== after) setMovedCaret(lastSelection.current);
+    const { text, caret } = typing.type(before, after);
+    if (text !== after) setMovedCaret({ start: caret, end: caret });
     return text;
   }
 
   function leave() {
-    lastSelection.current = undefined;
+    typing.leave();
     const parsed = parseMoney(field.value);
     if ('kurus' in parsed && formatAmount(parsed.kurus) !== field.value)
       field.onChange(formatAmount(parsed.kurus));
@@ -31,7 +31,7 @@ export function MoneyField({ onBlur, ...field }: TextFieldProps) {
       suffix="TL"
       retype={retype}
       selection={movedCaret}
-      onSelectionChange={({ nativeEvent }) => (lastSelection.current = nativeEvent.selection)}
+      onSelectionChange={({ nativeEvent }) => typing.select(nativeEvent.selection)}
       onBlur={leave}
       {...field}
     />
