@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
 export interface DatePickerProps {
@@ -33,7 +33,8 @@ function IosPicker({ mode, value, scheme, accentColor, onChange }: DatePickerPro
   );
 }
 
-function AndroidPicker({ mode, value, onChange, onDismiss }: DatePickerProps) {
+/** Each render turns the open dialog back to `value`, so its props must keep their identity. */
+const AndroidPicker = memo(function AndroidPicker({ mode, value, onChange, onDismiss }: DatePickerProps) {
   return (
     <DateTimePicker
       mode={mode}
@@ -44,9 +45,11 @@ function AndroidPicker({ mode, value, onChange, onDismiss }: DatePickerProps) {
       onDismiss={onDismiss}
     />
   );
-}
+});
 
-export const systemDatePicker: DatePicker =
-  Platform.OS === 'ios'
-    ? { presentation: 'inline', View: IosPicker }
-    : { presentation: 'dialog', View: AndroidPicker };
+export const DATE_PICKERS = {
+  ios: { presentation: 'inline', View: IosPicker },
+  android: { presentation: 'dialog', View: AndroidPicker },
+} satisfies Record<string, DatePicker>;
+
+export const systemDatePicker: DatePicker = Platform.OS === 'ios' ? DATE_PICKERS.ios : DATE_PICKERS.android;

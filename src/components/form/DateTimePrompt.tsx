@@ -1,11 +1,13 @@
-import { useContext, useState } from 'react';
+import { useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import type { DatePickerProps } from '../../services/datePicker';
 import { useApp } from '../../stores/appCore';
 import { SchemeContext, useTheme } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { layout } from '../layout';
 import { Sheet } from '../Sheet';
+import { useLatest } from '../useLatest';
 import { usePress } from '../usePress';
 
 interface DateTimePromptProps {
@@ -33,7 +35,7 @@ export function DateTimePrompt({ title, mode, initial, onPick, onClose }: DateTi
     return onPick(picked);
   });
 
-  if (picker.presentation === 'dialog') return <picker.View {...shared} onChange={pick} />;
+  if (picker.presentation === 'dialog') return <SteadyDialog {...shared} onChange={pick} />;
   return (
     <Sheet
       title={title}
@@ -45,4 +47,14 @@ export function DateTimePrompt({ title, mode, initial, onPick, onClose }: DateTi
       </View>
     </Sheet>
   );
+}
+
+/** An autosave renders the screen behind the dialog, and new handlers would undo the day that is marked in it. */
+function SteadyDialog(props: DatePickerProps) {
+  const picker = useApp().services.datePicker;
+  const latest = useLatest(props);
+  const onChange = useCallback((picked: Date) => latest.current.onChange(picked), [latest]);
+  const onDismiss = useCallback(() => latest.current.onDismiss(), [latest]);
+  useEffect(() => Keyboard.dismiss(), []);
+  return <picker.View {...props} onChange={onChange} onDismiss={onDismiss} />;
 }
