@@ -1,8 +1,8 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { Platform } from 'react-native';
 import type { PrintHtml } from '../pdf/writePdf';
 import { placeForCopy } from './cachedCopies';
+import { untilDialogIsUp } from './untilDialogIsUp';
 
 export interface Printer {
   printHtml: PrintHtml;
@@ -11,7 +11,6 @@ export interface Printer {
 }
 
 const IOS_BACKED_OUT = 'ERR_PRINT_INCOMPLETE';
-const ANDROID_DIALOG_OPENING_MS = 2000;
 
 export const expoPrinter: Printer = {
   async printHtml(page) {
@@ -30,7 +29,6 @@ export const expoPrinter: Printer = {
     await printAsync({ uri: file.uri }).catch((error: { code?: string }) => {
       if (error.code !== IOS_BACKED_OUT) throw error;
     });
-    // Android answers before its dialog is up, and the app lock would take that dialog for leaving the app.
-    if (Platform.OS === 'android') await new Promise((done) => setTimeout(done, ANDROID_DIALOG_OPENING_MS));
+    await untilDialogIsUp();
   },
 };

@@ -1,4 +1,5 @@
 import { Share } from 'react-native';
+import { untilDialogIsUp } from './untilDialogIsUp';
 
 export interface TextSharing {
   /** Opens the share sheet. `title` becomes an e-mail's subject. */
@@ -6,5 +7,8 @@ export interface TextSharing {
 }
 
 export const systemTextSharing: TextSharing = {
-  share: (title, text) => Share.share({ title, message: text }, { subject: title }),
+  async share(title, text) {
+    await Share.share({ title, message: text }, { subject: title });
+    await untilDialogIsUp();
+  },
 };

@@ -97,6 +97,16 @@ test('an errand that failed excuses no later absence', async () => {
   expect(isLocked()).toBe(true);
 });
 
+test('nor does one that the phone never answered', async () => {
+  const { app, services, leaveFor, isLocked } = await unlockedPhone();
+  withoutLocking(app, () => new Promise(() => {}));
+  services.clock.set(addMinutes(services.clock.now(), 6));
+
+  await leaveFor(1);
+
+  expect(isLocked()).toBe(true);
+});
+
 test('backing out of Android’s passcode screen neither opens the app nor asks again', async () => {
   const { app, services, leaveFor, isLocked } = await unlockedPhone();
   await leaveFor(1);

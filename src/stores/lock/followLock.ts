@@ -6,9 +6,13 @@ import { createLockStore, isLockOn, type Absence } from './lockStore';
 
 const LONGEST_ERRAND_MS = 5 * millisecondsInMinute;
 
-function isExcused({ since, onErrand }: Absence, now: Date): boolean {
+function isRecent(since: Date, now: Date): boolean {
   // A clock that was set back must not make a long absence look short.
-  return onErrand && Math.abs(now.getTime() - since.getTime()) <= LONGEST_ERRAND_MS;
+  return Math.abs(now.getTime() - since.getTime()) <= LONGEST_ERRAND_MS;
+}
+
+function isExcused({ since, onErrand }: Absence, now: Date): boolean {
+  return onErrand && isRecent(since, now);
 }
 
 /** Asks for the owner at the start, and on each return to the app. Returns the way to stop. */
@@ -18,9 +22,10 @@ export function followLock(app: AppCore): () => void {
   const report = (error: unknown) => reportFailure(app, error);
 
   function leave() {
-    const { absence, errandsRunning } = getState();
-    if (isLockOn(app) && !absence)
-      setState({ absence: { since: clock.now(), onErrand: errandsRunning > 0 } });
+    const { absence, runningErrands } = getState();
+    // iOS never answers some cancelled shares, and such an errand would excuse every later absence.
+    const onErrand = runningErrands.some(({ since }) => isRecent(since, clock.now()));
+    if (isLockOn(app) && !absence) setState({ absence: { since: clock.now(), onErrand } });
   }
 
   function comeBack() {

@@ -12,7 +12,7 @@ interface LockState {
   locked: boolean;
   /** Null while the app is in front, or its lock is off. */
   absence: Absence | null;
-  errandsRunning: number;
+  runningErrands: { since: Date }[];
 }
 
 export function isLockOn(app: AppCore): boolean {
@@ -20,7 +20,7 @@ export function isLockOn(app: AppCore): boolean {
 }
 
 export function createLockStore(app: AppCore) {
-  return createStore<LockState>(() => ({ locked: isLockOn(app), absence: null, errandsRunning: 0 }));
+  return createStore<LockState>(() => ({ locked: isLockOn(app), absence: null, runningErrands: [] }));
 }
 
 /** True from the moment that the app is left, so that the first frame on return shows nothing. */
@@ -31,10 +31,13 @@ export function useIsCovered(): boolean {
 /** For work that opens a sheet, picker or prompt of the phone's own, which Android reports as leaving the app. */
 export async function withoutLocking<T>(app: AppCore, errand: () => Promise<T>): Promise<T> {
   const { setState } = app.store(createLockStore);
-  setState(({ errandsRunning }) => ({ errandsRunning: errandsRunning + 1 }));
+  const running = { since: app.services.clock.now() };
+  setState(({ runningErrands }) => ({ runningErrands: [...runningErrands, running] }));
   try {
     return await errand();
   } finally {
-    setState(({ errandsRunning }) => ({ errandsRunning: errandsRunning - 1 }));
+    setState(({ runningErrands }) => ({
+      runningErrands: runningErrands.filter((other) => other !== running),
+    }));
   }
 }
