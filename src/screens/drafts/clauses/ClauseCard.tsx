@@ -18,7 +18,7 @@ import { ClauseFindings } from './ClauseFindings';
 import { ClauseTable } from './ClauseTable';
 import { ClauseText } from './ClauseText';
 
-export const HOLD_TO_DRAG_MS = 150;
+const HOLD_TO_DRAG_MS = 150;
 
 /** Must keep its identity between renders, or every card is drawn again. */
 export interface CardActions {

@@ -14,9 +14,10 @@ import ReorderableList from 'react-native-reorderable-list';
 import { EmptyState } from '../../../components/EmptyState';
 import type { ClauseView } from '../../../stores/drafts/shownDraft';
 import { space } from '../../../theme/tokens';
-import { ClauseCard, HOLD_TO_DRAG_MS, type CardActions } from './ClauseCard';
+import { ClauseCard, type CardActions } from './ClauseCard';
 
 const TIME_TO_DRAW_MS = 100;
+const PAN_DISTANCE = 10;
 /** The list would fade a dragged card, and two texts would show through each other. */
 const OPAQUE = { opacity: 1 };
 
@@ -36,8 +37,8 @@ export function ClauseList({ ref, clauses, actions, header, onMove }: ClauseList
   const { t } = useTranslation();
   const list = useRef<FlatList<ClauseView>>(null);
   const [wantedId, setWantedId] = useState<string | null>(null);
-  // A pan that began at once would take iOS's back swipe.
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_TO_DRAG_MS + 20), []);
+  // A pan that began sideways would take iOS's back swipe, and one that began on a hold would cancel every slow tap.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-PAN_DISTANCE, PAN_DISTANCE]), []);
 
   useImperativeHandle(ref, () => ({ reveal: setWantedId }), []);
   useEffect(() => {
