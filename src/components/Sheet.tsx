@@ -7,10 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../stores/appCore';
 import { radii, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { ErrorBoundary } from './ErrorBoundary';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
+import { Notice } from './Notice';
 import { createSheetStore } from './sheetStore';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface SheetProps {
   title: string;
@@ -44,7 +47,9 @@ export function Sheet(props: SheetProps) {
   useLayoutEffect(() => {
     const content = (
       <NavigationContext value={screen}>
-        <SheetPanel {...props} />
+        <ErrorBoundary fallback={() => <FailedPanel {...props} />}>
+          <SheetPanel {...props} />
+        </ErrorBoundary>
       </NavigationContext>
     );
     show({ id, content, onClose, open: true });
@@ -52,6 +57,16 @@ export function Sheet(props: SheetProps) {
   useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
 
   return null;
+}
+
+/** A sheet is drawn outside its screen's guard, so one that threw would close the whole app. */
+function FailedPanel({ title, onClose }: SheetProps) {
+  const { t } = useTranslation();
+  return (
+    <SheetPanel title={title} onClose={onClose}>
+      <Notice tone="red" text={t('common.sheetFailed')} />
+    </SheetPanel>
+  );
 }
 
 function SheetPanel({ title, subtitle, badge, footer, scrolls = true, onClose, children }: SheetProps) {
@@ -63,6 +78,7 @@ function SheetPanel({ title, subtitle, badge, footer, scrolls = true, onClose, c
     marginTop: insets.top + space.xxl,
     paddingBottom: Math.max(keyboardHeight, insets.bottom) + space.md,
   };
+  useAnnouncement(title);
 
   return (
     <View

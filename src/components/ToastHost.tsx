@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp, useAppStore } from '../stores/appCore';
@@ -13,6 +13,7 @@ import { layout } from './layout';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
@@ -30,9 +31,9 @@ export function ToastHost() {
   // Under the app lock a toast waits, or a screen reader would speak it to whoever holds the phone.
   const toast = useAppStore(createToastStore, (state) => (covered ? null : state.toast));
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => showToast(app, null), toast.undo || toast.isFailure ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
   }, [app, toast]);

@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { ErrorText } from '../ErrorText';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -38,12 +39,7 @@ export function Field({
 }
 
 function FieldMessage({ error, warning, hint }: Omit<FieldProps, 'label'>) {
-  if (error)
-    return (
-      <Text variant="caption" ink="red" role="alert">
-        {error}
-      </Text>
-    );
+  if (error) return <ErrorText>{error}</ErrorText>;
   if (warning)
     return (
       <Text variant="caption" ink="amber" aria-live="polite">

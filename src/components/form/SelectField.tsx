@@ -49,7 +49,6 @@ function WheelSelect<T extends string>(props: SelectFieldProps<T>) {
   return (
     <>
       <Touchable
-        role="combobox"
         aria-label={label}
         aria-valuetext={text}
         onPress={() => setTurnedTo(value ?? options[0]?.value)}
@@ -80,10 +79,13 @@ function WheelSelect<T extends string>(props: SelectFieldProps<T>) {
 function DialogSelect<T extends string>(props: SelectFieldProps<T>) {
   const { label, error, options, value, onChange } = props;
   const { t } = useTranslation();
+  const text = chosenLabel(props);
+  // Android would cut a long option off after one line, and TalkBack reads the label in place of the choice.
+  const android = { numberOfLines: 4, accessibilityLabel: `${label}: ${text ?? t('common.choose')}` };
   return (
     <View>
       <View aria-hidden>
-        <PickerBox text={chosenLabel(props)} icon="chevron-down" error={error} />
+        <PickerBox text={text} icon="chevron-down" error={error} />
       </View>
       <Picker<T | ''>
         accessibilityLabel={label}
@@ -91,6 +93,7 @@ function DialogSelect<T extends string>(props: SelectFieldProps<T>) {
         selectedValue={value ?? ''}
         onValueChange={(chosen) => chosen !== '' && onChange(chosen)}
         style={styles.unseen}
+        {...Platform.select({ android })}
       >
         {value === null && <Picker.Item value="" label={t('common.choose')} enabled={false} />}
         {pickerItems(options)}

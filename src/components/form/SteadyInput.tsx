@@ -27,6 +27,8 @@ export const SteadyInput = memo(function SteadyInput({ events, large, ...input }
       onSubmitEditing={(event) => events.current.onSubmitEditing(event)}
       placeholderTextColor={theme.secondary}
       keyboardAppearance={scheme}
+      // Android's autofill would offer to keep the parties' details in the mediator's online account.
+      importantForAutofill="no"
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         large ? typography.title : typography.input,

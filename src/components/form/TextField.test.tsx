@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { inAgreementEditor } from '../../../test/support/draftScreens';
 import { meanwhile, tap, toggle, typeInto } from '../../../test/support/screens';
 import { inFileEditor, pause, say } from '../../../test/support/speech';
+import { changePreferences } from '../../stores/preferencesStore';
 
 const MICROPHONE = 'Uyuşmazlık konusu: dikte et';
 const subject = () => screen.getByLabelText('Uyuşmazlık konusu');
@@ -21,6 +22,22 @@ async function dictateAt(selection, phrase) {
   await say(app, phrase);
   await tap('Dikteyi durdur');
 }
+
+test('what was typed is still the input’s own text when the theme turns dark', async () => {
+  const { app } = await inFileEditor('ios18', 'Kira');
+  await typeInto('Uyuşmazlık konusu', 'Kira borcu');
+
+  await meanwhile(() => changePreferences(app, { theme: 'dark' }));
+
+  expect(subject()).toHaveProp('defaultValue', 'Kira borcu');
+});
+
+test('the button over an iPhone’s keypad is in Turkish', async () => {
+  await inFileEditor();
+  for (const name of ['Geri', 'Oturum ekle']) await tap(name);
+
+  expect(screen.getByLabelText('Süre')).toHaveProp('inputAccessoryViewButtonLabel', 'Sonraki');
+});
 
 test('dictated words go in at the cursor', async () => {
   await dictateAt({ start: 4, end: 4 }, 've aidat');

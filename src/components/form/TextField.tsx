@@ -1,8 +1,15 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { View, type TextInputProps, type TextInputSelectionChangeEvent } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+  type TextInputSelectionChangeEvent,
+} from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useApp } from '../../stores/appCore';
 import { finishDictation } from '../../stores/dictation/dictationStore';
+import { useTheme } from '../../theme/useTheme';
 import { DictationBox } from '../dictation/DictationBox';
 import { DictationEnded } from '../dictation/DictationEnded';
 import { MicrophoneButton } from '../dictation/MicrophoneButton';
@@ -69,9 +76,11 @@ export function TextField({
   autoFocus,
   ...input
 }: TextFieldProps) {
+  const { t } = useTranslation();
   const app = useApp();
+  const look = `${useTheme().text} ${useWindowDimensions().fontScale}`;
   const [focused, setFocused] = useState(false);
-  const [shown, setShown] = useState({ text: value, initialText: value, generation: 0 });
+  const [shown, setShown] = useState({ text: value, initialText: value, generation: 0, look });
   const [lastValue, setLastValue] = useState(value);
   const ownCursor = useRef<TextRange>(null);
   const cursor = sharedCursor ?? ownCursor;
@@ -101,7 +110,11 @@ export function TextField({
   const isInUse = focused || speech.live !== null;
   if (value !== lastValue && (!isInUse || value === shown.text)) {
     setLastValue(value);
-    if (value !== shown.text) setShown({ text: value, initialText: value, generation: shown.generation + 1 });
+    if (value !== shown.text)
+      setShown({ text: value, initialText: value, generation: shown.generation + 1, look });
+  } else if (look !== shown.look) {
+    // A new colour or text size makes the native input go back to its `defaultValue`.
+    setShown({ ...shown, initialText: shown.text, look });
   }
 
   useEffect(() => {
@@ -136,7 +149,13 @@ export function TextField({
     onBlur: leave,
     onSubmitEditing: () => (onSubmit ? onSubmit() : KeyboardController.setFocusTo('next')),
   });
-  const returnKey: TextInputProps = { returnKeyType: onSubmit ? 'done' : 'next', submitBehavior: 'submit' };
+  const returnKeyType = onSubmit ? 'done' : 'next';
+  const returnKey: TextInputProps = {
+    returnKeyType,
+    submitBehavior: 'submit',
+    // An iPhone's keypad has no Return, and the button that React Native puts over it would be in English.
+    inputAccessoryViewButtonLabel: t(`common.${returnKeyType}`),
+  };
 
   return (
     <Field label={label} labelHidden={labelHidden} error={error} warning={warning} hint={hint}>

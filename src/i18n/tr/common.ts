@@ -11,6 +11,7 @@ export const common = {
   done: 'Tamam',
   fewer: 'Daha az',
   loading: 'Yükleniyor',
+  next: 'Sonraki',
   notFound: 'Kayıt bulunamadı',
   resumed: 'Kaldığınız yerden devam',
   retry: 'Yeniden dene',
@@ -27,6 +28,7 @@ export const common = {
     text: 'Kayıtlarınız yerinde duruyor. Yeniden deneyin veya geri dönün.',
     back: 'Geri dön',
   },
+  sheetFailed: 'Bu bölüm gösterilemedi. Kayıtlarınız yerinde duruyor; kapatıp yeniden deneyin.',
   failure: {
     diskFull: 'Telefonda yer kalmadığı için kaydedilemedi. Yer açıp yeniden deneyin.',
     gone: 'Bu kayıt silinmiş. Listeye dönüp güncel kayıtlara bakın.',

@@ -18,6 +18,8 @@ import { useEntryText, type EntryProps } from './useEntryText';
 
 /** In a row of a list, a long file's other parties wait behind "Tümü". */
 const PARTIES_SHOWN_IN_A_ROW = 6;
+/** A field that went on growing would take its cursor under the sheet's buttons. */
+const TEXT_LINES = 5;
 
 const NUMBER_INPUTS: Partial<Record<SimpleValue['kind'], Partial<TextFieldProps>>> = {
   count: { keyboardType: 'number-pad' },
@@ -71,6 +73,7 @@ function TextEntry(props: EntryProps) {
         {...field}
         dictation={multiline}
         multiline={multiline}
+        numberOfLines={multiline ? TEXT_LINES : undefined}
         autoFocus={alone && picks.length === 0}
       />
       <QuickPicks {...props} picks={picks} />

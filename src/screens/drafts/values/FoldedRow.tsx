@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ErrorText } from '../../../components/ErrorText';
 import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../components/layout';
 import { Text } from '../../../components/Text';
@@ -53,11 +54,7 @@ export const FoldedRow = memo(function FoldedRow({ onOpen, onRemove, ...props }:
           />
         )}
       </View>
-      {hasError(row, folded) && (
-        <Text variant="caption" ink="red" role="alert">
-          {t('drafts.list.errorInside')}
-        </Text>
-      )}
+      {hasError(row, folded) && <ErrorText>{t('drafts.list.errorInside')}</ErrorText>}
     </>
   );
 });

@@ -13,6 +13,7 @@ import { clausesUsing } from '../../../documents/draft/renderDraft';
 import { isSameData } from '../../../domain/isSameData';
 import type { Value } from '../../../domain/value';
 import { useApp } from '../../../stores/appCore';
+import { finishDictation } from '../../../stores/dictation/dictationStore';
 import type { DraftActions } from '../../../stores/drafts/draftStore';
 import { titleOf } from '../../../stores/drafts/edits';
 import { renderedFrom } from '../../../stores/drafts/loadDraft';
@@ -54,7 +55,7 @@ function ValueInput(props: InputProps) {
 export const ValueSheet = memo(function ValueSheet({ question, actions, filling }: ValueSheetProps) {
   const { key, draft, walk } = question;
   const { t } = useTranslation();
-  const { haptics } = useApp().services;
+  const app = useApp();
   const input = useRef<InputHandle>(null);
   const [unanswered, setUnanswered] = useState<Question>();
   const automatic = useMemo(() => overriddenValue(question), [question]);
@@ -62,13 +63,15 @@ export const ValueSheet = memo(function ValueSheet({ question, actions, filling 
   const goOn = () => (walk ? filling.walk([...walk.passed, key]) : filling.stop());
 
   const { press: submit } = usePress(async () => {
-    if (!(await input.current?.submit())) return haptics.error();
+    await finishDictation(app);
+    if (!(await input.current?.submit())) return app.services.haptics.error();
     // Only "Atla" passes an empty blank, so that a double tap on "Sonraki" misses none.
     if (walk && !(await actions.latest()).rendered.valueOf(key)) return setUnanswered(question);
     await goOn();
   });
 
   async function skip() {
+    await finishDictation(app);
     await input.current?.leave();
     await goOn();
   }
