@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import type { Reader } from '../db/sql';
+import { createStore } from 'zustand';
 import { deleteUnsavedForm, readUnsavedForm, writeUnsavedForm, type FormId } from '../db/unsavedForms';
-import type { AppCore } from './appCore';
+import { useApp, type AppCore } from './appCore';
 import { useLiveQuery, type Loadable } from './useLiveQuery';
 
 export type { FormId };
@@ -9,15 +9,34 @@ export type { FormId };
 /** It is read once: from then on the form itself knows best. */
 const NO_TABLES = [] as const;
 
+/** What a full disk would not take, by form. Closing a form then loses nothing while the app runs. */
+function createUnwrittenStore() {
+  return createStore<Record<string, object | undefined>>(() => ({}));
+}
+
+export async function findUnsavedForm<T>(app: AppCore, formKey: string): Promise<Partial<T>> {
+  const written = await readUnsavedForm<T>(app.db, formKey);
+  return app.store(createUnwrittenStore).getState()[formKey] ?? written;
+}
+
 export function useUnsavedForm<T>(formKey: string): Loadable<Partial<T>> {
-  const query = useCallback((reader: Reader) => readUnsavedForm<T>(reader, formKey), [formKey]);
+  const app = useApp();
+  const query = useCallback(() => findUnsavedForm<T>(app, formKey), [app, formKey]);
   return useLiveQuery(NO_TABLES, query);
 }
 
-export function keepUnsavedForm({ db }: AppCore, id: FormId, typed: object): Promise<void> {
-  return db.write((transaction) => writeUnsavedForm(transaction, id, typed));
+export async function keepUnsavedForm(app: AppCore, id: FormId, typed: object): Promise<void> {
+  const unwritten = app.store(createUnwrittenStore);
+  try {
+    await app.db.write((transaction) => writeUnsavedForm(transaction, id, typed));
+    unwritten.setState({ [id.formKey]: undefined });
+  } catch (error) {
+    unwritten.setState({ [id.formKey]: typed });
+    throw error;
+  }
 }
 
-export function forgetUnsavedForm({ db }: AppCore, formKey: string): Promise<void> {
-  return db.write((transaction) => deleteUnsavedForm(transaction, formKey));
+export function forgetUnsavedForm(app: AppCore, formKey: string): Promise<void> {
+  app.store(createUnwrittenStore).setState({ [formKey]: undefined });
+  return app.db.write((transaction) => deleteUnsavedForm(transaction, formKey));
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import type { Action } from '../LinkButton';
-import { Notice } from '../Notice';
 import { Screen } from '../Screen';
+import { ResumedNotice } from './ResumedNotice';
 import type { EditorControls } from './useEditorForm';
 
 interface EditorScreenProps {
@@ -42,14 +42,7 @@ export function EditorScreen({ title, subtitle, form, removal, aboveSave, childr
         </>
       }
     >
-      {form.resumed && (
-        <Notice
-          tone="blue"
-          icon="time"
-          text={t('common.resumed')}
-          action={{ label: t('common.startOver'), onPress: form.startOver }}
-        />
-      )}
+      <ResumedNotice form={form} />
       {children}
     </Screen>
   );

@@ -1,18 +1,32 @@
-import { readUnsavedForm } from '../../db/unsavedForms';
 import type { CaseDocument } from '../../domain/caseDocument';
+import type { Value } from '../../domain/value';
 import type { AppCore } from '../appCore';
-import { forgetUnsavedForm, keepUnsavedForm } from '../unsavedForms';
+import { findUnsavedForm, forgetUnsavedForm, keepUnsavedForm } from '../unsavedForms';
 
-// What was typed for a placeholder and cannot be read as a value, such as half an IBAN, waits on this phone.
+/** What was typed for a placeholder and is not in the draft: half an IBAN, or a value that could not be saved. */
+export interface KeptInput {
+  typed: unknown;
+  /** The value that it was typed over. */
+  replaces: Value | null;
+}
 
 const formKeyOf = (document: CaseDocument, key: string) => `draftValue:${document.id}:${key}`;
 
-export async function readKeptInput({ db }: AppCore, document: CaseDocument, key: string): Promise<unknown> {
-  return (await readUnsavedForm<{ typed: unknown }>(db, formKeyOf(document, key))).typed;
+export function readKeptInput(
+  app: AppCore,
+  document: CaseDocument,
+  key: string,
+): Promise<Partial<KeptInput>> {
+  return findUnsavedForm(app, formKeyOf(document, key));
 }
 
-export function keepInput(app: AppCore, document: CaseDocument, key: string, typed: unknown): Promise<void> {
-  return keepUnsavedForm(app, { formKey: formKeyOf(document, key), fileId: document.fileId }, { typed });
+export function keepInput(
+  app: AppCore,
+  document: CaseDocument,
+  key: string,
+  input: KeptInput,
+): Promise<void> {
+  return keepUnsavedForm(app, { formKey: formKeyOf(document, key), fileId: document.fileId }, input);
 }
 
 export function forgetInput(app: AppCore, document: CaseDocument, key: string): Promise<void> {

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Bound } from '../../../components/form/Bound';
+import { ResumedNotice } from '../../../components/form/ResumedNotice';
 import * as rules from '../../../components/form/rules';
 import { TextField, type TextRange } from '../../../components/form/TextField';
 import { useEditorForm } from '../../../components/form/useEditorForm';
@@ -109,6 +110,7 @@ function ClauseForm({ unsaved, ...props }: ClauseSheetProps & { unsaved: Partial
       footer={footer}
       onClose={onClose}
     >
+      <ResumedNotice form={form} />
       <Card>
         <Bound form={form} name="title">
           {(field) => <TextField {...field} label={t('drafts.writing.title')} autoFocus={isNew(clause)} />}

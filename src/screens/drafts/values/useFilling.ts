@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { clausesUsing } from '../../../documents/draft/renderDraft';
 import { useApp } from '../../../stores/appCore';
 import type { DraftActions } from '../../../stores/drafts/draftStore';
-import { readKeptInput } from '../../../stores/drafts/keptInput';
+import { readKeptInput, type KeptInput } from '../../../stores/drafts/keptInput';
 import type { Draft } from '../../../stores/drafts/loadDraft';
 
 /** The placeholder that the value sheet asks for. */
@@ -10,8 +10,7 @@ export interface Question {
   key: string;
   /** As it stood when the question was put, so that neither autosave nor sync renders an input in use. */
   draft: Draft;
-  /** What was typed for it before and could not be read. */
-  keptInput: unknown;
+  keptInput?: Partial<KeptInput>;
   /** In a walk through the blanks: those that are behind and ahead of this one. */
   walk?: { passed: string[]; ahead: string[] };
 }

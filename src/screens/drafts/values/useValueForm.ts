@@ -43,12 +43,14 @@ export interface ValueForm {
 
 /** Input that was kept aside gives way to a value that has been stored since, as by another phone. */
 function keptIfCurrent<Typed>(
-  { key, draft, keptInput }: Question,
+  { key, draft, keptInput = {} }: Question,
   format: ValueFormat<Typed>,
 ): Typed | undefined {
-  const kept = keptInput as Typed | undefined;
+  const kept = keptInput.typed as Typed | undefined;
   const stored = draft.source.values[key];
-  return kept && (!stored || isSameData(stored, format.read(kept).value)) ? kept : undefined;
+  if (!kept || !stored) return kept;
+  const knownThen = [format.read(kept).value, keptInput.replaces];
+  return knownThen.some((value) => isSameData(stored, value)) ? kept : undefined;
 }
 
 /** Holds what is typed for one placeholder, and saves it by the autosave rule. */
@@ -68,13 +70,15 @@ export function useValueForm<Typed>({ question, actions, ref }: InputProps, form
     const input = latest.current;
     if (input === saved.current) return;
     const { value, valid } = format.read(input);
+    const replaces = format.read(saved.current).value;
     // A value that was only looked at is not stored, or it would stop following the file.
-    const changed = !isSameData(value, format.read(saved.current).value);
+    const changed = !isSameData(value, replaces);
     await Promise.all([
       changed && actions.edit((current) => valueEdit(current, key, value), visit),
-      valid ? forgetInput(app, draft.document, key) : keepInput(app, draft.document, key, input),
+      keepInput(app, draft.document, key, { typed: input, replaces }),
     ]);
     saved.current = input;
+    if (valid) await forgetInput(app, draft.document, key);
   }
   // A blur and a button can ask at the same moment, and only the first has anything to save.
   const save = () => inTurn(saveLatest);
@@ -96,7 +100,9 @@ export function useValueForm<Typed>({ question, actions, ref }: InputProps, form
       return format.read(latest.current).valid;
     },
     leave() {
-      if (latest.current !== inDraft && !format.read(latest.current).valid)
+      // Even with no keystroke, since the input may hold a value that an earlier visit could not save.
+      if (format.read(latest.current).valid) autosave.touch();
+      else if (latest.current !== inDraft)
         showToast(app, { message: t('drafts.value.keptAside', { label: placeholderOf(key).label }) });
       return autosave.flush();
     },
