@@ -60,7 +60,8 @@ function sampleAgreement(kind: FileKind, type: DisputeType, subTopic: SubTopic, 
   const { parties, subject = '', claims = [] } = { ...scenarios, ...own };
   const hasSurety = subTopic.key === 'security' && (branch?.securityKind ?? 'kefalet') === 'kefalet';
   const file = { kind, type, subject, claims, subTopics: [...new Set([mainKey, subTopic.key])] };
-  const dossier = sampleDossier(file, hasSurety ? [...parties, ...SURETY_AND_SPOUSE] : parties);
+  const joining = Object.values(branch ?? {}).flatMap((option) => own.joinedBy?.[option] ?? []);
+  const dossier = sampleDossier(file, [...parties, ...joining, ...(hasSurety ? SURETY_AND_SPOUSE : [])]);
 
   const values = {
     ...scenarios.values,

@@ -24,6 +24,8 @@ export interface Scenario {
   withOptional?: Record<string, Shorthand>;
   /** What differs in the branch that an option brings in. */
   byOption?: Partial<Record<string, Record<string, Shorthand>>>;
+  /** Who is a party only in that branch. */
+  joinedBy?: Partial<Record<string, readonly SampleParty[]>>;
 }
 
 /** The invented facts of one type's samples. A sub-topic's own scenario is laid over the type's. */

@@ -2,6 +2,18 @@ import type { TypeScenarios } from '../scenario';
 
 const FIELD = { district: 'Torbalı', block: '140', parcel: '12', nature: 'tarla', areaM2: 48_000 };
 const FIELD_NAME = '140 ada 12 parsel';
+const SECOND_FIELD_NAME = '140 ada 13 parsel';
+
+const HEIRS = ['kemal', 'elif', 'zeynep'];
+const heirsOf = (asset: string) => HEIRS.map((party) => ({ asset, party, share: '1/3' }));
+const lot = (asset: string, party: string) => ({
+  asset,
+  origin: 'mevcut parsel',
+  area: 48_000,
+  party,
+  value: 14_400_000,
+});
+const thirdOfAField = (payer: string, payee: string) => ({ payer, payee, iban: payee, amount: 4_800_000 });
 
 export const agricultural: TypeScenarios = {
   parties: [
@@ -167,22 +179,28 @@ export const agricultural: TypeScenarios = {
         deathDate: '2026-03-18',
         commonParcels: FIELD,
         landClass: 'mutlak',
-        owners: ['kemal', 'elif', 'zeynep'].map((party) => ({ asset: FIELD_NAME, party, share: '1/3' })),
+        owners: heirsOf(FIELD_NAME),
         heirshipCertificate: 'Torbalı 2. Noterliğinin 06.04.2026 tarihli ve 2140 yevmiye numaralı belgesi',
         successionRoute: 'bir mirasçı',
-        lots: [
-          { asset: FIELD_NAME, origin: 'mevcut parsel', area: 48_000, party: 'kemal', value: 14_400_000 },
-        ],
-        heirPayments: ['elif', 'zeynep'].map((payee) => ({
-          payer: 'kemal',
-          payee,
-          iban: payee,
-          amount: 4_800_000,
-        })),
+        lots: [lot(FIELD_NAME, 'kemal')],
+        heirPayments: [thirdOfAField('kemal', 'elif'), thirdOfAField('kemal', 'zeynep')],
         farmlandSuccessionDueDate: '2027-01-29',
         approvals: 'Torbalı İlçe Tarım ve Orman Müdürlüğünün 21.12.2026 tarihli ve 8841 sayılı yazısı',
         handoverDate: '2027-03-01',
       },
+      byOption: {
+        'birden fazla mirasçı': {
+          commonParcels: [FIELD, { ...FIELD, parcel: '13' }],
+          owners: [...heirsOf(FIELD_NAME), ...heirsOf(SECOND_FIELD_NAME)],
+          lots: [lot(FIELD_NAME, 'kemal'), lot(SECOND_FIELD_NAME, 'elif')],
+          heirPayments: [thirdOfAField('kemal', 'zeynep'), thirdOfAField('elif', 'zeynep')],
+        },
+        'üçüncü kişi': {
+          lots: [lot(FIELD_NAME, 'hasan')],
+          heirPayments: HEIRS.map((heir) => thirdOfAField('hasan', heir)),
+        },
+      },
+      joinedBy: { 'üçüncü kişi': [['hasan', 'signer', null]] },
     },
   },
 };

@@ -14,7 +14,7 @@ const HEIRS: SampleParty[] = [
   ['elif', 'respondent', 'mirasçı'],
 ];
 const INHERITED = {
-  ownershipForm: 'elbirliği',
+  ownershipForm: 'elbirliği mülkiyeti',
   heirshipCertificate: 'Urla 1. Noterliğinin 06.04.2026 tarihli ve 2140 yevmiye numaralı mirasçılık belgesi',
 };
 
@@ -27,7 +27,7 @@ export const coownership: TypeScenarios = {
   debtSubTopic: 'occupationAccounts',
   values: {
     commonParcels: { nature: 'bahçeli kargir ev' },
-    ownershipForm: 'paylı',
+    ownershipForm: 'paylı mülkiyet',
     owners: halves(HOUSE),
     encumbrances: 'kayıtlarda herhangi bir takyidat yoktur',
     transferCosts: 'malikler payları oranında öder',

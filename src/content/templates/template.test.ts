@@ -2,6 +2,7 @@ import { fromEditableText, toEditableText } from '../../documents/notation/edita
 import { parseTokens } from '../../documents/notation/tokens';
 import { fold } from '../../domain/turkishText';
 import {
+  AGREEMENT_SETS,
   CLAUSE_SETS,
   clausesOf,
   findSubTopic,
@@ -79,6 +80,13 @@ describe('clause text', () => {
 
   test('no suffix hangs on a placeholder', () => {
     expect(clausesWhere(({ text }) => /\{\{[\w.]+\}\}(\[\[|\]\])?['’\p{L}]/u.test(text))).toEqual([]);
+  });
+
+  test('no clause of an agreement stands in for a case ending with “tarafına” or “adlı”', () => {
+    const hasFrame = ({ text }) => /\}\} (tarafına|adlı \{\{)/.test(text);
+    const agreementClauses = AGREEMENT_SETS.flatMap(({ key }) => clausesOf(key));
+
+    expect(agreementClauses.filter(hasFrame).map(({ originKey }) => originKey)).toEqual([]);
   });
 
   test('no rate or sum is written into a clause', () => {
@@ -170,6 +178,15 @@ describe('structure', () => {
     ]);
 
     expect(parts.filter((key) => !shown.has(key))).toEqual([]);
+  });
+
+  test('a claim is tied only to an option that its choice has', () => {
+    const unknown = SUB_TOPICS.flatMap(({ claimByOption }) => claimByOption ?? []).flatMap(
+      ({ key, claims }) =>
+        Object.keys(claims).filter((option) => !placeholderOf(key).options?.includes(option)),
+    );
+
+    expect(unknown).toEqual([]);
   });
 
   test('conflicts are mutual', () => {

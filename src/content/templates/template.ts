@@ -72,7 +72,8 @@ export interface ClauseTemplate {
    * - `{{tenant|kiracıya|kiracılara}}` picks a form by how many parties, parcels or rows the value holds.
    * - `{{arrearsItems.total}}` prints a list's total.
    * - `{{trader.titled}}` prints the parties after their capacities: `satıcılar A ve B ile ithalatçı C`.
-   * - `[[ ve {{employmentEndDate}} tarihinde sona ermiş]]` is left out while a placeholder in it is empty.
+   * - `{{landlord.dative}}` says to whom: `kiraya verene (A)`.
+   * - `[[ ve {{employmentEndDate}} tarihinde sona ermiş]]` is left out until something in it is filled.
    * - A line feed starts a paragraph. An item list or a plan stands alone on its line and prints as a table.
    */
   text: string;
@@ -108,6 +109,8 @@ export interface SubTopic extends ClauseSet {
   base?: ClauseSet;
   /** What records call the claim when the mediator has listed none: `kiralananın tahliyesi`. */
   claims: readonly string[];
+  /** Where a choice picks one of several distinct claims, the one that each option settles. The rest stay open. */
+  claimByOption?: { key: string; claims: Record<string, string> };
   /** The law behind it, for the mediator; not printed. */
   articles: string;
   /** Keys of sub-topics that it contradicts. */

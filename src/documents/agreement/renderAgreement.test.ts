@@ -179,3 +179,22 @@ test('a party for whom nobody signs is said not to be bound', () => {
     'imzalamayan Zeynep Numune anlaşmanın tarafı değildir',
   );
 });
+
+describe('a party whom the final record leaves outside the agreement', () => {
+  const draft = {
+    ...newDraft({ type: 'labour' }, {}, [
+      ['hasan', 'applicant', 'işçi'],
+      ['kemal', 'respondent', 'alt işveren'],
+      ['zeynep', 'respondent', 'asıl işveren'],
+    ]),
+    known: { partiesOutside: { kind: 'party', partyIds: ['zeynep'] } },
+  };
+
+  test('is not presumed to sign it', () => {
+    expect(printedClause(draft, 'opening.subject')).toContain('imzalamayan Zeynep Numune');
+  });
+
+  test('is given no share of the fee', () => {
+    expect(printedClause(draft, 'costs.fee')).toContain('Hasan Farazi ve Kemal Misal tarafından eşit olarak');
+  });
+});

@@ -10,7 +10,7 @@ import { shownClauses } from '../draft/shownClauses';
 import { signersOf, type Signer } from '../signers';
 import { partiesById, valueLookup } from '../values/valueLookup';
 import { PLANNED_FOR } from './debtorAndCreditor';
-import type { Debt } from './debts';
+import { partyIdsIn, type Debt } from './debts';
 import { enforceabilityFacts, partiesNotBound } from './enforceabilityFacts';
 import { releasedClaims } from './releasedClaims';
 import { settlePayments } from './settlePayments';
@@ -27,7 +27,7 @@ export interface Agreement extends RenderedDraft {
 /** Nothing worked out here is stored, so it is all still right after the file has changed. */
 export function renderAgreement(source: DraftSource): Agreement {
   const { dossier, values, known = {} } = source;
-  const signers = signersOf(dossier, values);
+  const signers = signersOf(dossier, values, partyIdsIn(known.partiesOutside));
   const fromFile = valuesFromFile(source, signers, valueLookup(dossier.parties, [values, known]));
   const lookUpWith = (derived: Values) => valueLookup(dossier.parties, [values, known, derived, fromFile]);
 

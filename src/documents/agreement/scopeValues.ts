@@ -1,26 +1,35 @@
-import { chosenSubTopics, claimsOf } from '../../content/templates/catalogue';
+import { chosenSubTopics } from '../../content/templates/catalogue';
 import { FULL_AGREEMENT, PARTIAL_AGREEMENT } from '../../content/templates/skeleton/scope';
 import type { SubTopic } from '../../content/templates/template';
 import type { CaseFile } from '../../domain/caseFile';
 import { fold, joinWithAnd } from '../../domain/turkishText';
 import { choiceValue, itemsValue, ofKind, textValue, type Value, type Values } from '../../domain/value';
+import { parseTokens, slotsIn } from '../notation/tokens';
 import type { ValueOf } from '../values/valueLookup';
 
 export function textsInColumn(list: Value | undefined, column: string): string[] {
   return ofKind('items', list)?.items.flatMap((row) => ofKind('text', row[column])?.text || []) ?? [];
 }
 
-/** An employee's claims are settled one by one, so a usual claim that the table leaves out must not be barred. */
-function employeeClaims({ clauses, claims }: SubTopic, given: ValueOf): readonly string[] {
+/** Claims in employment are settled one by one, so a usual claim that the table leaves out must not be barred. */
+function listedClaims({ clauses, claims }: SubTopic, given: ValueOf): readonly string[] {
   const listed = clauses
-    .flatMap(({ pay }) => pay?.amounts ?? [])
-    .flatMap((key) => textsInColumn(given(key), 'item'));
+    .filter(({ optional }) => !optional)
+    .flatMap(({ text }) => slotsIn(parseTokens(text)))
+    .flatMap(({ key }) => [...textsInColumn(given(key), 'item'), ...textsInColumn(given(key), 'claim')]);
   return listed.length > 0 ? listed : claims;
 }
 
+function chosenClaims({ claimByOption, claims }: SubTopic, given: ValueOf): readonly string[] {
+  const option = claimByOption && ofKind('choice', given(claimByOption.key))?.option;
+  const claim = option && claimByOption.claims[option];
+  return claim ? [claim] : claims;
+}
+
 function presumedClaims(file: CaseFile, given: ValueOf): string[] {
-  if (file.type !== 'labour' || file.claims.length > 0) return claimsOf(file);
-  return [...new Set(chosenSubTopics(file).flatMap((subTopic) => employeeClaims(subTopic, given)))];
+  if (file.claims.length > 0) return file.claims;
+  const claimsIn = file.type === 'labour' ? listedClaims : chosenClaims;
+  return [...new Set(chosenSubTopics(file).flatMap((subTopic) => claimsIn(subTopic, given)))];
 }
 
 /** Every claim of the file starts as settled, but for those that a partial agreement leaves open. */

@@ -45,6 +45,12 @@ describe('a new draft', () => {
     expect(setsIn(newDraft({ type: 'other' }))).toEqual(['opening', 'freeTerms', ...ENDING]);
   });
 
+  test('with only a default clause has room for the debt that it speaks of', () => {
+    const draft = newDraft({ type: 'other', subTopics: ['paymentDefault'] });
+
+    expect(setsIn(draft)).toEqual(['opening', 'freeTerms', 'paymentDefault', ...ENDING]);
+  });
+
   test('has no optional clause', () => {
     expect(shownIn(newDraft({ subTopics: ['eviction'] }))).not.toContain('eviction.movingContribution');
   });

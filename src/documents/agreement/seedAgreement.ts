@@ -7,13 +7,17 @@ import { reseed, type Reseeding, type SeededDocument } from '../draft/reseed';
 
 type Source = Pick<DraftSource, 'dossier' | 'clauses' | 'values'>;
 
+/** These speak of a debt and state none. */
+const ACCESSORY_SUB_TOPICS = ['paymentDefault', 'security'];
+
 function agreementSets({ dossier: { file }, values }: Source): ClauseSet[] {
   const chosen = chosenSubTopics(file);
   const own = OWN_SUB_TOPICS[file.type];
 
   // With none of the type's own sub-topics, the agreement still opens with the type's usual facts.
   const usualBase = own.some((subTopic) => chosen.includes(subTopic)) ? undefined : own[0]?.base;
-  const needsFreeTerms = chosen.length === 0 || Boolean(ofKind('text', values.agreedTerms)?.text);
+  const statesNoDuty = chosen.every(({ key }) => ACCESSORY_SUB_TOPICS.includes(key));
+  const needsFreeTerms = statesNoDuty || Boolean(ofKind('text', values.agreedTerms)?.text);
 
   return [
     opening,

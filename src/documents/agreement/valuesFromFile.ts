@@ -1,11 +1,15 @@
 import { referencesOn } from '../../content/references';
+import { coversConsumers } from '../../domain/fees/feeInput';
 import type { Party } from '../../domain/party';
 import { choiceValue, dateValue, itemsValue, partyValue, textValue, type Values } from '../../domain/value';
 import type { DraftSource } from '../draft/renderDraft';
 import type { Signer } from '../signers';
 import type { ValueOf } from '../values/valueLookup';
 import { valuesFromDossier } from '../values/valuesFromDossier';
+import { partyIdsIn } from './debts';
+import { partiesNotBound } from './enforceabilityFacts';
 import { feeSplit } from './feeSplit';
+import { inferredValues } from './inferredValues';
 import { scopeValues } from './scopeValues';
 
 /** Late severance pay and wages carry the highest deposit interest (1475 md. 14; 4857 md. 34). */
@@ -31,16 +35,21 @@ export function valuesFromFile(
 ): Values {
   const { file, parties, profile } = dossier;
   const depositInterestIsDue = file.subTopics.some((key) => DEPOSIT_INTEREST_SUB_TOPICS.includes(key));
+  const exemptIds = [
+    ...(coversConsumers(file) ? partyIdsIn(given('consumer')) : []),
+    ...partiesNotBound(parties, signers).map(({ id }) => id),
+  ];
 
   return {
     ...valuesFromDossier(dossier, today),
     ...scopeValues(file, given),
+    ...inferredValues(dossier, given),
     ...signatoryValues(parties, signers),
     agreementDate: dateValue(file.ending?.day ?? today),
     agreementPlace: textValue(profile.city),
     agreementReferences: textValue(referencesOn('agreement', file, 'brief')),
     feeReferences: textValue(referencesOn('fee', file, 'brief')),
-    feeSplit: textValue(feeSplit(parties, given('feeShares') !== undefined)),
+    feeSplit: textValue(feeSplit(parties, given('feeShares') !== undefined, exemptIds)),
     interestBasis: depositInterestIsDue ? choiceValue('en yüksek mevduat faizi') : undefined,
   };
 }

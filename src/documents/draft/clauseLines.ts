@@ -5,7 +5,7 @@ import { capitalise, joinWithAnd } from '../../domain/turkishText';
 import type { Value } from '../../domain/value';
 import type { Slot } from '../notation/tokens';
 import { describeParcel } from '../values/describeParcel';
-import { printValue, titledParties } from '../values/printValue';
+import { dativeParties, printValue, titledParties } from '../values/printValue';
 import { amountsIn, totalsOf } from '../values/totals';
 import type { PartiesById } from '../values/valueLookup';
 import { valueTable, type ValueTable } from '../values/valueTable';
@@ -40,6 +40,7 @@ function slotText({ view }: Slot, value: Value, parties: PartiesById): string {
   if (view === 'total') return joinWithAnd(totalsOf(amountsIn(value) ?? []).map(amountInFiguresAndWords));
   switch (value.kind) {
     case 'party':
+      if (view === 'dative') return dativeParties(value.partyIds, parties);
       return view === 'titled' ? titledParties(value.partyIds, parties) : printValue(value, parties);
     case 'parcel':
       return `${joinWithAnd(value.parcels.map(describeParcel))} olarak tapuya kayıtlı`;
@@ -66,11 +67,9 @@ function slotSegment(slot: Slot, before: readonly Segment[], { valueOf, parties,
   const text = value ? slotText(slot, value, parties) : '';
   if (!text) return { type: 'blank', key, label };
   if (computed) return { type: 'text', text };
-  return {
-    type: 'value',
-    key,
-    text: slot.view === 'titled' && startsSentence(before) ? capitalise(text) : text,
-  };
+
+  const opensWithCapacity = slot.view === 'titled' || slot.view === 'dative';
+  return { type: 'value', key, text: opensWithCapacity && startsSentence(before) ? capitalise(text) : text };
 }
 
 function appendText(segments: Segment[], text: string): void {

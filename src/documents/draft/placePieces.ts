@@ -19,7 +19,7 @@ export interface PlacedPiece {
   piece: Piece;
   /** It stands inside `[[ ]]`, and leaving that part out would lose no value. */
   optional: boolean;
-  /** Its optional part is left out, since a placeholder there is empty. */
+  /** Its optional part is left out, since nothing there is filled. A half-filled part prints its blanks. */
   omitted: boolean;
 }
 
@@ -46,6 +46,7 @@ export function placePieces(clause: ShownClause, { valueOf, phrases }: Wording):
     const slots = slotsIn(pieces);
     const emptyCount = slots.filter((slot) => isEmpty(slot, valueOf)).length;
     const isHalfFilled = emptyCount > 0 && emptyCount < slots.length;
-    return pieces.map((piece) => ({ piece, optional: !isHalfFilled, omitted: emptyCount > 0 }));
+    const omitted = emptyCount > 0 && !isHalfFilled;
+    return pieces.map((piece) => ({ piece, optional: !isHalfFilled, omitted }));
   });
 }

@@ -102,6 +102,18 @@ describe('printing', () => {
     );
   });
 
+  test('the dative ending goes on the capacity, and the names follow it', () => {
+    expect(print('Anahtar {{tenant.dative}} verilir.', {}, TWO_TENANTS)).toBe(
+      'Anahtar kiracılara (Zeynep Numune ve Taslak Pazarlama Ltd. Şti.) verilir.',
+    );
+  });
+
+  test('a party with no capacity takes the dative as a taraf', () => {
+    expect(print('{{creditor.dative}} ödenir.', { creditor: 'kemal' }, [['kemal', 'applicant', null]])).toBe(
+      'Kemal Misal adlı tarafa ödenir.',
+    );
+  });
+
   test('a name that ends in a full stop also ends the sentence', () => {
     expect(print('Borçlu: {{debtor}}.', { debtor: 'taslak' }, TWO_TENANTS)).toBe(
       'Borçlu: Taslak Pazarlama Ltd. Şti.',
@@ -114,6 +126,12 @@ describe('printing', () => {
 
   test('an optional part prints once it is filled', () => {
     expect(print('Ödenir[[ ({{dueDate}})]].', { dueDate: '2027-03-31' })).toBe('Ödenir (31.03.2027).');
+  });
+
+  test('a half-filled optional part prints what was typed beside a blank', () => {
+    expect(print('Ödenir[[ ({{dueDate}}, {{paidDate}})]].', { dueDate: '2027-03-31' })).toBe(
+      'Ödenir (31.03.2027, ……………… (İmzadan önceki ödemenin tarihi)).',
+    );
   });
 
   test('a plan is a table with its total', () => {

@@ -6,6 +6,7 @@ const FORMS = [
   ['en geç {{dueDate}} günü', 'en geç [Ödeme tarihi] günü'],
   ['{{debtor|Borçlu|Borçlular}}', '[Borçlu: Borçlu / Borçlular]'],
   ['{{debtor.titled}}', '[Borçlu: sıfatıyla]'],
+  ['{{debtor.dative}}', '[Borçlu: kime]'],
   ['{{debtorParts.total}}', '[Borçluların payları: toplamı]'],
   ['Ödenir[[ ({{dueDate}})]].', 'Ödenir‹ ([Ödeme tarihi])›.'],
   ['{{date#1}} ve {{date#2}}', '[Tarih] ve [Tarih 2]'],

@@ -6,16 +6,17 @@ import {
   type FreeKind,
 } from '../../content/templates/freePlaceholders';
 import { fold } from '../../domain/turkishText';
-import { parseTokens, slotsIn, writeTokens, type Piece, type Token } from './tokens';
+import { parseTokens, SLOT_VIEWS, slotsIn, writeTokens, type Piece, type Token } from './tokens';
 
 // A clause as the mediator edits it, with Turkish labels in place of keys:
 //   {{evictionDate}}                    [Tahliye tarihi]
 //   {{arrearsItems.total}}              [Ödenmeyen kiralar: toplamı]
 //   {{tenant.titled}}                   [Kiracı: sıfatıyla]
+//   {{tenant.dative}}                   [Kiracı: kime]
 //   {{tenant|kiracıya|kiracılara}}      [Kiracı: kiracıya / kiracılara]
 //   [[ left out while {{x}} is empty]]  ‹ left out while [X] is empty›
 
-const VIEW_NAMES = { total: 'toplamı', titled: 'sıfatıyla' } as const;
+const VIEW_NAMES = { total: 'toplamı', titled: 'sıfatıyla', dative: 'kime' } as const;
 
 const OPTIONAL_PART = /(‹[^‹›]*›)/;
 const BRACKETED = /(\[\[[^[\]]*\]\]|\[[^[\]]*\])/;
@@ -60,8 +61,8 @@ function parsePiece(part: string): Piece {
   if (!key) return asText;
 
   if (detail === undefined) return { type: 'slot', key };
-  if (detail === VIEW_NAMES.total) return { type: 'slot', key, view: 'total' };
-  if (detail === VIEW_NAMES.titled) return { type: 'slot', key, view: 'titled' };
+  const view = SLOT_VIEWS.find((candidate) => VIEW_NAMES[candidate] === detail);
+  if (view) return { type: 'slot', key, view };
 
   const [one = '', many, ...more] = detail.split(' / ');
   return many === undefined || more.length > 0 ? asText : { type: 'plural', key, one, many };

@@ -1,8 +1,10 @@
-/** `{{key}}`, `{{key.total}}` or `{{key.titled}}` */
+export const SLOT_VIEWS = ['total', 'titled', 'dative'] as const;
+
+/** `{{key}}`, or with a view `{{key.total}}` */
 export interface Slot {
   type: 'slot';
   key: string;
-  view?: 'total' | 'titled';
+  view?: (typeof SLOT_VIEWS)[number];
 }
 
 /** `{{key|one|many}}` */
@@ -20,15 +22,17 @@ export type Token = Piece | { type: 'optional'; pieces: Piece[] };
 
 /** An escaped character, a placeholder, or either end of an optional part. */
 const MARKUP = /(\\.|\{\{[^{}]*\}\}|\[\[|\]\])/;
-const PLACEHOLDER = /^\{\{([\w#]+)(?:\.(total|titled)|\|([^|]*)\|([^|]*))?\}\}$/;
+const PLACEHOLDER = /^\{\{([\w#]+)(?:\.(total|titled|dative)|\|([^|]*)\|([^|]*))?\}\}$/;
 
 function parsePiece(part: string): Piece {
   if (part.length === 2 && part.startsWith('\\')) return { type: 'text', text: part.slice(1) };
 
-  const [, key, view, one, many] = PLACEHOLDER.exec(part) ?? [];
+  const [, key, viewName, one, many] = PLACEHOLDER.exec(part) ?? [];
   if (key === undefined) return { type: 'text', text: part };
   if (one !== undefined && many !== undefined) return { type: 'plural', key, one, many };
-  return view === 'total' || view === 'titled' ? { type: 'slot', key, view } : { type: 'slot', key };
+
+  const view = SLOT_VIEWS.find((candidate) => candidate === viewName);
+  return view ? { type: 'slot', key, view } : { type: 'slot', key };
 }
 
 function append(tokens: Token[], piece: Piece): void {

@@ -1,3 +1,4 @@
+import { dativeCapacity } from '../../content/dativeCapacity';
 import { pluralCapacity } from '../../content/pluralCapacity';
 import { amountInFiguresAndWords } from '../../domain/amountInWords';
 import { formatDay } from '../../domain/day';
@@ -36,13 +37,31 @@ export function printValue(value: SimpleValue, parties: PartiesById): string {
   }
 }
 
+function namesByCapacity(partyIds: readonly string[], parties: PartiesById) {
+  const chosen = partyIds.flatMap((id) => parties.get(id) ?? []);
+  return [...new Set(chosen.map(({ capacity }) => capacity))].map((capacity) => ({
+    capacity,
+    names: chosen.filter((party) => party.capacity === capacity).map(({ name }) => name),
+  }));
+}
+
 /** `satıcı A ve ithalatçı B`; `kiracılar A ve B ile kefil C` */
 export function titledParties(partyIds: readonly string[], parties: PartiesById): string {
-  const chosen = partyIds.flatMap((id) => parties.get(id) ?? []);
-  const groups = [...new Set(chosen.map(({ capacity }) => capacity))].map((capacity) => {
-    const names = chosen.filter((party) => party.capacity === capacity).map(({ name }) => name);
+  const groups = namesByCapacity(partyIds, parties);
+  const phrases = groups.map(({ capacity, names }) => {
     if (!capacity) return joinWithAnd(names);
     return `${names.length > 1 ? pluralCapacity(capacity) : capacity} ${joinWithAnd(names)}`;
   });
-  return groups.length === chosen.length ? joinWithAnd(groups) : groups.join(' ile ');
+  return groups.some(({ names }) => names.length > 1) ? phrases.join(' ile ') : joinWithAnd(phrases);
+}
+
+/** `kiracılara (A ve B)`. The ending goes on the capacity, since a name's spelling does not tell how it sounds. */
+export function dativeParties(partyIds: readonly string[], parties: PartiesById): string {
+  const phrases = namesByCapacity(partyIds, parties).map(({ capacity, names }) => {
+    const several = names.length > 1;
+    return capacity
+      ? `${dativeCapacity(capacity, several)} (${joinWithAnd(names)})`
+      : `${joinWithAnd(names)} adlı ${several ? 'taraflara' : 'tarafa'}`;
+  });
+  return joinWithAnd(phrases);
 }

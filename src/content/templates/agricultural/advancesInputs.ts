@@ -73,10 +73,9 @@ export const advancesInputs: SubTopic = {
       key: 'balance',
       title: 'Avans hesabının kapatılması',
       text:
-        '{{advancesInputsPayer.titled}}, avans ve girdi hesabının bakiyesi olan {{advancesInputsTotal}} ' +
-        'tutarını {{advancesInputsPayee.titled}} tarafına, {{advancesInputsTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder. Bu ödemeyle {{season}} üretim döneminin avans hesabı kapanır; sonraki döneme borç ' +
-        'aktarılmaz.',
+        '{{advancesInputsPayer.titled}}, avans ve girdi hesabının bakiyesi olan {{advancesInputsTotal}} tutarını ' +
+        '{{advancesInputsPayee.dative}} {{advancesInputsTerms}} ödemeyi kabul ve taahhüt eder. Bu ödemeyle ' +
+        '{{season}} üretim döneminin avans hesabı kapanır; sonraki döneme borç aktarılmaz.',
       pay: { debt: 'avans hesabının bakiyesi', amounts: ['advanceBalance'] },
       note: 'Bakiyeyi çoğu kez üretici öder; mahsup edilen alacaklar avansı aşıyorsa ödeyen alıcıdır.',
     },
@@ -84,12 +83,10 @@ export const advancesInputs: SubTopic = {
       key: 'returns',
       title: 'Girdi ve ekipmanın geri verilmesi',
       text:
-        '{{producer.titled}}, aşağıda {{inputReturns|gösterilen malı|gösterilen malların her birini}} ' +
-        'karşısında yazılı güne kadar üretim yerinde {{buyer.titled}} tarafına geri vermeyi kabul ve ' +
-        'taahhüt eder:\n' +
-        '{{inputReturns}}\n' +
-        'Tablodaki değer avans bakiyesine dahil değildir; geri verilmeyen mal bulunamazsa 2004 sayılı İcra ' +
-        've İflas Kanunu’nun 24. maddesi uyarınca ayrıca tahsil edilir.',
+        '{{producer.titled}}, aşağıda {{inputReturns|gösterilen malı|gösterilen malların her birini}} karşısında ' +
+        'yazılı güne kadar üretim yerinde {{buyer.dative}} geri vermeyi kabul ve taahhüt ' +
+        'eder:\n{{inputReturns}}\nTablodaki değer avans bakiyesine dahil değildir; geri verilmeyen mal ' +
+        'bulunamazsa 2004 sayılı İcra ve İflas Kanunu’nun 24. maddesi uyarınca ayrıca tahsil edilir.',
       optional: true,
     },
   ],

@@ -72,8 +72,8 @@ export const cropLoss: SubTopic = {
       key: 'advanceRefund',
       title: 'Kaybedilen ürüne ait avansın geri ödenmesi',
       text:
-        '{{cropLossPayer.titled}}, alınan avansın kaybedilen ürüne düşen kısmı olan {{cropLossTotal}} ' +
-        'tutarını {{cropLossPayee.titled}} tarafına, {{cropLossTerms}} geri ödemeyi kabul ve taahhüt eder.',
+        '{{cropLossPayer.titled}}, alınan avansın kaybedilen ürüne düşen kısmı olan {{cropLossTotal}} tutarını ' +
+        '{{cropLossPayee.dative}} {{cropLossTerms}} geri ödemeyi kabul ve taahhüt eder.',
       optional: true,
       pay: {
         debt: 'kaybedilen ürünün avansı',

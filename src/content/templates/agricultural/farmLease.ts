@@ -43,13 +43,11 @@ export const farmLease: SubTopic = {
       key: 'lease',
       title: 'Tarım arazisinin kirası',
       text:
-        '{{landlord|Kiraya veren|Kiraya verenler}} {{landlord}}, {{leasedLand}} tarım arazisini, ' +
-        'işletilmek ve ürünleri devşirilmek üzere {{leaseStartDate}} tarihinden başlayarak ' +
-        '{{tenant.titled}} tarafına bırakmıştır. Para veya ürün payı olarak kararlaştırılan kira şudur: ' +
-        '{{farmRentTerms}}.\n' +
-        '{{tenant.titled}}, kira ilişkisi sürdükçe bu kirayı zamanında ödemeyi ve araziyi ürün vermeye ' +
-        'elverişli durumda tutmayı kabul ve taahhüt eder. Bu belgede düzenlenmeyen geçmiş dönem alacakları ' +
-        've sözleşmeyi sona erdirme hakları saklıdır.',
+        '{{landlord|Kiraya veren|Kiraya verenler}} {{landlord}}, {{leasedLand}} tarım arazisini, işletilmek ve ' +
+        'ürünleri devşirilmek üzere {{leaseStartDate}} tarihinden başlayarak {{tenant.dative}} bırakmıştır. Para ' +
+        'veya ürün payı olarak kararlaştırılan kira şudur: {{farmRentTerms}}.\n{{tenant.titled}}, kira ilişkisi ' +
+        'sürdükçe bu kirayı zamanında ödemeyi ve araziyi ürün vermeye elverişli durumda tutmayı kabul ve taahhüt ' +
+        'eder. Bu belgede düzenlenmeyen geçmiş dönem alacakları ve sözleşmeyi sona erdirme hakları saklıdır.',
       note:
         'Ortakçılık, kiranın ürünün belli bir oranı olduğu ürün kirasıdır (TBK 357). Birikmiş kira ' +
         'ödenecekse veya arazi geri verilecekse ilgili maddeyi ayrıca ekleyin.',
@@ -58,12 +56,10 @@ export const farmLease: SubTopic = {
       key: 'arrears',
       title: 'Birikmiş arazi kirasının ödenmesi',
       text:
-        'Ödenmemiş kira, olağanüstü felaket veya doğal olaylar sebebiyle istenebilecek indirim de ' +
-        'gözetilerek, para olarak şöyle belirlenmiştir:\n' +
-        '{{farmArrears}}\n' +
-        '{{farmLeasePayer.titled}}, bu borcun karşılığı olan {{farmLeaseTotal}} tutarını ' +
-        '{{farmLeasePayee.titled}} tarafına, {{farmLeaseTerms}} ödemeyi kabul ve taahhüt eder. Tablodaki ' +
-        '{{farmArrears|yıl|yıllar}} için ayrıca ürün payı veya indirim istenemez.',
+        'Ödenmemiş kira, olağanüstü felaket veya doğal olaylar sebebiyle istenebilecek indirim de gözetilerek, ' +
+        'para olarak şöyle belirlenmiştir:\n{{farmArrears}}\n{{farmLeasePayer.titled}}, bu borcun karşılığı olan ' +
+        '{{farmLeaseTotal}} tutarını {{farmLeasePayee.dative}} {{farmLeaseTerms}} ödemeyi kabul ve taahhüt eder. ' +
+        'Tablodaki {{farmArrears|yıl|yıllar}} için ayrıca ürün payı veya indirim istenemez.',
       optional: true,
       pay: { debt: 'birikmiş arazi kirası', amounts: ['farmArrears'], payer: 'tenant', payee: 'landlord' },
     },
@@ -73,11 +69,9 @@ export const farmLease: SubTopic = {
       text:
         'Arazi üzerindeki kira ilişkisi {{landReturnDate}} tarihinde sona erer. {{tenant.titled}}, ' +
         '{{leasedLand}} araziyi hiçbir koşula bağlı olmaksızın en geç bu tarihte tahliye ederek ' +
-        '{{landlord.titled}} tarafına teslim etmeyi ve hasadı bu tarihten sonraya kalacak yeni ekim ' +
-        'yapmamayı kabul ve taahhüt eder.[[\n' +
-        'Aşağıdaki {{farmEquipment|demirbaş|demirbaşlar}} da aynı gün arazide teslim edilir; bulunamayan ' +
-        'demirbaşın tablodaki değeri tahsil edilir:\n' +
-        '{{farmEquipment}}]]',
+        '{{landlord.dative}} teslim etmeyi ve hasadı bu tarihten sonraya kalacak yeni ekim yapmamayı kabul ve ' +
+        'taahhüt eder.[[\nAşağıdaki {{farmEquipment|demirbaş|demirbaşlar}} da aynı gün arazide teslim edilir; ' +
+        'bulunamayan demirbaşın tablodaki değeri tahsil edilir:\n{{farmEquipment}}]]',
       optional: true,
       note:
         '“Hasattan sonra” demeyin, bir takvim günü yazın. Kiracı, son yılın saman ve gübresini düzenli bir ' +

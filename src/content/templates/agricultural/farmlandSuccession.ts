@@ -52,7 +52,7 @@ export const farmlandSuccession: SubTopic = {
       title: 'Arazinin bir mirasçıya devri',
       text:
         'Mirasçılar, 5403 sayılı Toprak Koruma ve Arazi Kullanımı Kanunu’nun 8/C maddesi uyarınca arazinin ' +
-        'mülkiyetini bölmeksizin, devir tablosunda adı yazılı tek mirasçıya devretmeyi oybirliğiyle ' +
+        'mülkiyetini bir bütün olarak, devir tablosunda adı yazılı tek mirasçıya devretmeyi oybirliğiyle ' +
         'kararlaştırmıştır.',
       when: [{ key: 'successionRoute', is: ['bir mirasçı'] }],
     },
@@ -88,10 +88,9 @@ export const farmlandSuccession: SubTopic = {
       title: 'Arazinin limited şirkete devri',
       text:
         'Mirasçılar, 5403 sayılı Toprak Koruma ve Arazi Kullanımı Kanunu’nun 8/C maddesi uyarınca arazinin ' +
-        'tamamını, hepsinin miras payı oranında ortak olacağı bir limited şirkete devretmeyi ' +
-        'kararlaştırmıştır. Her mirasçı, şirket sözleşmesini imzalayıp en geç {{handoverDate}} tarihinde ' +
-        'ticaret siciline tescil ettirmeyi taahhüt eder ve arazinin bu şirket adına tapu siciline ' +
-        'tesciline rıza gösterir.',
+        'tamamını, hepsinin miras payı oranında ortak olacağı bir limited şirkete devretmeyi kararlaştırmıştır. ' +
+        'Her mirasçı, şirket sözleşmesini imzalayıp şirketi en geç {{handoverDate}} tarihinde ticaret siciline ' +
+        'tescil ettirmeyi taahhüt eder ve arazinin bu şirket adına tapu siciline tesciline rıza gösterir.',
       when: [{ key: 'successionRoute', is: ['limited şirket'] }],
       conveysLand: true,
       note:

@@ -38,12 +38,11 @@ export const produceDelivery: SubTopic = {
       key: 'deliver',
       title: 'Ürünü teslim etme borcu',
       text:
-        '{{producer.titled}}, sözleşme konusu ürünü ({{product}}) aşağıdaki takvimde yazılı kalite ve ' +
-        'miktarda, gösterilen yerde ve günde {{buyer.titled}} tarafına teslim etmeyi kabul ve taahhüt ' +
-        'eder:\n' +
-        '{{deliverySchedule}}\n' +
-        'Teslim edilmeyen ürün {{producer|üreticinin|üreticilerin}} elinde bulunamazsa 2004 sayılı İcra ve ' +
-        'İflas Kanunu’nun 24. maddesinin uygulanmasında takvimde yazılı değer esas alınır.',
+        '{{producer.titled}}, sözleşme konusu ürünü ({{product}}) aşağıdaki takvimde yazılı kalite ve miktarda, ' +
+        'gösterilen yerde ve günde {{buyer.dative}} teslim etmeyi kabul ve taahhüt ' +
+        'eder:\n{{deliverySchedule}}\nTeslim edilmeyen ürün {{producer|üreticinin|üreticilerin}} elinde ' +
+        'bulunamazsa 2004 sayılı İcra ve İflas Kanunu’nun 24. maddesinin uygulanmasında takvimde yazılı değer ' +
+        'esas alınır.',
     },
     {
       key: 'takeDelivery',
@@ -67,8 +66,7 @@ export const produceDelivery: SubTopic = {
       title: 'Teslim edilecek ürünün bedeli',
       text:
         '{{produceDeliveryPayer.titled}}, teslim takvimindeki ürünün bedeli olan {{produceDeliveryTotal}} ' +
-        'tutarını {{produceDeliveryPayee.titled}} tarafına, {{produceDeliveryTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        'tutarını {{produceDeliveryPayee.dative}} {{produceDeliveryTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'teslim edilecek ürünün bedeli',
         amounts: ['deliveryPrice'],

@@ -71,9 +71,9 @@ export const producePayment: SubTopic = {
       key: 'payment',
       title: 'Teslim edilmiş ürünün bedelinin ödenmesi',
       text:
-        '{{producePaymentPayer.titled}}, teslim edilmiş ürünün net bedeli olan {{producePaymentTotal}} ' +
-        'tutarını, başka bir kesinti yapmaksızın {{producePaymentPayee.titled}} tarafına, ' +
-        '{{producePaymentTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{producePaymentPayer.titled}}, teslim edilmiş ürünün net bedeli olan {{producePaymentTotal}} tutarını, ' +
+        'başka bir kesinti yapmaksızın {{producePaymentPayee.dative}} {{producePaymentTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder.',
       pay: {
         debt: 'teslim edilmiş ürünün bedeli',
         amounts: ['produceBalance'],

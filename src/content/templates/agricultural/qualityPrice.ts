@@ -53,8 +53,8 @@ export const qualityPrice: SubTopic = {
       title: 'Fiyat farkının ödenmesi',
       text:
         '{{qualityPricePayer.titled}}, partinin yeni fiyata göre bedeli ile daha önce ödenen veya hesaba ' +
-        'geçirilen bedeli arasındaki fark olan {{qualityPriceTotal}} tutarını {{qualityPricePayee.titled}} ' +
-        'tarafına, {{qualityPriceTerms}} ödemeyi kabul ve taahhüt eder.',
+        'geçirilen bedeli arasındaki fark olan {{qualityPriceTotal}} tutarını {{qualityPricePayee.dative}} ' +
+        '{{qualityPriceTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'kalite ve fire farkı', amounts: ['qualityDifference'] },
       note: 'Alıcı fazla kesinti yaptıysa farkı alıcı, ürüne fazla ödeme yapıldıysa üretici öder.',
     },

@@ -28,8 +28,7 @@ export const refusalPenalty: SubTopic = {
       title: 'Kaçınma sebebiyle ceza koşulu',
       text:
         '{{refusalPenaltyPayer.titled}}, bu vazgeçme sebebiyle ceza koşulu olarak {{refusalPenaltyTotal}} ' +
-        'tutarını {{refusalPenaltyPayee.titled}} tarafına, {{refusalPenaltyTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        'tutarını {{refusalPenaltyPayee.dative}} {{refusalPenaltyTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'alım satımdan kaçınma cezası', amounts: ['refusalPenaltyAmount'] },
       asks: ['excessLoss'],
     },

@@ -64,11 +64,8 @@ export const agencyDistribution: SubTopic = {
       title: 'Sona ermeye bağlı alacakların ödenmesi',
       text:
         'Taraflar, sona eren ilişkiden doğan aşağıdaki {{agencyItems|alacak|alacaklar}} üzerinde ' +
-        'anlaşmıştır:\n' +
-        '{{agencyItems}}\n' +
-        '{{agencyDistributionPayer.titled}}, {{agencyItems.total}} tutarındaki bu borcu ' +
-        '{{agencyDistributionPayee.titled}} tarafına {{agencyDistributionTerms}} ödemeyi kabul ve taahhüt ' +
-        'eder.',
+        'anlaşmıştır:\n{{agencyItems}}\n{{agencyDistributionPayer.titled}}, {{agencyItems.total}} tutarındaki bu ' +
+        'borcu {{agencyDistributionPayee.dative}} {{agencyDistributionTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'acentelik veya bayilik alacağı',
         amounts: ['agencyItems'],
@@ -96,12 +93,11 @@ export const agencyDistribution: SubTopic = {
       title: 'Rekabet sınırlaması ve karşılığı',
       optional: true,
       text:
-        '{{agent.titled}}, anlaşma tarihinden {{agentRestraintEndDate}} tarihine kadar şu bölge ve konuda ' +
-        '{{principal.titled}} ile rekabet etmemeyi kabul ve taahhüt eder: {{agentRestraintTerms}}.\n' +
-        '{{restraintCompensationPayer.titled}}, bu sınırlamanın karşılığı olan ' +
+        '{{agent.titled}}, bu belgenin tarihinden {{agentRestraintEndDate}} tarihine kadar şu bölge ve konuda ' +
+        '{{principal.titled}} ile rekabet etmemeyi kabul ve taahhüt eder: ' +
+        '{{agentRestraintTerms}}.\n{{restraintCompensationPayer.titled}}, bu sınırlamanın karşılığı olan ' +
         '{{agentRestraintCompensation}} tutarındaki tazminatı, diğer alacaklardan ayrı olarak ' +
-        '{{restraintCompensationPayee.titled}} tarafına {{restraintCompensationTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        '{{restraintCompensationPayee.dative}} {{restraintCompensationTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         key: 'restraintCompensation',
         debt: 'rekabet sınırlaması tazminatı',

@@ -42,9 +42,9 @@ export const carriage: SubTopic = {
       title: 'Taşıma ve taşımadan doğan alacaklar',
       text:
         '{{sender.titled}} ile {{carrier.titled}} arasında uyuşmazlığa konu olan taşıma ve olay şudur: ' +
-        '{{consignment}}.[[ Bu olay nedeniyle {{carrier|taşıyıcıya|taşıyıcılara}} düşen tazminat ' +
-        '{{cargoCompensation}} olarak belirlenmiştir.]][[ {{carrier|Taşıyıcının|Taşıyıcıların}} ödenmemiş ' +
-        'taşıma ücreti alacağı {{freightOwed}} tutarındadır.]]',
+        '{{consignment}}.[[ Bu olay nedeniyle {{carrier|taşıyıcının|taşıyıcıların}} ödemesi gereken tazminat ' +
+        '{{cargoCompensation}} olarak belirlenmiştir.]][[ {{carrier|Taşıyıcının|Taşıyıcıların}} ödenmemiş taşıma ' +
+        'ücreti alacağı {{freightOwed}} tutarındadır.]]',
     },
     {
       key: 'setOff',
@@ -62,7 +62,7 @@ export const carriage: SubTopic = {
       title: 'Taşıma bakiyesinin ödenmesi',
       text:
         '{{carriagePayer.titled}}, bu taşımanın hesabından kalan {{carriageBalance}} tutarındaki borcu ' +
-        '{{carriagePayee.titled}} tarafına {{carriageTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{carriagePayee.dative}} {{carriageTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'taşıma bakiyesi', amounts: ['carriageBalance'] },
     },
     salvageClause,

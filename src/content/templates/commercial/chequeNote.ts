@@ -33,7 +33,7 @@ export const chequeNote: SubTopic = {
       kind: 'party',
       label: 'Senetleri geri alacak taraf',
       hint: 'Borçlu birden çoksa asılları teslim alacak olanı seçin.',
-      defaultFrom: 'instrumentDebtor',
+      defaultFrom: 'chequeNotePayer',
     },
     instrumentReturnDate: { kind: 'date', label: 'Senet asıllarının iade tarihi' },
     chequeCase: {
@@ -56,9 +56,9 @@ export const chequeNote: SubTopic = {
       key: 'payment',
       title: 'Senet borcunun ödenmesi',
       text:
-        'Taraflar, dökümü verilen {{instruments|senet|senetler}} için ödenecek tutarı ' +
-        '{{instrumentSettlement}} olarak belirlemiştir. {{chequeNotePayer.titled}}, bu tutarı ' +
-        '{{chequeNotePayee.titled}} tarafına {{chequeNoteTerms}} ' +
+        'Taraflar, dökümü verilen {{instruments|senet|senetler}} için ödenecek tutarı {{instrumentSettlement}} ' +
+        'olarak belirlemiştir. {{chequeNotePayer.titled}}, bu tutarı senet ' +
+        '{{chequeNotePayee|alacaklısına|alacaklılarına}} ({{chequeNotePayee}}) {{chequeNoteTerms}} ' +
         '{{chequeNotePayer|ödemeyi|müteselsilen ödemeyi}} kabul ve taahhüt eder.',
       pay: {
         debt: 'senet borcu',
@@ -76,34 +76,31 @@ export const chequeNote: SubTopic = {
       title: 'Senede bağlı faiz ve tazminat',
       when: [{ key: 'instrumentExtras', is: ['dahil'] }],
       text:
-        'Anlaşma tarihine kadar işlemiş faiz ile varsa çek tazminatı, komisyon ve protesto giderleri, ' +
-        '{{instruments|senet|senetler}} için kararlaştırılan tutara dahildir. Bunlar için ayrıca ödeme ' +
-        'istenemez.',
+        'Bu belgenin tarihine kadar işlemiş faiz ile varsa çek tazminatı, komisyon ve protesto giderleri, ' +
+        '{{instruments|senet|senetler}} için kararlaştırılan tutara dahildir. Bunlar için ayrıca ödeme istenemez.',
     },
     {
       key: 'extrasReserved',
       title: 'Saklı tutulan senet faizi ve tazminatı',
       when: [{ key: 'instrumentExtras', is: ['saklı'] }],
       text:
-        '{{instruments|Senet|Senetler}} için kararlaştırılan tutar yalnız asıl alacağı karşılar. Anlaşma ' +
+        '{{instruments|Senet|Senetler}} için kararlaştırılan tutar yalnız asıl alacağı karşılar. Bu belgenin ' +
         'tarihine kadar işlemiş faiz ile varsa çek tazminatı, komisyon ve protesto giderleri bu anlaşmanın ' +
         'dışındadır; bunları isteme hakkı, asıl alacak ödendikten sonra da saklıdır.',
-      note: 'Anlaşmada ibra da varsa, iki madde çelişmesin diye orada da işlemiş faizi saklı tutun.',
     },
     {
       key: 'return',
       title: 'Senet asıllarının geri verilmesi',
       text:
-        '{{instrumentHolder.titled}}, dökümü verilen {{instruments|senedin aslını|senetlerin asıllarını}} ' +
-        'en geç {{instrumentReturnDate}} tarihine kadar, bu belgede yazılı kendi ' +
-        '{{instrumentHolder|adresinde|adreslerinde}}, {{instrumentRecipient.titled}} tarafına tutanakla ' +
-        'geri vermeyi; geri verinceye kadar da {{instruments|senedi|senetleri}} ciro etmemeyi, başka yolla ' +
-        'devretmemeyi ve yeni bir icra takibine konu etmemeyi kabul ve taahhüt eder. Bu belgeye dayanarak ' +
-        'takip yapma hakkı saklıdır.',
+        '{{instrumentHolder.titled}}, dökümü verilen {{instruments|senedin aslını|senetlerin asıllarını}} en geç ' +
+        '{{instrumentReturnDate}} tarihine kadar, bu belgede yazılı kendi ' +
+        '{{instrumentHolder|adresinde|adreslerinde}}, {{instrumentRecipient.dative}} tutanakla geri vermeyi; ' +
+        'geri verinceye kadar da {{instruments|senedi|senetleri}} ciro etmemeyi, başka yolla devretmemeyi ve ' +
+        'yeni bir icra takibine konu etmemeyi kabul ve taahhüt eder. Bu belgeye dayanarak takip yapma hakkı ' +
+        'saklıdır.',
       note:
-        'Senet borçluya geri verilince borç sona ermiş sayılır (TBK 104). İade tarihini son ödeme gününden ' +
-        'sonraya koyun. İbraz süresi ile belgeyi imzalamayan senet borçlularına karşı zamanaşımı bu arada ' +
-        'işlemeye devam eder.',
+        'İade tarihini son ödeme gününden sonraya koyun. İbraz süresi ile belgeyi imzalamayan senet borçlularına ' +
+        'karşı zamanaşımı bu arada işlemeye devam eder.',
     },
     {
       key: 'chequeCase',

@@ -68,10 +68,10 @@ export const commercialLoan: SubTopic = {
       key: 'payment',
       title: 'Yapılandırılan borcun ödenmesi',
       text:
-        'Taraflar kredi borcunu[[ yıllık {{restructuringRate}} faiz oranı üzerinden]] yapılandırmış ve ' +
-        'ödenecek toplam tutarı, vade sonuna kadarki faiz, vergi ve masraflar dahil {{restructuredAmount}} ' +
-        'olarak belirlemiştir. {{commercialLoanPayer.titled}}, bu tutarı {{commercialLoanPayee.titled}} ' +
-        'tarafına {{commercialLoanTerms}} ödemeyi kabul ve taahhüt eder.',
+        'Taraflar kredi borcunu[[ yıllık {{restructuringRate}} faiz oranı üzerinden]] yapılandırmış ve ödenecek ' +
+        'toplam tutarı, vade sonuna kadarki faiz, vergi ve masraflar dahil {{restructuredAmount}} olarak ' +
+        'belirlemiştir. {{commercialLoanPayer.titled}}, bu tutarı {{commercialLoanPayee.dative}} ' +
+        '{{commercialLoanTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'yapılandırılan kredi borcu',
         amounts: ['restructuredAmount'],

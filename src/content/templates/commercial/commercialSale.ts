@@ -14,6 +14,12 @@ export const commercialSale: SubTopic = {
   shortName: 'Satışta ayıp ve teslim',
   base: commercialBase,
   claims: ['satılan maldaki ayıbın veya teslim eksikliğinin giderilmesi'],
+  claimByOption: {
+    key: 'saleRemedy',
+    claims: {
+      teslim: 'satılan malın teslimi',
+    },
+  },
   articles: 'TTK 23; TBK 207, 219, 227, 229; İİK 24',
   conflicts: [],
   placeholders: {
@@ -62,7 +68,7 @@ export const commercialSale: SubTopic = {
       title: 'Satıştan dönme',
       when: [{ key: 'saleRemedy', is: ['dönme'] }],
       text:
-        'Satış, uyuşmazlık konusu mal bakımından anlaşma tarihinde ortadan kalkmıştır. Bu malın henüz ' +
+        'Satış, uyuşmazlık konusu mal bakımından bu belgenin tarihinde ortadan kalkmıştır. Bu malın henüz ' +
         'ödenmemiş bedeli ve henüz yapılmamış teslimi istenemez.',
     },
     {
@@ -80,8 +86,8 @@ export const commercialSale: SubTopic = {
       when: [{ key: 'saleRemedy', is: ['onarım'] }],
       text:
         '{{saleSeller.titled}}, uyuşmazlık konusu maldaki ayıbı, parça ve nakliye dahil bütün giderlerini ' +
-        'karşılayarak gidermeyi ve malı en geç {{saleRepairDate}} tarihine kadar {{saleRepairPlace}} ' +
-        'adresinde {{saleBuyer.titled}} tarafına onarılmış olarak teslim etmeyi kabul ve taahhüt eder.',
+        'karşılayarak gidermeyi ve malı en geç {{saleRepairDate}} tarihine kadar {{saleRepairPlace}} adresinde ' +
+        '{{saleBuyer.dative}} onarılmış olarak teslim etmeyi kabul ve taahhüt eder.',
     },
     {
       key: 'replacement',
@@ -97,9 +103,9 @@ export const commercialSale: SubTopic = {
       title: 'Eksik veya geciken teslimin tamamlanması',
       when: [{ key: 'saleRemedy', is: ['teslim'] }],
       text:
-        '{{saleSeller.titled}}, henüz teslim edilmemiş malı, sözleşmedeki nitelikte ve fiyat farkı ' +
-        'istemeksizin, bu belgedeki teslim tablosuna göre {{saleBuyer.titled}} tarafına teslim etmeyi ' +
-        'kabul ve taahhüt eder. Teslim edilecek malda çıkacak ayıplardan doğan haklar saklıdır.',
+        '{{saleSeller.titled}}, henüz teslim edilmemiş malı, sözleşmedeki nitelikte ve fiyat farkı istemeksizin, ' +
+        'bu belgedeki teslim tablosuna göre {{saleBuyer.dative}} teslim etmeyi kabul ve taahhüt eder. Teslim ' +
+        'edilecek malda çıkacak ayıplardan doğan haklar saklıdır.',
     },
     {
       key: 'handover',
@@ -123,8 +129,8 @@ export const commercialSale: SubTopic = {
       when: [{ key: 'saleRemedy', is: ['dönme', 'indirim'] }],
       text:
         'Taraflar, {{saleRemedy}} nedeniyle geri ödenecek tutarı {{saleAmount}} olarak belirlemiştir. ' +
-        '{{commercialSalePayer.titled}}, bu tutarı {{commercialSalePayee.titled}} tarafına ' +
-        '{{commercialSaleTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{commercialSalePayer.titled}}, bu tutarı {{commercialSalePayee.dative}} {{commercialSaleTerms}} ' +
+        'ödemeyi kabul ve taahhüt eder.',
       pay,
       note:
         'Satış bedeli henüz ödenmemişse bu maddeyi silin; kalan borcu “Fatura ve cari hesap alacağı” alt ' +
@@ -138,7 +144,7 @@ export const commercialSale: SubTopic = {
       text:
         '{{commercialSalePayer.titled}}, {{saleRemedy}} borcuna ek olarak, satışın gereği gibi yerine ' +
         'getirilmemesinden doğan zarar için kararlaştırılan {{saleAmount}} tutarındaki tazminatı ' +
-        '{{commercialSalePayee.titled}} tarafına {{commercialSaleTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{commercialSalePayee.dative}} {{commercialSaleTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
   ],

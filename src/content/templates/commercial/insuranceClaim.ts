@@ -8,6 +8,13 @@ export const insuranceClaim: SubTopic = {
   shortName: 'Sigorta ve rücu',
   base: commercialBase,
   claims: ['sigorta tazminatı veya rücu alacağı'],
+  claimByOption: {
+    key: 'insuranceDemand',
+    claims: {
+      'sigorta tazminatı': 'sigorta tazminatı',
+      'rücu alacağı': 'sigortacının rücu alacağı',
+    },
+  },
   articles: 'TTK 1401, 1427, 1472, 1473; KTK 111',
   conflicts: [],
   placeholders: {
@@ -56,10 +63,10 @@ export const insuranceClaim: SubTopic = {
       title: 'Hasar dosyasına ilişkin ödeme',
       text:
         'Taraflar, daha önce yapılan ödemeler düşüldükten sonra {{insuranceDemand}} kapsamında ödenecek ' +
-        '{{insuranceItems|kalemi|kalemleri}} şöyle belirlemiştir:\n' +
-        '{{insuranceItems}}\n' +
-        '{{insuranceClaimPayer.titled}}, {{insuranceItems.total}} tutarındaki bu borcu ' +
-        '{{insuranceClaimPayee.titled}} tarafına {{insuranceClaimTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{insuranceItems|kalemi|kalemleri}} şöyle ' +
+        'belirlemiştir:\n{{insuranceItems}}\n{{insuranceClaimPayer.titled}}, {{insuranceItems.total}} ' +
+        'tutarındaki bu borcu {{insuranceClaimPayee.dative}} {{insuranceClaimTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder.',
       pay: { debt: 'hasar dosyası alacağı', amounts: ['insuranceItems'] },
     },
     {
@@ -77,9 +84,9 @@ export const insuranceClaim: SubTopic = {
       title: 'Rücu ödemesinin kapsamı',
       when: [{ key: 'insuranceDemand', is: ['rücu alacağı'] }],
       text:
-        'Rücu ödemesi, yalnız {{insurer|sigortacının|sigortacıların}} bu hasar dosyasından anlaşma ' +
-        'tarihine kadar ödediği tazminata ilişkindir. Zarar görenin sigortayla karşılanmayan zararına ' +
-        'ilişkin hakları bu ödemeden etkilenmez.',
+        'Rücu ödemesi, yalnız {{insurer|sigortacının|sigortacıların}} anılan hasar dosyasından bu belgenin ' +
+        'tarihine kadar ödediği tazminata ilişkindir. Zarar görenin sigortayla karşılanmayan zararına ilişkin ' +
+        'hakları bu ödemeden etkilenmez.',
     },
     salvageClause,
   ],

@@ -7,6 +7,13 @@ export const invoiceAccount: SubTopic = {
   shortName: 'Fatura ve cari hesap',
   base: commercialBase,
   claims: ['fatura veya cari hesap alacağı'],
+  claimByOption: {
+    key: 'accountBasis',
+    claims: {
+      fatura: 'fatura alacağı',
+      'cari hesap': 'cari hesap alacağı',
+    },
+  },
   articles: 'TTK 21, 89, 94, 1530; TBK 133, 139',
   conflicts: ['noDebtRestitution'],
   placeholders: {
@@ -85,9 +92,9 @@ export const invoiceAccount: SubTopic = {
       key: 'payment',
       title: 'Hesap bakiyesinin ödenmesi',
       text:
-        'Taraflar, {{accountBasis}} alacağının ödenecek bakiyesini {{accountBalance}} olarak ' +
-        'belirlemiştir. {{invoiceAccountPayer.titled}}, bu tutarı {{invoiceAccountPayee.titled}} tarafına ' +
-        '{{invoiceAccountTerms}} ödemeyi kabul ve taahhüt eder.',
+        'Taraflar, {{accountBasis}} alacağının ödenecek bakiyesini {{accountBalance}} olarak belirlemiştir. ' +
+        '{{invoiceAccountPayer.titled}}, bu tutarı {{invoiceAccountPayee.dative}} {{invoiceAccountTerms}} ' +
+        'ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'hesap bakiyesi',
         amounts: ['accountBalance'],
@@ -101,7 +108,7 @@ export const invoiceAccount: SubTopic = {
       title: 'Vade farkı ve kur farkı',
       when: [{ key: 'priceDifferences', is: ['dahil'] }],
       text:
-        'Anlaşma tarihine kadar doğmuş vade farkı ve kur farkı, kararlaştırılan hesap bakiyesine dahildir. ' +
+        'Bu belgenin tarihine kadar doğmuş vade farkı ve kur farkı, kararlaştırılan hesap bakiyesine dahildir. ' +
         'Taraflar bu farklar için birbirinden ayrıca ödeme isteyemez.',
     },
     {

@@ -41,8 +41,8 @@ export const noDebtRestitution: SubTopic = {
       key: 'noDebt',
       title: 'Borcun bulunmadığı',
       text:
-        '{{allegedCreditor}} tarafından ileri sürülen alacak şudur: {{allegedDebt}}. Taraflar, borçlu ' +
-        'gösterilen {{allegedDebtor}} yönünden bu alacağın {{notOwedAmount}} kadarının mevcut olmadığını ' +
+        '{{allegedCreditor}} tarafından ileri sürülen alacak şudur: {{allegedDebt}}. Taraflar, borçlu gösterilen ' +
+        '{{allegedDebtor}} yönünden bu alacağın {{notOwedAmount}} tutarındaki kısmının mevcut olmadığını ' +
         'birlikte tespit ve kabul eder.',
     },
     {
@@ -62,9 +62,9 @@ export const noDebtRestitution: SubTopic = {
       title: 'Tahsil edilen paranın geri ödenmesi',
       optional: true,
       text:
-        'Tahsilatı yapan {{noDebtRestitutionPayer}}, borç bulunmadığı hâlde tahsil edilen paranın iadesi ' +
-        'olarak {{restitutionAmount}} tutarını, borçlu gösterilen {{noDebtRestitutionPayee}} tarafına ' +
-        '{{noDebtRestitutionTerms}} ödemeyi kabul ve taahhüt eder.',
+        'Tahsilatı yapan {{noDebtRestitutionPayer}}, borç bulunmadığı hâlde tahsil edilen paranın iadesi olarak ' +
+        '{{restitutionAmount}} tutarını, borçlu {{noDebtRestitutionPayee|gösterilene|gösterilenlere}} ' +
+        '({{noDebtRestitutionPayee}}) {{noDebtRestitutionTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'istirdat alacağı',
         amounts: ['restitutionAmount'],
@@ -78,10 +78,10 @@ export const noDebtRestitution: SubTopic = {
       optional: true,
       text:
         'Alacağı ileri süren {{allegedCreditor}}, aşağıdaki ' +
-        '{{returnedPapers|belgenin aslını|belgelerin asıllarını}} tabloda yazılı son güne kadar, bu ' +
-        'belgede yazılı kendi {{allegedCreditor|adresinde|adreslerinde}}, borçlu gösterilen ' +
-        '{{allegedDebtor}} tarafına tutanakla geri vermeyi kabul ve taahhüt eder:\n' +
-        '{{returnedPapers}}',
+        '{{returnedPapers|belgenin aslını|belgelerin asıllarını}} tabloda yazılı son güne kadar, bu belgede ' +
+        'yazılı kendi {{allegedCreditor|adresinde|adreslerinde}}, borçlu ' +
+        '{{allegedDebtor|gösterilene|gösterilenlere}} ({{allegedDebtor}}) tutanakla geri vermeyi kabul ve ' +
+        'taahhüt eder:\n{{returnedPapers}}',
       note:
         'Borcun bir kısmı sürüyorsa senedi geri verdirmeyin, borçlu olunmayan tutarı üzerine işletin; geri ' +
         'verilen senetteki borç sona ermiş sayılır (TBK 103, 104).',

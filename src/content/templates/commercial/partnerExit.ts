@@ -115,13 +115,11 @@ export const partnerExit: SubTopic = {
       key: 'payment',
       title: 'Ayrılan ortağa yapılacak ödeme',
       text:
-        'Taraflar, pay devri ve ortaklıktan ayrılma nedeniyle ödenecek {{exitItems|alacağı|alacakları}} ' +
-        'şöyle belirlemiştir:\n' +
-        '{{exitItems}}\n' +
-        '{{partnerExitPayer.titled}}, {{exitItems.total}} tutarındaki bu borcu {{partnerExitPayee.titled}} ' +
-        'tarafına {{partnerExitTerms}} ödemeyi kabul ve taahhüt eder.',
+        'Taraflar, pay devri ve ortaklıktan ayrılma nedeniyle ödenecek {{exitItems|alacağı|alacakları}} şöyle ' +
+        'belirlemiştir:\n{{exitItems}}\n{{partnerExitPayer.titled}}, {{exitItems.total}} tutarındaki bu borcu ' +
+        '{{partnerExitPayee.dative}} {{partnerExitTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
-        debt: 'ayrılan ortağın alacağı',
+        debt: 'ortaklıktan ayrılma alacağı',
         amounts: ['exitItems'],
         payer: 'shareBuyer',
         payee: 'shareSeller',

@@ -60,20 +60,18 @@ export const unfairCompetition: SubTopic = {
       title: 'Sonuçların ortadan kaldırılması',
       optional: true,
       text:
-        '{{infringer.titled}}, aşağıdaki {{correctiveSteps|işlemi|işlemlerin her birini}}, giderini ' +
-        'karşılayarak karşısında yazılı son güne kadar yapmayı ve yapıldığını gösteren belgeyi aynı süre ' +
-        'içinde {{rightHolder.titled}} tarafına vermeyi kabul ve taahhüt eder:\n' +
-        '{{correctiveSteps}}',
+        '{{infringer.titled}}, aşağıdaki {{correctiveSteps|işlemi|işlemlerin her birini}}, giderini karşılayarak ' +
+        'karşısında yazılı son güne kadar yapmayı ve yapıldığını gösteren belgeyi aynı süre içinde ' +
+        '{{rightHolder.dative}} vermeyi kabul ve taahhüt eder:\n{{correctiveSteps}}',
     },
     {
       key: 'damages',
       title: 'Geçmiş eylemler için tazminat',
       optional: true,
       text:
-        '{{unfairCompetitionPayer.titled}}, uyuşmazlık konusu eylemden anlaşma tarihine kadar doğan zarar ' +
-        'için kararlaştırılan {{infringementDamages}} tutarındaki tazminatı ' +
-        '{{unfairCompetitionPayee.titled}} tarafına {{unfairCompetitionTerms}} ödemeyi kabul ve taahhüt ' +
-        'eder. Bu tazminat sonraki eylemleri kapsamaz.',
+        '{{unfairCompetitionPayer.titled}}, uyuşmazlık konusu eylemden bu belgenin tarihine kadar doğan zarar ' +
+        'için kararlaştırılan {{infringementDamages}} tutarındaki tazminatı {{unfairCompetitionPayee.dative}} ' +
+        '{{unfairCompetitionTerms}} ödemeyi kabul ve taahhüt eder. Bu tazminat sonraki eylemleri kapsamaz.',
       pay: {
         debt: 'haksız rekabet veya ihlal tazminatı',
         amounts: ['infringementDamages'],

@@ -51,8 +51,8 @@ export const worksContract: SubTopic = {
       key: 'status',
       title: 'İş ve geldiği aşama',
       text:
-        '{{contractor.titled}} tarafından {{worksOwner.titled}} için {{worksSite}} adresinde üstlenilen iş ' +
-        've bu işin anlaşma tarihindeki durumu şöyledir: {{workStatus}}.',
+        '{{contractor.titled}} tarafından {{worksOwner.titled}} için {{worksSite}} adresinde üstlenilen iş ve ' +
+        'işin bu belgenin tarihindeki durumu şöyledir: {{workStatus}}.',
       asks: ['worksOutcome'],
     },
     {
@@ -60,7 +60,7 @@ export const worksContract: SubTopic = {
       title: 'Eser sözleşmesinin devamı',
       when: [{ key: 'worksOutcome', is: ['devam'] }],
       text:
-        'Eser sözleşmesi, bu belgeyle değiştirilmeyen hükümleriyle yürürlükte kalır. Anlaşma tarihinden ' +
+        'Eser sözleşmesi, bu belgeyle değiştirilmeyen hükümleriyle yürürlükte kalır. Bu belgenin tarihinden ' +
         'sonra doğacak hakedişler bu anlaşmanın dışındadır.',
     },
     {
@@ -68,19 +68,18 @@ export const worksContract: SubTopic = {
       title: 'Eser sözleşmesinin sona ermesi',
       when: [{ key: 'worksOutcome', is: ['sona erme'] }],
       text:
-        'Eser sözleşmesi, anlaşma tarihi itibarıyla ileriye etkili olarak sona ermiştir. İşin yapılmış ' +
-        'kısmı {{worksOwner|iş sahibinde|iş sahiplerinde}} kalır. Bu belgede açıkça üstlenilmeyen işlerin ' +
-        'tamamlanması ve yapılmamış işlerin bedeli istenemez. Sonradan ortaya çıkacak gizli ayıplardan ' +
-        'doğan haklar saklıdır.',
+        'Eser sözleşmesi, bu belgenin tarihi itibarıyla ileriye etkili olarak sona ermiştir. İşin yapılmış kısmı ' +
+        '{{worksOwner|iş sahibinde|iş sahiplerinde}} kalır. Bu belgede açıkça üstlenilmeyen işlerin tamamlanması ' +
+        've yapılmamış işlerin bedeli istenemez. Sonradan ortaya çıkacak gizli ayıplardan doğan haklar saklıdır.',
     },
     {
       key: 'payment',
       title: 'Hakediş bakiyesinin ödenmesi',
       text:
-        'Taraflar, anlaşma tarihine kadar yapılan işin bedelini ödemeler, kesintiler ve varsa gecikme ' +
+        'Taraflar, bu belgenin tarihine kadar yapılan işin bedelini ödemeler, kesintiler ve varsa gecikme ' +
         'cezalarıyla karşılaştırmış ve hesabın bakiyesini {{worksBalance}} olarak belirlemiştir. ' +
-        '{{worksContractPayer.titled}}, bu tutarı {{worksContractPayee.titled}} tarafına ' +
-        '{{worksContractTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{worksContractPayer.titled}}, bu tutarı {{worksContractPayee.dative}} {{worksContractTerms}} ödemeyi ' +
+        'kabul ve taahhüt eder.',
       pay: { debt: 'hakediş bakiyesi', amounts: ['worksBalance'] },
       note:
         'Bakiyeyi çoğunlukla iş sahibi öder; avans ve cezalar yapılan işin bedelini aşıyorsa ödeyen ' +
@@ -105,20 +104,19 @@ export const worksContract: SubTopic = {
       title: 'İş sahasının teslimi',
       optional: true,
       text:
-        '{{contractor.titled}}, {{worksSite}} adresindeki iş sahasını kendi personel, makine ve ' +
-        'malzemelerinden boşaltarak en geç {{siteHandoverDate}} tarihine kadar {{worksOwner.titled}} ' +
-        'tarafına tutanakla teslim etmeyi kabul ve taahhüt eder.',
+        '{{contractor.titled}}, {{worksSite}} adresindeki iş sahasını kendi personel, makine ve malzemelerinden ' +
+        'boşaltarak en geç {{siteHandoverDate}} tarihine kadar {{worksOwner.dative}} tutanakla teslim etmeyi ' +
+        'kabul ve taahhüt eder.',
     },
     {
       key: 'retentions',
       title: 'Yüklenici teminatlarının geri verilmesi',
       optional: true,
       text:
-        '{{worksOwner.titled}}, aşağıdaki {{retentions|teminatı|teminatların her birini}} karşısında ' +
-        'yazılı son güne kadar {{contractor.titled}} tarafına geri vermeyi kabul ve taahhüt eder:\n' +
-        '{{retentions}}\n' +
-        'Bu borç hakediş bakiyesinden ayrıdır. Belgeye bağlı teminat, belgenin aslı teslim edilerek geri ' +
-        'verilir.[[ Nakit teminat {{retentionIban}} hesabına ödenir.]]',
+        '{{worksOwner.titled}}, aşağıdaki {{retentions|teminatı|teminatların her birini}} karşısında yazılı son ' +
+        'güne kadar {{contractor.dative}} geri vermeyi kabul ve taahhüt eder:\n{{retentions}}\nBu borç hakediş ' +
+        'bakiyesinden ayrıdır. Belgeye bağlı teminat, belgenin aslı teslim edilerek geri verilir.[[ Nakit ' +
+        'teminat {{retentionIban}} hesabına ödenir.]]',
     },
   ],
 };

@@ -41,7 +41,7 @@ export const consumerBase: ClauseSet = {
       text:
         '{{consumer.titled}} ile {{businessParties.titled}} arasındaki uyuşmazlık, konusu ' +
         '{{purchaseDescription}} olan {{purchaseDate}} tarihli sözleşmeden doğmuştur[[ (belge no: ' +
-        '{{purchaseRef}})]].[[ {{consumer|Tüketici|Tüketiciler}} bu sözleşme için anlaşma tarihine kadar ' +
+        '{{purchaseRef}})]].[[ {{consumer|Tüketici|Tüketiciler}}, bu belgenin tarihine kadar sözleşme için ' +
         '{{pricePaid}} ödemiştir.]]',
     },
   ],

@@ -7,6 +7,12 @@ export const consumerCredit: SubTopic = {
   shortName: 'Kredi ve kart borcu',
   base: consumerBase,
   claims: ['kredi veya kart sözleşmesinden doğan alacak'],
+  claimByOption: {
+    key: 'creditDemand',
+    claims: {
+      'yalnız ücret iadesi': 'kredi veya kart için alınan ücret ve primlerin iadesi',
+    },
+  },
   articles: 'TKHK 4, 22, 27, 28, 31, 34, 37',
   conflicts: [],
   placeholders: {
@@ -70,7 +76,7 @@ export const consumerCredit: SubTopic = {
       text:
         'Taraflar, bu hesabın ödenecek bakiyesini, vade sonuna kadarki faiz, vergi ve masraflar dahil ' +
         '{{creditBalance}} olarak belirlemiştir.[[ Hesapta yıllık {{restructuringRate}} faiz oranı esas ' +
-        'alınmıştır.]] {{consumerCreditPayer.titled}}, bu tutarı {{consumerCreditPayee.titled}} tarafına ' +
+        'alınmıştır.]] {{consumerCreditPayer.titled}}, bu tutarı {{consumerCreditPayee.dative}} ' +
         '{{consumerCreditTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'kredi veya kart bakiyesi', amounts: ['creditBalance'] },
       note:
@@ -92,10 +98,9 @@ export const consumerCredit: SubTopic = {
       when: [{ key: 'creditDemand', is: ['yalnız ücret iadesi'] }],
       text:
         '{{creditFeeRefundPayer.titled}}, bu hesap nedeniyle alınan ve dökümü aşağıda verilen ' +
-        '{{refundedFees.total}} tutarını {{creditFeeRefundPayee.titled}} tarafına {{creditFeeRefundTerms}} ' +
-        'geri ödemeyi kabul ve taahhüt eder:\n' +
-        '{{refundedFees}}\n' +
-        'Hesaptan doğan diğer alacak ve borçlar bu anlaşmanın dışındadır.',
+        '{{refundedFees.total}} tutarını {{creditFeeRefundPayee.dative}} {{creditFeeRefundTerms}} geri ödemeyi ' +
+        'kabul ve taahhüt eder:\n{{refundedFees}}\nHesaptan doğan diğer alacak ve borçlar bu anlaşmanın ' +
+        'dışındadır.',
       pay: {
         key: 'creditFeeRefund',
         debt: 'ücret ve prim iadesi',

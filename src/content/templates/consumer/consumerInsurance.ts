@@ -8,6 +8,13 @@ export const consumerInsurance: SubTopic = {
   shortName: 'Tüketici sigortaları',
   base: consumerBase,
   claims: ['sigorta tazminatı veya prim iadesi'],
+  claimByOption: {
+    key: 'policyDemand',
+    claims: {
+      tazminat: 'sigorta tazminatı',
+      'prim iadesi': 'sigorta priminin iadesi',
+    },
+  },
   articles: 'TKHK 3, 83; TTK 1401, 1427, 1472',
   conflicts: [],
   placeholders: {

@@ -71,7 +71,10 @@ export const defectiveService: SubTopic = {
       key: 'refund',
       title: 'Hizmet bedelinin iadesi',
       when: [{ key: 'serviceRemedy', is: ['indirim', 'dönme'] }],
-      text: 'Taraflar, hizmetin ayıplı görülmesi nedeniyle ödenecek {{serviceItems|alacağı|alacakları}} şöyle belirlemiştir:\n{{serviceItems}}\n{{defectiveServicePayer.titled}}, {{serviceItems.total}} tutarındaki bu borcu {{defectiveServicePayee.titled}} tarafına {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder.',
+      text:
+        'Taraflar, hizmetin ayıplı görülmesi nedeniyle ödenecek {{serviceItems|alacağı|alacakları}} şöyle ' +
+        'belirlemiştir:\n{{serviceItems}}\n{{defectiveServicePayer.titled}}, {{serviceItems.total}} tutarındaki ' +
+        'bu borcu {{defectiveServicePayee.dative}} {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {
@@ -79,7 +82,10 @@ export const defectiveService: SubTopic = {
       title: 'Ayıplı hizmetten doğan zararın ödenmesi',
       optional: true,
       when: [{ key: 'serviceRemedy', is: ['yeniden görme', 'onarım'] }],
-      text: '{{defectiveServicePayer.titled}}, ayıbı giderme borcuna ek olarak, dökümü aşağıda verilen {{serviceItems.total}} tutarındaki tazminatı {{defectiveServicePayee.titled}} tarafına {{defectiveServiceTerms}} ödemeyi kabul ve taahhüt eder:\n{{serviceItems}}',
+      text:
+        '{{defectiveServicePayer.titled}}, ayıbı giderme borcuna ek olarak, dökümü aşağıda verilen ' +
+        '{{serviceItems.total}} tutarındaki tazminatı {{defectiveServicePayee.dative}} {{defectiveServiceTerms}} ' +
+        'ödemeyi kabul ve taahhüt eder:\n{{serviceItems}}',
       pay,
     },
   ],

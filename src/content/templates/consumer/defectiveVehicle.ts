@@ -45,19 +45,18 @@ export const defectiveVehicle: SubTopic = {
       key: 'vehicle',
       title: 'Araç, ayıp ve çözüm yolu',
       text:
-        'Bu anlaşmaya konu olan {{vehiclePlate}} plakalı ve {{chassisNo}} şasi numaralı araç, anlaşma ' +
-        'tarihinde {{mileage}} kilometrededir. Araçtaki ayıp şudur: {{defectDescription}}. Taraflar bu ' +
-        'ayıptan doğan uyuşmazlığın {{vehicleRemedy}} yoluyla çözülmesinde anlaşmıştır.',
+        'Bu anlaşmaya konu olan {{vehiclePlate}} plakalı ve {{chassisNo}} şasi numaralı araç, bu belgenin ' +
+        'tarihinde {{mileage}} kilometrededir. Araçtaki ayıp şudur: {{defectDescription}}. Taraflar bu ayıptan ' +
+        'doğan uyuşmazlığın {{vehicleRemedy}} yoluyla çözülmesinde anlaşmıştır.',
     },
     {
       key: 'rescission',
       title: 'Araç satışından dönme ve bedel iadesi',
       when: [{ key: 'vehicleRemedy', is: ['dönme'] }],
       text:
-        'Aracın satışına ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{defectiveVehiclePayer.titled}}, ' +
-        'araç için iade edilecek {{vehicleAmount}} tutarındaki bedeli, kullanım karşılığı veya başka bir ' +
-        'adla kesinti yapmaksızın {{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ' +
-        'ödemeyi kabul ve taahhüt eder.',
+        'Aracın satışına ilişkin sözleşme dönmeyle ortadan kalkmıştır. {{defectiveVehiclePayer.titled}}, araç ' +
+        'için iade edilecek {{vehicleAmount}} tutarındaki bedeli, kullanım karşılığı veya başka bir adla kesinti ' +
+        'yapmaksızın {{defectiveVehiclePayee.dative}} {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {
@@ -65,10 +64,10 @@ export const defectiveVehicle: SubTopic = {
       title: 'Araç bedelinden indirim',
       when: [{ key: 'vehicleRemedy', is: ['indirim'] }],
       text:
-        'Araç {{consumer|tüketicide|tüketicilerde}} kalır. {{defectiveVehiclePayer.titled}}, ayıbın araçta ' +
-        'yol açtığı değer eksikliği için kararlaştırılan {{vehicleAmount}} tutarındaki indirim bedelini ' +
-        '{{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt ' +
-        'eder. Araçtaki başka ayıplardan doğan haklar saklıdır.',
+        'Araç {{consumer|tüketicide|tüketicilerde}} kalır. {{defectiveVehiclePayer.titled}}, ayıbın araçta yol ' +
+        'açtığı değer eksikliği için kararlaştırılan {{vehicleAmount}} tutarındaki indirim bedelini ' +
+        '{{defectiveVehiclePayee.dative}} {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt eder. Araçtaki ' +
+        'başka ayıplardan doğan haklar saklıdır.',
       pay,
     },
     {
@@ -76,10 +75,10 @@ export const defectiveVehicle: SubTopic = {
       title: 'Aracın ücretsiz onarımı',
       when: [{ key: 'vehicleRemedy', is: ['onarım'] }],
       text:
-        'Araçta yapılacak onarım şudur: {{vehicleRemedyDetails}}. {{remedyParties.titled}}, parça, servis ' +
-        've çekici giderlerini karşılayarak bu onarımı yapmayı ve aracı ayıbı giderilmiş olarak en geç ' +
-        '{{vehicleRemedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına ' +
-        'teslim etmeyi kabul ve taahhüt eder. Ayıbın yinelenmesinden ve garantiden doğan haklar saklıdır.',
+        'Araçta yapılacak onarım şudur: {{vehicleRemedyDetails}}. {{remedyParties.titled}}, parça, servis ve ' +
+        'çekici giderlerini karşılayarak bu onarımı yapmayı ve aracı ayıbı giderilmiş olarak en geç ' +
+        '{{vehicleRemedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.dative}} teslim etmeyi kabul ' +
+        've taahhüt eder. Ayıbın yinelenmesinden ve garantiden doğan haklar saklıdır.',
     },
     {
       key: 'replacement',
@@ -108,9 +107,9 @@ export const defectiveVehicle: SubTopic = {
       optional: true,
       when: [{ key: 'vehicleRemedy', is: ['onarım', 'değişim'] }],
       text:
-        '{{defectiveVehiclePayer.titled}}, {{vehicleRemedy}} yoluyla giderilemeyen değer ve kullanım kaybı ' +
-        'için kararlaştırılan {{vehicleAmount}} tutarındaki tazminatı ayrıca ' +
-        '{{defectiveVehiclePayee.titled}} tarafına {{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{defectiveVehiclePayer.titled}}, {{vehicleRemedy}} yoluyla giderilemeyen değer ve kullanım kaybı için ' +
+        'kararlaştırılan {{vehicleAmount}} tutarındaki tazminatı ayrıca {{defectiveVehiclePayee.dative}} ' +
+        '{{defectiveVehicleTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {

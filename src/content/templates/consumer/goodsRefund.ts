@@ -56,9 +56,9 @@ export const goodsRefund: SubTopic = {
       key: 'payment',
       title: 'Mal bedelinin iadesi',
       text:
-        '{{goodsRefundPayer.titled}}, {{refundGround}} nedeniyle iade edilecek {{goodsRefundAmount}} ' +
-        'tutarındaki bedeli, kesinti yapmaksızın {{goodsRefundPayee.titled}} tarafına {{goodsRefundTerms}} ' +
-        'ödemeyi kabul ve taahhüt eder.',
+        '{{goodsRefundPayer.titled}}, {{refundGround}} nedeniyle iade edilecek {{goodsRefundAmount}} tutarındaki ' +
+        'bedeli, kesinti yapmaksızın {{goodsRefundPayee.dative}} {{goodsRefundTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder.',
       pay: { debt: 'mal bedeli iadesi', amounts: ['goodsRefundAmount'], payer: 'trader', payee: 'consumer' },
     },
     {

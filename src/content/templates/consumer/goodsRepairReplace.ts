@@ -48,19 +48,19 @@ export const goodsRepairReplace: SubTopic = {
       title: 'Malın ücretsiz onarımı',
       when: [{ key: 'goodsRemedy', is: ['onarım'] }],
       text:
-        'Malda yapılacak onarım şudur: {{remedyDescription}}. {{remedyParties.titled}}, bu onarımı yaparak ' +
-        'ayıbı gidermeyi ve malı en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde ' +
-        '{{consumer.titled}} tarafına kullanıma hazır olarak teslim etmeyi kabul ve taahhüt eder.',
+        'Malda yapılacak onarım şudur: {{remedyDescription}}. {{remedyParties.titled}}, bu onarımı yaparak ayıbı ' +
+        'gidermeyi ve malı en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.dative}} ' +
+        'kullanıma hazır olarak teslim etmeyi kabul ve taahhüt eder.',
     },
     {
       key: 'replacement',
       title: 'Malın ayıpsız misliyle değiştirilmesi',
       when: [{ key: 'goodsRemedy', is: ['değişim'] }],
       text:
-        'Ayıplı malın yerine verilecek mal şudur: {{remedyDescription}}. {{remedyParties.titled}}, bu malı ' +
-        'en geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.titled}} tarafına ' +
-        'kullanılmamış ve ayıpsız olarak teslim etmeyi kabul ve taahhüt eder. ' +
-        '{{consumer|Tüketici|Tüketiciler}}, ayıplı malı en geç bu teslim sırasında geri verir.',
+        'Ayıplı malın yerine verilecek mal şudur: {{remedyDescription}}. {{remedyParties.titled}}, bu malı en ' +
+        'geç {{remedyDate}} tarihine kadar {{remedyPlace}} adresinde {{consumer.dative}} kullanılmamış ve ' +
+        'ayıpsız olarak teslim etmeyi kabul ve taahhüt eder. {{consumer|Tüketici|Tüketiciler}}, ayıplı malı en ' +
+        'geç bu teslim sırasında geri vermeyi kabul ve taahhüt eder.',
     },
     {
       key: 'value',

@@ -55,9 +55,9 @@ export const holidayContract: SubTopic = {
       title: 'Tatil sözleşmesinin sona ermesi',
       when: [{ key: 'holidayOutcome', is: ['sona erme'] }],
       text:
-        'Taraflar arasındaki {{holidayKind}} sözleşmesi, anlaşma tarihi itibarıyla sona ermiştir. ' +
-        '{{trader.titled}}, sözleşme bedelinin ödenmemiş kısmını istememeyi ve sona erme nedeniyle iptal ' +
-        'bedeli veya ceza almamayı kabul ve taahhüt eder.',
+        'Taraflar arasındaki {{holidayKind}} sözleşmesi, bu belgenin tarihi itibarıyla sona ermiştir. ' +
+        '{{trader.titled}}, sözleşme bedelinin ödenmemiş kısmını istememeyi ve sona erme nedeniyle iptal bedeli ' +
+        'veya ceza almamayı kabul ve taahhüt eder.',
     },
     {
       key: 'continuation',
@@ -73,11 +73,9 @@ export const holidayContract: SubTopic = {
       title: 'Tatil sözleşmesinden doğan alacağın ödenmesi',
       text:
         'Taraflar, {{holidayKind}} sözleşmesi nedeniyle ödenecek {{holidayItems|alacağı|alacakları}} şöyle ' +
-        'belirlemiştir:\n' +
-        '{{holidayItems}}\n' +
-        '{{holidayContractPayer.titled}}, {{holidayItems.total}} tutarındaki bu borcu ' +
-        '{{holidayContractPayee.titled}} tarafına {{holidayContractTerms}} ödemeyi kabul ve taahhüt eder. ' +
-        'Ödeme yerine kupon, puan veya tatil çeki verilemez.',
+        'belirlemiştir:\n{{holidayItems}}\n{{holidayContractPayer.titled}}, {{holidayItems.total}} tutarındaki ' +
+        'bu borcu {{holidayContractPayee.dative}} {{holidayContractTerms}} ödemeyi kabul ve taahhüt eder. Ödeme ' +
+        'yerine kupon, puan veya tatil çeki verilemez.',
       pay: {
         debt: 'tatil sözleşmesinden doğan alacak',
         amounts: ['holidayItems'],
@@ -91,12 +89,10 @@ export const holidayContract: SubTopic = {
       title: 'Telafi tatili',
       optional: true,
       text:
-        '{{trader.titled}}, aşağıdaki {{substituteHoliday|tatili|tatillerin her birini}}, ek bedel ' +
-        'istemeksizin, karşısında yazılı son güne kadar {{consumer.titled}} için sağlamayı kabul ve ' +
-        'taahhüt eder:\n' +
-        '{{substituteHoliday}}\n' +
-        'Tatili {{trader|üstlenen|üstlenenler}}, süresinde sağlanmayan tatilin tabloda yazılı değerini son ' +
-        'günü izleyen gün {{consumer|tüketiciye|tüketicilere}} öder.',
+        '{{trader.titled}}, aşağıdaki {{substituteHoliday|tatili|tatillerin her birini}}, ek bedel istemeksizin, ' +
+        'karşısında yazılı son güne kadar {{consumer.titled}} için sağlamayı kabul ve taahhüt ' +
+        'eder:\n{{substituteHoliday}}\n{{trader.titled}}, süresinde sağlanmayan tatilin tabloda yazılı değerini ' +
+        'son günü izleyen gün {{consumer|tüketiciye|tüketicilere}} ödemeyi kabul ve taahhüt eder.',
       note:
         'Tatilin sağlanıp sağlanmadığını icra dairesi araştıramaz. Çekişmeyi önlemek için giriş ve çıkış ' +
         'günlerini tatilin içeriğine yazın.',
@@ -105,7 +101,10 @@ export const holidayContract: SubTopic = {
       key: 'duesStop',
       title: 'Tesis giderlerinin sona ermesi',
       optional: true,
-      when: [{ key: 'holidayOutcome', is: ['sona erme'] }],
+      when: [
+        { key: 'holidayOutcome', is: ['sona erme'] },
+        { key: 'holidayKind', is: ['devre tatil', 'devre mülk'] },
+      ],
       text:
         '{{trader.titled}}, {{duesStopDate}} tarihinden sonraki dönem için ' +
         '{{consumer|tüketiciden|tüketicilerden}} aidat, bakım veya işletme gideri adı altında ödeme ' +
@@ -118,7 +117,10 @@ export const holidayContract: SubTopic = {
       title: 'Devre mülkün geri devri',
       conveysLand: true,
       optional: true,
-      when: [{ key: 'holidayOutcome', is: ['sona erme'] }],
+      when: [
+        { key: 'holidayOutcome', is: ['sona erme'] },
+        { key: 'holidayKind', is: ['devre mülk'] },
+      ],
       text:
         'Her yılın {{timesharePeriod}} dönemine ait devre mülk hakkı, {{timeshareUnit}} taşınmazdaki paya ' +
         'bağlıdır. {{consumer.titled}}, bu payı devre mülk hakkıyla birlikte en geç ' +

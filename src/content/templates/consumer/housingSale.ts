@@ -16,6 +16,14 @@ export const housingSale: SubTopic = {
   shortName: 'Konut satışı',
   base: consumerBase,
   claims: ['konut satışındaki gecikmenin veya eksik ifanın giderilmesi'],
+  claimByOption: {
+    key: 'housingOutcome',
+    claims: {
+      teslim: 'konutun teslimi ve mülkiyetinin devri',
+      dönme: 'konut satışından dönme ve ödenen bedelin iadesi',
+      'yalnız tazminat': 'konut satışındaki gecikme veya eksik ifa nedeniyle tazminat',
+    },
+  },
   articles: 'TKHK 11, 40, 41, 44, 45; İİK 26, 30; 6325 md. 17/B',
   conflicts: [],
   placeholders: {
@@ -70,7 +78,11 @@ export const housingSale: SubTopic = {
       key: 'delivery',
       title: 'Konutun teslimi',
       when: [{ key: 'housingOutcome', is: ['teslim'] }],
-      text: '{{trader.titled}}, tapu bilgileri bu belgede yazılı konutu en geç {{dwellingDeliveryDate}} tarihine kadar, sözleşmeye ve onaylı projesine uygun, boş ve oturmaya elverişli olarak, anahtarlarıyla birlikte {{consumer.titled}} tarafına yerinde teslim etmeyi kabul ve taahhüt eder. Bu belgede ayrıca düzenlenmeyen gecikme zararından, eksik işten ve ayıptan doğan haklar saklıdır.',
+      text:
+        '{{trader.titled}}, tapu bilgileri bu belgede yazılı konutu en geç {{dwellingDeliveryDate}} tarihine ' +
+        'kadar, sözleşmeye ve onaylı projesine uygun, boş ve oturmaya elverişli olarak, anahtarlarıyla birlikte ' +
+        '{{consumer.dative}} yerinde teslim etmeyi kabul ve taahhüt eder. Bu belgede ayrıca düzenlenmeyen ' +
+        'gecikme zararından, eksik işten ve ayıptan doğan haklar saklıdır.',
       asks: ['isPrepaid'],
     },
     {
@@ -106,7 +118,11 @@ export const housingSale: SubTopic = {
       key: 'payment',
       title: 'Konut satışından doğan alacağın ödenmesi',
       when: [{ key: 'housingOutcome', is: ['dönme', 'yalnız tazminat'] }],
-      text: 'Taraflar, konut satışı nedeniyle {{consumer|tüketiciye|tüketicilere}} ödenecek {{housingItems|alacağı|alacakları}} şöyle belirlemiştir:\n{{housingItems}}\n{{housingSalePayer.titled}}, {{housingItems.total}} tutarındaki bu borcu {{housingSalePayee.titled}} tarafına {{housingSaleTerms}} ödemeyi kabul ve taahhüt eder.',
+      text:
+        'Taraflar, konut satışı nedeniyle {{consumer|tüketiciye|tüketicilere}} ödenecek ' +
+        '{{housingItems|alacağı|alacakları}} şöyle ' +
+        'belirlemiştir:\n{{housingItems}}\n{{housingSalePayer.titled}}, {{housingItems.total}} tutarındaki bu ' +
+        'borcu {{housingSalePayee.dative}} {{housingSaleTerms}} ödemeyi kabul ve taahhüt eder.',
       pay,
     },
     {
@@ -114,7 +130,11 @@ export const housingSale: SubTopic = {
       title: 'Konutun teslimine ek tazminat',
       optional: true,
       when: [{ key: 'housingOutcome', is: ['teslim'] }],
-      text: '{{housingSalePayer.titled}}, konutu teslim borcuna ek olarak, dökümü aşağıda verilen {{housingItems.total}} tutarındaki tazminatı {{housingSalePayee.titled}} tarafına {{housingSaleTerms}} ödemeyi kabul ve taahhüt eder:\n{{housingItems}}\nBu tazminat, bu belgede kararlaştırılan teslim gününden sonraki gecikmeyi kapsamaz.',
+      text:
+        '{{housingSalePayer.titled}}, konutu teslim borcuna ek olarak, dökümü aşağıda verilen ' +
+        '{{housingItems.total}} tutarındaki tazminatı {{housingSalePayee.dative}} {{housingSaleTerms}} ödemeyi ' +
+        'kabul ve taahhüt eder:\n{{housingItems}}\nBu tazminat, bu belgede kararlaştırılan teslim gününden ' +
+        'sonraki gecikmeyi kapsamaz.',
       pay,
     },
     { ...notesReturnClause, when: [{ key: 'housingOutcome', is: ['dönme'] }] },

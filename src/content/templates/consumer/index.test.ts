@@ -77,3 +77,10 @@ test('giving a timeshare back needs the annotation for land', () => {
 
   expect(renderAgreement(withOptionalClauses(draft)).enforceability).toBe('conveyance');
 });
+
+test('a package tour is offered no transfer of land', () => {
+  const values = { holidayKind: 'paket tur', holidayOutcome: 'sona erme' };
+  const draft = newDraft({ type, subTopics: ['holidayContract'] }, values, BUYER_AND_SELLER);
+
+  expect(renderAgreement(withOptionalClauses(draft)).enforceability).toBe('onRequest');
+});

@@ -7,8 +7,8 @@ export const notesReturnClause: ClauseTemplate = {
   subject: 'consumerNotesReturn',
   text:
     'Sözleşme nedeniyle {{consumer|tüketiciden|tüketicilerden}} alınan ve henüz geri verilmeyen senetler ' +
-    'şunlardır: {{consumerNotes}}. {{trader.titled}}, bu senetleri devretmemeyi, tahsile veya icra ' +
-    'takibine koymamayı ve asıllarını en geç {{notesReturnDate}} tarihine kadar {{consumer.titled}} ' +
-    'tarafına, {{consumer|onun|onların}} bu belgede yazılı adresinde geri vermeyi kabul ve taahhüt eder.',
+    'şunlardır: {{consumerNotes}}. {{trader.titled}}, bu senetleri devretmemeyi, tahsile veya icra takibine ' +
+    'koymamayı ve asıllarını en geç {{notesReturnDate}} tarihine kadar {{consumer.dative}}, ' +
+    '{{consumer|onun|onların}} bu belgede yazılı adresinde geri vermeyi kabul ve taahhüt eder.',
   note: 'Tüketiciden senet alınmamışsa bu maddeyi silin.',
 };

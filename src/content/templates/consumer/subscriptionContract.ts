@@ -52,10 +52,9 @@ export const subscriptionContract: SubTopic = {
       key: 'payment',
       title: 'Abonelik bakiyesinin ödenmesi',
       text:
-        'Düzeltilen {{bills|fatura|faturalar}} ile yapılmış ödemeler karşılaştırılmış ve {{billBalance}} ' +
-        'bakiye kalmıştır. {{subscriptionContractPayer.titled}}, bu tutarı ' +
-        '{{subscriptionContractPayee.titled}} tarafına {{subscriptionContractTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        'Düzeltilen {{bills|fatura|faturalar}} ile yapılmış ödemeler karşılaştırılmış ve {{billBalance}} bakiye ' +
+        'kalmıştır. {{subscriptionContractPayer.titled}}, bu tutarı {{subscriptionContractPayee.dative}} ' +
+        '{{subscriptionContractTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'abonelik bakiyesi', amounts: ['billBalance'] },
       note: 'Fazla tahsilatı sağlayıcı, kalan borcu tüketici öder. Bakiye kalmamışsa bu maddeyi silin.',
     },

@@ -11,7 +11,11 @@ export const commonProperty: ClauseSet = {
       label: 'Ortak taşınmazlar',
       hint: 'Güncel tapu kaydından yazın. Yalnız taşınır paylaşılıyorsa boş bırakın.',
     },
-    ownershipForm: { kind: 'choice', label: 'Birlikte mülkiyetin türü', options: ['paylı', 'elbirliği'] },
+    ownershipForm: {
+      kind: 'choice',
+      label: 'Birlikte mülkiyetin türü',
+      options: ['paylı mülkiyet', 'elbirliği mülkiyeti'],
+    },
     owners: {
       kind: 'items',
       label: 'Malikler ve payları',
@@ -63,9 +67,8 @@ export const commonProperty: ClauseSet = {
       key: 'property',
       title: 'Ortak malvarlığı',
       text:
-        'Bu anlaşmanın konusu, {{ownershipForm}} mülkiyet hükümlerine tabi olan ortak malvarlığıdır.[[ ' +
-        'Anlaşmaya konu {{commonParcels|taşınmazın|taşınmazların}} tapu bilgileri şöyledir:\n' +
-        '{{commonParcels}}]]',
+        'Bu anlaşmanın konusu, {{ownershipForm}} hükümlerine tabi olan ortak malvarlığıdır.[[ Anlaşmaya konu ' +
+        '{{commonParcels|taşınmazın|taşınmazların}} tapu bilgileri şöyledir:\n{{commonParcels}}]]',
       asks: ['landClass'],
     },
     {

@@ -48,10 +48,10 @@ export const movablesPartition: SubTopic = {
       key: 'delivery',
       title: 'Taşınırların teslimi',
       text:
-        'Tabloya göre başkasına bırakılan bir taşınırı elinde bulunduran taraf, onu bu belgenin ' +
-        'tarihindeki durumuyla {{movablesDate}} tarihinde {{movablesPlace}} adresinde yeni malikine teslim ' +
-        'etmeyi kabul ve taahhüt eder. Teslim edilmeyen taşınır elinde bulunamazsa tabloda yazılı değeri, ' +
-        '2004 sayılı İcra ve İflas Kanunu’nun 24. maddesi uyarınca kendisinden tahsil edilir.',
+        'Tabloya göre başkasına bırakılan bir taşınırı elinde bulunduran taraf, onu bu belgenin tarihindeki ' +
+        'durumuyla {{movablesDate}} tarihinde {{movablesPlace}} adresinde yeni malikine teslim etmeyi kabul ve ' +
+        'taahhüt eder. Teslim edilmeyen taşınır bu tarafın elinde bulunamazsa tabloda yazılı değeri, 2004 sayılı ' +
+        'İcra ve İflas Kanunu’nun 24. maddesi uyarınca kendisinden tahsil edilir.',
     },
     {
       key: 'vehicleTransfer',

@@ -56,7 +56,7 @@ export const shareBuyout: SubTopic = {
         'olarak kendi satırındaki tutarı o satırdaki alacaklıya, {{shareBuyoutTerms}} ödemeyi kabul ve ' +
         'taahhüt eder:\n' +
         '{{buyoutPayments}}',
-      pay: { debt: 'paydaşın pay bedeli', amounts: ['buyoutPayments'] },
+      pay: { debt: 'pay devri bedeli', amounts: ['buyoutPayments'] },
       note:
         'Şerhten sonra devralan, bedeli ödemeden de tescili tek başına isteyebilir. Bedel tescilden sonra ' +
         'ödenecekse “Teminat” alt konusunu ekleyin.',
@@ -66,9 +66,9 @@ export const shareBuyout: SubTopic = {
       key: 'handover',
       title: 'Payı devredilen taşınmazın teslimi',
       text:
-        'Payını devreden {{shareTransfers|paydaş|her paydaş}}, devre konu taşınmazda kullandığı yerleri en ' +
-        'geç {{handoverDate}} tarihinde tahliye etmeyi ve boş olarak, varsa anahtarlarıyla birlikte payını ' +
-        'devralana teslim etmeyi kabul ve taahhüt eder.',
+        'Payını devreden {{shareTransfers|paydaş|her paydaş}}, devre konu taşınmazda kullandığı yerleri en geç ' +
+        '{{handoverDate}} tarihinde tahliye etmeyi ve boş olarak, varsa anahtarlarıyla birlikte devralana teslim ' +
+        'etmeyi kabul ve taahhüt eder.',
       note:
         'Devreden, payının bir kısmını elinde tutup taşınmazı kullanmayı sürdürecekse bu maddeyi ' +
         'değiştirin veya silin.',

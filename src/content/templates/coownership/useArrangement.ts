@@ -35,11 +35,9 @@ export const useArrangement: SubTopic = {
       title: 'Kullanım düzeni',
       text:
         'Malikler, ortaklığı sürdürmek ve ortak malvarlığından aşağıdaki düzene göre yararlanmak konusunda ' +
-        'oybirliğiyle anlaşmıştır:\n' +
-        '{{useAllocation}}\n' +
-        'Her malik, bu belgenin tarihinden başlayarak, başkasına ayrılan bölümde veya dönemde onun ' +
-        'kullanımına engel olmamayı kabul ve taahhüt eder. Bu düzen taksim değildir; payları değiştirmez ' +
-        've paylaşma isteme hakkını ortadan kaldırmaz.',
+        'oybirliğiyle anlaşmıştır:\n{{useAllocation}}\nHer malik, bu belgenin tarihinden başlayarak, başkasına ' +
+        'ayrılan bölümde veya dönemde onun kullanımına engel olmamayı kabul ve taahhüt eder. Bu düzen taksim ' +
+        'değildir; payları değiştirmez ve paylaşma isteme hakkını kendiliğinden sınırlamaz.',
     },
     {
       key: 'management',

@@ -31,15 +31,15 @@ export const contributionClaim: SubTopic = {
       title: 'Mala yapılan katkı',
       text:
         '{{contributionClaimPayer.titled}}, şu malın {{contributionClaimPayer|malikidir|malikleridir}}: ' +
-        '{{contributedAsset}}. {{contributionClaimPayee.titled}}, bu mala uygun bir karşılık almaksızın şu ' +
+        '{{contributedAsset}}. {{contributionClaimPayee.titled}}, uygun bir karşılık almaksızın bu mala şu ' +
         'katkıda bulunmuştur: {{contributionDescription}}.',
     },
     {
       key: 'valuation',
       title: 'Malın değeri ve katkı oranı',
       text:
-        'Taraflar, katkıda bulunulan malın bugünkü sürüm değerini {{assetValue}}, katkının oranını ise ' +
-        '{{contributionRatio}} olarak kabul eder.',
+        'Taraflar, katkıda bulunulan malın bu belgenin tarihindeki sürüm değerini {{assetValue}}, katkının ' +
+        'oranını ise {{contributionRatio}} olarak kabul eder.',
       note: 'Mal değer kaybetmişse katkının başlangıçtaki değeri esas alınır (TMK 227/1).',
     },
     {
@@ -48,9 +48,8 @@ export const contributionClaim: SubTopic = {
       pay: { debt: 'değer artış payı ve katkı alacağı', amounts: ['contributionAmount'] },
       text:
         '{{contributionClaimPayer.titled}}, katkının ve ona düşen değer artışının karşılığı olan ' +
-        '{{contributionAmount}} tutarını, {{contributionClaimPayee}} adlı ' +
-        '{{contributionClaimPayee|alacaklıya|alacaklılara}} {{contributionClaimTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        '{{contributionAmount}} tutarını {{contributionClaimPayee.dative}} {{contributionClaimTerms}} ödemeyi ' +
+        'kabul ve taahhüt eder.',
     },
     {
       key: 'ownership',

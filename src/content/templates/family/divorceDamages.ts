@@ -25,9 +25,9 @@ export const divorceDamages: SubTopic = {
       title: 'Hükmedilmiş tazminat',
       when: [{ key: 'damagesStatus', is: ['hükmedildi'] }],
       text:
-        'Boşanma kararında tazminata hükmedilmiştir. Taraflar, o alacağın bugüne kadar işlemiş faiziyle ' +
-        'birlikte tutarını ve ödenmesini bu belgeyle belirlemiştir. Yapılan ödemeler karardaki alacağa ' +
-        'sayılır; aynı tazminat iki kez tahsil edilemez.',
+        'Boşanma kararında tazminata hükmedilmiştir. Aşağıda kararlaştırılan tutar, hükmedilen tazminatın ve ona ' +
+        'bu belgenin tarihine kadar işlemiş faizin karşılığıdır. Yapılan ödemeler karardaki alacağa sayılır; ' +
+        'aynı tazminat iki kez tahsil edilemez.',
     },
     {
       key: 'leftOpen',
@@ -46,10 +46,10 @@ export const divorceDamages: SubTopic = {
       asks: ['damagesStatus'],
       pay: { debt: 'boşanma tazminatı', amounts: ['materialDamages', 'moralDamages'] },
       text:
-        'Boşanma nedeniyle {{divorceDamagesPayee.titled}} lehine maddi tazminat {{materialDamages}}, ' +
-        'manevi tazminat {{moralDamages}} olarak belirlenmiştir. {{divorceDamagesPayer.titled}}, bunların ' +
-        'toplamı olan {{divorceDamagesTotal}} tutarını alacaklıya {{divorceDamagesTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        'Boşanma nedeniyle {{divorceDamagesPayee.titled}} lehine maddi tazminat {{materialDamages}}, manevi ' +
+        'tazminat {{moralDamages}} olarak belirlenmiştir. {{divorceDamagesPayer.titled}}, bunların toplamı olan ' +
+        '{{divorceDamagesTotal}} tutarını {{divorceDamagesPayee.dative}} {{divorceDamagesTerms}} ödemeyi kabul ' +
+        've taahhüt eder.',
       note: 'Manevi tazminatın irat biçiminde ödenmesine karar verilemez (TMK 176/2); sabit bir tutar yazın.',
     },
     {

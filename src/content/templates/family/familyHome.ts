@@ -8,6 +8,15 @@ export const familyHome: SubTopic = {
   voluntaryOnly: true,
   base: familyRelationship,
   claims: ['konutun kullanımı, boşaltılması veya devri'],
+  claimByOption: {
+    key: 'homeOutcome',
+    claims: {
+      kullanım: 'konutun kullanımı',
+      boşaltma: 'konutun boşaltılması',
+      devir: 'konutun devri',
+      'oturma hakkı': 'konut üzerinde oturma hakkı kurulması',
+    },
+  },
   articles: 'TMK 194, 226, 240, 823; 6325 md. 17/B; TBK 196; İİK 26',
   conflicts: ['brokenEngagement'],
   placeholders: {
@@ -52,8 +61,8 @@ export const familyHome: SubTopic = {
       when: [{ key: 'homeOutcome', is: ['kullanım', 'boşaltma'] }],
       text:
         '{{homeOccupier.titled}}, konutu en geç {{homeVacateDate}} tarihinde boşaltmayı ve anahtarlarıyla ' +
-        'birlikte {{homeOwner}} adlı {{homeOwner|malike|maliklere}} teslim etmeyi kayıtsız şartsız kabul ' +
-        've taahhüt eder.',
+        'birlikte {{homeOwner|malike|maliklere}} ({{homeOwner}}) teslim etmeyi kayıtsız şartsız kabul ve taahhüt ' +
+        'eder.',
     },
     {
       key: 'costs',
@@ -72,10 +81,10 @@ export const familyHome: SubTopic = {
       when: [{ key: 'homeOutcome', is: ['devir'] }],
       conveysLand: true,
       text:
-        '{{homeOwner.titled}}, tapu kaydı bu belgede yazılı konutun mülkiyetini {{homeRecipient}} adlı ' +
-        '{{homeRecipient|tarafa|taraflara eşit paylarla}} devretmeyi kabul ve taahhüt eder; konutun ' +
-        '{{homeRecipient}} adına tesciline rıza gösterir. {{homeRecipient.titled}}, devri kabul eder ve en ' +
-        'geç {{registrationDate}} tarihine kadar tescil için tapu müdürlüğüne başvurmayı üstlenir.',
+        '{{homeOwner.titled}}, tapu kaydı bu belgede yazılı konutun mülkiyetini {{homeRecipient.dative}} ' +
+        '{{homeRecipient|devretmeyi|eşit paylarla devretmeyi}} kabul ve taahhüt eder; konutun {{homeRecipient}} ' +
+        'adına tesciline rıza gösterir. {{homeRecipient.titled}}, devri kabul eder ve en geç ' +
+        '{{registrationDate}} tarihine kadar tescil için tapu müdürlüğüne başvurmayı üstlenir.',
       note:
         'Devir, konut üzerindeki ipoteği kaldırmaz. Krediyi devralan üstlense de banka kabul etmedikçe ' +
         'kredi borçlusu borçtan kurtulmaz (TBK 196).',
@@ -100,8 +109,7 @@ export const familyHome: SubTopic = {
       when: [{ key: 'homeOutcome', is: ['devir', 'oturma hakkı'] }],
       text:
         '{{homeOwner.titled}}, konutu en geç {{handoverDate}} tarihinde boşaltmayı ve bütün anahtarlarıyla ' +
-        '{{homeRecipient}} adlı {{homeRecipient|tarafa|taraflara}} teslim etmeyi kayıtsız şartsız kabul ve ' +
-        'taahhüt eder.',
+        '{{homeRecipient.dative}} teslim etmeyi kayıtsız şartsız kabul ve taahhüt eder.',
     },
     {
       key: 'payment',
@@ -110,8 +118,7 @@ export const familyHome: SubTopic = {
       pay: { debt: 'konutun devir veya kullanım bedeli', amounts: ['homeAmount'], payee: 'homeOwner' },
       text:
         '{{familyHomePayer.titled}}, konuta ilişkin bu düzenlemenin karşılığı olarak toplam {{homeAmount}} ' +
-        'tutarını, {{familyHomePayee}} adlı {{familyHomePayee|alacaklıya|alacaklılara}} ' +
-        '{{familyHomeTerms}} ödemeyi kabul ve taahhüt eder.',
+        'tutarını {{familyHomePayee.dative}} {{familyHomeTerms}} ödemeyi kabul ve taahhüt eder.',
     },
     {
       key: 'noteLifted',

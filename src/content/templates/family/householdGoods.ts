@@ -29,9 +29,9 @@ export const householdGoods: SubTopic = {
       title: 'Ev eşyası, çeyiz ve kişisel eşyanın teslimi',
       text:
         'Aşağıdaki tablonun “Teslim edecek” sütununda adı yazılı taraf, elinde bulunan ve aynı satırda ' +
-        'gösterilen eşyayı, “Teslim alacak” sütununda adı yazılı tarafa bugünkü durumuyla teslim etmeyi ' +
-        'kabul ve taahhüt eder. İcra sırasında bulunamayan eşyanın tabloda yazılı değeri tahsil edilir.\n' +
-        '{{householdItems}}',
+        'gösterilen eşyayı, “Teslim alacak” sütununda adı yazılı tarafa bu belgenin tarihindeki durumuyla teslim ' +
+        'etmeyi kabul ve taahhüt eder. İcra sırasında bulunamayan eşyanın tabloda yazılı değeri tahsil ' +
+        'edilir.\n{{householdItems}}',
     },
     {
       key: 'collection',
@@ -49,9 +49,8 @@ export const householdGoods: SubTopic = {
       text:
         '{{householdGoodsPayer.titled}}, teslim listesinde yer almayıp ' +
         '{{householdGoodsPayer|kendisinde|kendilerinde}} kalan veya artık mevcut olmayan eşyanın karşılığı ' +
-        'olarak {{householdAmount}} tutarını, {{householdGoodsPayee}} adlı ' +
-        '{{householdGoodsPayee|alacaklıya|alacaklılara}} {{householdGoodsTerms}} ödemeyi kabul ve taahhüt ' +
-        'eder.',
+        'olarak {{householdAmount}} tutarını {{householdGoodsPayee.dative}} {{householdGoodsTerms}} ödemeyi ' +
+        'kabul ve taahhüt eder.',
     },
     {
       key: 'unlisted',

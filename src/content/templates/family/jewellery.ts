@@ -51,9 +51,8 @@ export const jewellery: SubTopic = {
       title: 'Ziynet eşyası',
       asks: ['jewelleryMode'],
       text:
-        'Taraflar, aşağıda dökümü yapılan ziynet eşyasının {{jewelleryOwner|sahibinin|sahiplerinin}} ' +
-        '{{jewelleryOwner.titled}} olduğunu kabul eder:\n' +
-        '{{jewelleryItems}}',
+        'Taraflar, aşağıda dökümü yapılan ziynet eşyasının {{jewelleryOwner.dative}} ait olduğunu kabul ' +
+        'eder:\n{{jewelleryItems}}',
     },
     {
       key: 'return',
@@ -61,9 +60,9 @@ export const jewellery: SubTopic = {
       when: [{ key: 'jewelleryMode', is: ['aynen'] }],
       text:
         '{{jewelleryHolder.titled}}, dökümü yapılan ziynet eşyasının tamamını {{jewelleryDate}} günü ' +
-        '{{jewelleryPlace}} adresinde, {{jewelleryOwner}} adlı {{jewelleryOwner|sahibine|sahiplerine}} ' +
-        'tutanak karşılığında aynen teslim etmeyi kabul ve taahhüt eder. İcra sırasında kendisi veya misli ' +
-        'bulunamayan ziynetin dökümde yazılı değeri, eksik adet oranında tahsil edilir.',
+        '{{jewelleryPlace}} adresinde, {{jewelleryOwner|sahibine|sahiplerine}} ({{jewelleryOwner}}) tutanak ' +
+        'karşılığında aynen teslim etmeyi kabul ve taahhüt eder. İcra sırasında kendisi veya misli bulunamayan ' +
+        'ziynetin dökümde yazılı değeri, eksik adet oranında tahsil edilir.',
       note: 'Bulunamayan ziynet için belgede yazılı değer alınır; altının sonraki fiyatı gözetilmez (İİK 24).',
     },
     {
@@ -77,10 +76,9 @@ export const jewellery: SubTopic = {
         payee: 'jewelleryOwner',
       },
       text:
-        '{{jewelleryPayer.titled}}, ziynet eşyasının aynen iadesi yerine {{jewelleryAmount}} tutarını, ' +
-        '{{jewelleryPayee}} adlı {{jewelleryPayee|alacaklıya|alacaklılara}} {{jewelleryTerms}} ödemeyi ' +
-        'kabul ve taahhüt eder. Bu bedel sabittir; altın fiyatındaki değişiklik nedeniyle artırılması veya ' +
-        'indirilmesi istenemez.',
+        '{{jewelleryPayer.titled}}, ziynet eşyasının aynen iadesi yerine {{jewelleryAmount}} tutarını ' +
+        '{{jewelleryPayee.dative}} {{jewelleryTerms}} ödemeyi kabul ve taahhüt eder. Bu bedel sabittir; altın ' +
+        'fiyatındaki değişiklik nedeniyle artırılması veya indirilmesi istenemez.',
     },
   ],
 };

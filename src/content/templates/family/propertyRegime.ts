@@ -90,11 +90,11 @@ export const propertyRegime: SubTopic = {
       optional: true,
       conveysLand: true,
       text:
-        '{{propertyRegimePayer.titled}}, katılma alacağının ayni ödemesi olarak, {{parcelInLieu}} ' +
-        'taşınmazın mülkiyetini en geç {{inLieuDate}} tarihine kadar {{propertyRegimePayee}} adlı ' +
-        '{{propertyRegimePayee|alacaklıya|alacaklılara eşit paylarla}} devretmeyi kabul ve taahhüt eder; ' +
-        'taşınmazın {{propertyRegimePayee}} adına tesciline rıza gösterir. Bu devir, para olarak ödeneceği ' +
-        'yazılı tutarları azaltmaz.',
+        '{{propertyRegimePayer.titled}}, katılma alacağının ayni ödemesi olarak, {{parcelInLieu}} taşınmazın ' +
+        'mülkiyetini en geç {{inLieuDate}} tarihine kadar {{propertyRegimePayee.dative}} ' +
+        '{{propertyRegimePayee|devretmeyi|eşit paylarla devretmeyi}} kabul ve taahhüt eder; taşınmazın ' +
+        '{{propertyRegimePayee}} adına tesciline rıza gösterir. Bu devir, para olarak ödeneceği yazılı tutarları ' +
+        'azaltmaz.',
       note: PAID_IN_KIND_NOTE,
     },
     {
@@ -102,10 +102,9 @@ export const propertyRegime: SubTopic = {
       title: 'Katılma alacağına karşılık araç devri',
       optional: true,
       text:
-        '{{propertyRegimePayer.titled}}, katılma alacağına karşılık şu aracı en geç {{inLieuDate}} ' +
-        'tarihine kadar {{propertyRegimePayee}} adlı {{propertyRegimePayee|alacaklıya|alacaklılara}} ' +
-        'noterde devretmeyi ve aynı gün orada anahtarlarıyla teslim etmeyi kabul ve taahhüt eder: ' +
-        '{{assetInLieu}}. Aracın devri, para olarak ödeneceği yazılı tutarları azaltmaz.',
+        '{{propertyRegimePayer.titled}}, katılma alacağına karşılık şu aracı en geç {{inLieuDate}} tarihine ' +
+        'kadar {{propertyRegimePayee.dative}} noterde devretmeyi ve aynı gün orada anahtarlarıyla teslim etmeyi ' +
+        'kabul ve taahhüt eder: {{assetInLieu}}. Aracın devri, para olarak ödeneceği yazılı tutarları azaltmaz.',
       note: PAID_IN_KIND_NOTE,
     },
     {

@@ -69,17 +69,16 @@ export const relativeSupport: SubTopic = {
       text:
         'Aşağıda adı yazılı {{supportShares|nafaka yükümlüsü|nafaka yükümlülerinden her biri}}, ' +
         '{{supportStartDate}} tarihinden başlayarak, karşısında gösterilen aylık nafakayı ' +
-        '{{supportRecipient}} adlı {{supportRecipient|alacaklıya|alacaklılara eşit paylarla}} her ayın en ' +
-        'geç {{supportDay}}. günü {{supportIban}} hesabına ödemeyi kabul ve taahhüt eder:\n' +
-        '{{supportShares}}',
+        '{{supportRecipient|alacaklıya|eşit paylarla alacaklılara}} ({{supportRecipient}}) her ayın en geç ' +
+        '{{supportDay}}. günü {{supportIban}} hesabına ödemeyi kabul ve taahhüt eder:\n{{supportShares}}',
     },
     {
       key: 'increase',
       title: 'Yardım nafakasının süresi ve artışı',
       text:
-        'Yardım nafakası {{supportEnd}} ödenir. Aylık tutar, nafakanın başlangıcından itibaren her on iki ' +
-        'ayın sonunda, ihtar gerekmeksizin {{supportIndex}} oranında artar; hesapta Türkiye İstatistik ' +
-        'Kurumunun o güne kadar açıkladığı son veri kullanılır.',
+        'Yardım nafakasının ödeneceği süre şudur: {{supportEnd}}. Aylık tutar, nafakanın başlangıcından itibaren ' +
+        'her on iki ayın sonunda, ihtar gerekmeksizin {{supportIndex}} oranında artar; hesapta Türkiye ' +
+        'İstatistik Kurumunun o güne kadar açıkladığı son veri kullanılır.',
     },
     {
       key: 'payment',
@@ -88,10 +87,8 @@ export const relativeSupport: SubTopic = {
       pay: { debt: 'birikmiş nafaka ve eğitim gideri', amounts: ['supportItems'], payee: 'supportRecipient' },
       text:
         '{{relativeSupportPayer.titled}}, aylık nafakadan ayrı olarak, aşağıda dökümü yapılan toplam ' +
-        '{{relativeSupportTotal}} tutarını, {{relativeSupportPayee}} adlı ' +
-        '{{relativeSupportPayee|alacaklıya|alacaklılara}} {{relativeSupportTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder:\n' +
-        '{{supportItems}}',
+        '{{relativeSupportTotal}} tutarını {{relativeSupportPayee.dative}} {{relativeSupportTerms}} ödemeyi ' +
+        'kabul ve taahhüt eder:\n{{supportItems}}',
     },
     {
       key: 'change',

@@ -61,11 +61,10 @@ export const spousalMaintenance: SubTopic = {
       title: 'Aylık yoksulluk nafakası',
       when: [{ key: 'maintenanceMode', is: ['aylık'] }],
       text:
-        'Nafaka yükümlüsü {{spousalMaintenancePayer}}, {{maintenanceStartDate}} tarihinden başlayarak ' +
-        'aylık {{monthlyMaintenance}} yoksulluk nafakasını, {{spousalMaintenancePayee}} adlı nafaka ' +
-        'alacaklısına her ayın en geç {{maintenanceDay}}. günü {{maintenanceIban}} hesabına ödemeyi kabul ' +
-        've taahhüt eder. Bu tutar, varsa önceki nafakanın yerine geçer; aynı ay için iki kez nafaka ' +
-        'istenemez.',
+        'Nafaka yükümlüsü {{spousalMaintenancePayer}}, {{maintenanceStartDate}} tarihinden başlayarak aylık ' +
+        '{{monthlyMaintenance}} yoksulluk nafakasını, nafaka alacaklısına ({{spousalMaintenancePayee}}) her ayın ' +
+        'en geç {{maintenanceDay}}. günü {{maintenanceIban}} hesabına ödemeyi kabul ve taahhüt eder. Bu tutar, ' +
+        'varsa önceki nafakanın yerine geçer; aynı ay için iki kez nafaka istenemez.',
     },
     {
       key: 'increase',
@@ -81,8 +80,8 @@ export const spousalMaintenance: SubTopic = {
       title: 'Yoksulluk nafakasının süresi',
       when: [{ key: 'maintenanceMode', is: ['aylık'] }],
       text:
-        'Aylık yoksulluk nafakası {{maintenanceEnd}} ödenir. Nafaka, alacaklının yeniden evlenmesi veya ' +
-        'taraflardan birinin ölümü hâlinde kendiliğinden kalkar. Kanunda sayılan diğer nedenlerle ' +
+        'Aylık yoksulluk nafakasının ödeneceği süre şudur: {{maintenanceEnd}}. Nafaka, alacaklının yeniden ' +
+        'evlenmesi veya taraflardan birinin ölümü hâlinde kendiliğinden kalkar. Kanunda sayılan diğer nedenlerle ' +
         'nafakanın kaldırılmasını, artırılmasını veya azaltılmasını mahkemeden isteme hakkı saklıdır.',
       note:
         'Süreyi açıkça kararlaştırın. TMK 175’teki “süresiz olarak” ibaresi, 30.06.2027 tarihinden geçerli ' +
@@ -94,10 +93,10 @@ export const spousalMaintenance: SubTopic = {
       when: [{ key: 'maintenanceMode', is: ['toptan'] }],
       pay: { debt: 'yoksulluk nafakası', amounts: ['maintenanceCapital'] },
       text:
-        'Nafaka yükümlüsü {{spousalMaintenancePayer}}, {{maintenanceStartDate}} tarihinden itibaren ' +
-        'işleyecek aylık yoksulluk nafakasının yerine toptan {{maintenanceCapital}} tutarını, ' +
-        '{{spousalMaintenancePayee}} adlı nafaka alacaklısına {{spousalMaintenanceTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder. Toptan ödemenin karşıladığı dönem için ayrıca aylık nafaka istenemez.',
+        'Nafaka yükümlüsü {{spousalMaintenancePayer}}, {{maintenanceStartDate}} tarihinden itibaren işleyecek ' +
+        'aylık yoksulluk nafakasının yerine toptan {{maintenanceCapital}} tutarını, nafaka alacaklısına ' +
+        '({{spousalMaintenancePayee}}) {{spousalMaintenanceTerms}} ödemeyi kabul ve taahhüt eder. Toptan ' +
+        'ödemenin karşıladığı dönem için ayrıca aylık nafaka istenemez.',
     },
     {
       key: 'ending',
@@ -120,10 +119,10 @@ export const spousalMaintenance: SubTopic = {
         payee: 'spousalMaintenancePayee',
       },
       text:
-        'Nafaka yükümlüsü {{maintenanceArrearsPayer}}, aşağıdaki {{maintenanceArrears|aya|aylara}} ait ' +
-        'toplam {{maintenanceArrearsTotal}} tutarındaki birikmiş nafakayı, {{maintenanceArrearsPayee}} ' +
-        'adlı nafaka alacaklısına {{maintenanceArrearsTerms}} ödemeyi kabul ve taahhüt eder:\n' +
-        '{{maintenanceArrears}}',
+        'Nafaka yükümlüsü {{maintenanceArrearsPayer}}, aşağıdaki {{maintenanceArrears|aya|aylara}} ait toplam ' +
+        '{{maintenanceArrearsTotal}} tutarındaki birikmiş nafakayı, nafaka alacaklısına ' +
+        '({{maintenanceArrearsPayee}}) {{maintenanceArrearsTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder:\n{{maintenanceArrears}}',
     },
   ],
 };

@@ -35,8 +35,8 @@ export const annualLeave: SubTopic = {
       title: 'Yıllık izin ücretinin ödenmesi',
       pay: { debt: 'yıllık izin ücreti', amounts: ['leavePay'], payer: 'employer', payee: 'employee' },
       text:
-        '{{annualLeavePayer.titled}}, {{annualLeaveTotal}} tutarındaki yıllık izin ücretini, ' +
-        '{{annualLeavePayee.titled}} tarafına {{annualLeaveTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{annualLeavePayer.titled}}, {{annualLeaveTotal}} tutarındaki yıllık izin ücretini ' +
+        '{{annualLeavePayee.dative}} {{annualLeaveTerms}} ödemeyi kabul ve taahhüt eder.',
     },
   ],
 };

@@ -57,9 +57,8 @@ export const bonusBenefits: SubTopic = {
         payee: 'employee',
       },
       text:
-        '{{bonusBenefitsPayer.titled}}, birikmiş ek ödeme ve sosyal hakların toplamı olan ' +
-        '{{bonusBenefitsTotal}} tutarını, {{bonusBenefitsPayee.titled}} tarafına {{bonusBenefitsTerms}} ' +
-        'ödemeyi kabul ve taahhüt eder.',
+        '{{bonusBenefitsPayer.titled}}, birikmiş ek ödeme ve sosyal hakların toplamı olan {{bonusBenefitsTotal}} ' +
+        'tutarını {{bonusBenefitsPayee.dative}} {{bonusBenefitsTerms}} ödemeyi kabul ve taahhüt eder.',
     },
     {
       key: 'future',

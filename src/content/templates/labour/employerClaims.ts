@@ -53,9 +53,8 @@ export const employerClaims: SubTopic = {
       title: 'İşveren alacağının ödenmesi',
       pay: { debt: 'işveren alacağı', amounts: ['employerBalance'], payer: 'employee', payee: 'employer' },
       text:
-        '{{employerClaimsPayer.titled}}, işveren alacağının ödenecek bakiyesi olan {{employerBalance}} ' +
-        'tutarını, {{employerClaimsPayee.titled}} tarafına {{employerClaimsTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        '{{employerClaimsPayer.titled}}, işveren alacağının ödenecek bakiyesi olan {{employerBalance}} tutarını ' +
+        '{{employerClaimsPayee.dative}} {{employerClaimsTerms}} ödemeyi kabul ve taahhüt eder.',
     },
     {
       key: 'setOff',

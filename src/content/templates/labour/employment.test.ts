@@ -26,5 +26,5 @@ test('a file with an heir names the dead employee as the one who worked', () => 
 });
 
 test('a dead employee’s claim is paid to the heir', () => {
-  expect(textBetween(HEIR, EMPLOYER)).toContain('mirasçı Zeynep Numune tarafına');
+  expect(textBetween(HEIR, EMPLOYER)).toContain('mirasçıya (Zeynep Numune)');
 });

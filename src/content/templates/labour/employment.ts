@@ -77,10 +77,9 @@ export const employment: ClauseSet = {
       title: 'Ölen işçinin iş ilişkisi',
       when: [{ key: 'employeeHeirs', filled: true }],
       text:
-        'Uyuşmazlık, {{deathDate}} tarihinde ölen işçi {{deceasedName}} ile ' +
-        '{{employer|işveren|işverenler}} {{employer}} arasındaki iş ilişkisinden doğmaktadır. ' +
-        '{{employeeHeirs}}, onun {{employeeHeirs|mirasçısı|mirasçıları}} sıfatıyla taraftır ve bu belgede ' +
-        'hak ve borçlar bakımından işçi olarak anılır. Ölen işçi, ' +
+        'Uyuşmazlık, {{deathDate}} tarihinde ölen işçi {{deceasedName}} ile {{employer|işveren|işverenler}} ' +
+        '{{employer}} arasındaki iş ilişkisinden doğmaktadır. {{employeeHeirs.titled}}, işçinin ölümü nedeniyle ' +
+        'taraftır ve bu belgede hak ve borçlar bakımından işçi olarak anılır. Ölen işçi, ' +
         EMPLOYMENT_FACTS,
       note: 'Mirasçılık belgesini görün. Anlaşma, imzalamayan mirasçıyı ve hak sahibini bağlamaz.',
     },

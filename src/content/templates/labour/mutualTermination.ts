@@ -53,10 +53,10 @@ export const mutualTermination: SubTopic = {
       title: 'Ek menfaat',
       pay: { debt: 'ikale ek menfaati', amounts: ['extraBenefit'], payer: 'employer', payee: 'employee' },
       text:
-        '{{mutualTerminationPayer.titled}}, sözleşmenin anlaşmayla sona ermesi karşılığında ' +
-        '{{amountBasis}} {{extraBenefit}} tutarındaki ek menfaati, {{mutualTerminationPayee.titled}} ' +
-        'tarafına {{mutualTerminationTerms}} ödemeyi kabul ve taahhüt eder. Ek menfaat, kanundan doğan ' +
-        'işçilik alacaklarından ayrıdır ve onlara mahsup edilemez.',
+        '{{mutualTerminationPayer.titled}}, sözleşmenin anlaşmayla sona ermesi karşılığında {{amountBasis}} ' +
+        '{{extraBenefit}} tutarındaki ek menfaati {{mutualTerminationPayee.dative}} {{mutualTerminationTerms}} ' +
+        'ödemeyi kabul ve taahhüt eder. Ek menfaat, kanundan doğan işçilik alacaklarından ayrıdır ve onlara ' +
+        'mahsup edilemez.',
     },
     {
       key: 'handovers',

@@ -15,7 +15,7 @@ export const noReinstatement: SubTopic = {
       key: 'noReturn',
       title: 'İşe dönülmemesi',
       text:
-        'Taraflar, {{employee}} adlı {{employee|işçinin|işçilerin}} işe başlatılmaması ve iş sözleşmesinin ' +
+        'Taraflar, {{employee|işçinin|işçilerin}} ({{employee}}) işe başlatılmaması ve iş sözleşmesinin ' +
         '{{employmentEndDate}} tarihinde kesin olarak sona ermiş sayılması konusunda anlaşmıştır.',
     },
     {
@@ -30,8 +30,8 @@ export const noReinstatement: SubTopic = {
       text:
         'Boşta geçen süreye ait ücret ve diğer haklar {{amountBasis}} {{idlePeriodPay}}, işe başlatmama ' +
         'tazminatı ise {{amountBasis}} {{nonRestartCompensation}} olarak belirlenmiştir. ' +
-        '{{noReinstatementPayer.titled}}, bu iki kalemin toplamı olan {{noReinstatementTotal}} tutarını, ' +
-        '{{noReinstatementPayee.titled}} tarafına {{noReinstatementTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{noReinstatementPayer.titled}}, bu iki kalemin toplamı olan {{noReinstatementTotal}} tutarını ' +
+        '{{noReinstatementPayee.dative}} {{noReinstatementTerms}} ödemeyi kabul ve taahhüt eder.',
       note:
         'İki tutarı ayrı yazın; ödenmeyecek olana sıfır girin. Arabuluculuk ücreti ikisinin toplamından ' +
         'hesaplanır (7036 md. 3/13), gelir vergisi istisnası ise yalnız tazminat için sayılmıştır (GVK ' +

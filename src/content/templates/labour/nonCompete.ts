@@ -27,19 +27,19 @@ export const nonCompete: SubTopic = {
     {
       key: 'restraint',
       title: 'Rekabet yasağı',
+      asks: ['restraintOutcome'],
       text:
         '{{employee|İşçinin|İşçilerin}}, iş sözleşmesinin sona ermesinden sonrası için ' +
-        '{{employer|işverene|işverenlere}} karşı üstlendiği rekabet yasağı bu anlaşmayla ' +
-        '{{restraintOutcome}}.',
+        '{{employer|işverene|işverenlere}} karşı üstlendiği rekabet yasağı bu anlaşmanın konusudur.',
     },
     {
       key: 'lifted',
       title: 'Çalışma serbestliği',
       when: [{ key: 'restraintOutcome', is: ['kaldırıldı'] }],
       text:
-        '{{employee.titled}}, bu belgenin imzalanmasından itibaren rakip bir işletmede çalışmakta, böyle ' +
-        'bir işletme kurmakta veya ona ortak olmakta serbesttir; imzadan sonraki bu faaliyetler için ceza ' +
-        'koşulu veya tazminat istenemez. Kanundan doğan sır saklama yükümlülüğü sürer.',
+        'Rekabet yasağı kaldırılmıştır. {{employee.titled}}, bu belgenin imzalanmasından itibaren rakip bir ' +
+        'işletmede çalışmakta, böyle bir işletme kurmakta veya ona ortak olmakta serbesttir; imzadan sonraki bu ' +
+        'faaliyetler için ceza koşulu veya tazminat istenemez. Kanundan doğan sır saklama yükümlülüğü sürer.',
     },
     {
       key: 'narrowed',
@@ -61,8 +61,8 @@ export const nonCompete: SubTopic = {
       pay: { debt: 'rekabet yasağı ödemesi', amounts: ['restraintAmount'] },
       text:
         '{{nonCompetePayer.titled}}, rekabet yasağından doğan para talebinin karşılığı olarak ' +
-        '{{restraintAmount}} tutarını, {{nonCompetePayee.titled}} tarafına {{nonCompeteTerms}} ödemeyi ' +
-        'kabul ve taahhüt eder.',
+        '{{restraintAmount}} tutarını {{nonCompetePayee.dative}} {{nonCompeteTerms}} ödemeyi kabul ve taahhüt ' +
+        'eder.',
       note:
         'Geçmiş bir ihlalin karşılığını işçi, yasağa uymanın karşılığını işveren öder (TBK 445/2, 446); ' +
         'borçluyu buna göre seçin.',

@@ -48,9 +48,8 @@ export const overtimeHolidays: SubTopic = {
       },
       text:
         '{{overtimeHolidaysPayer.titled}}, fazla çalışma ve tatil kalemlerinin toplamı olan ' +
-        '{{overtimeHolidaysTotal}} tutarını, {{overtimeHolidaysPayee.titled}} tarafına ' +
-        '{{overtimeHolidaysTerms}} ödemeyi kabul ve taahhüt eder. Bu borç, serbest zaman veya izin ' +
-        'kullandırılarak ifa edilemez.',
+        '{{overtimeHolidaysTotal}} tutarını {{overtimeHolidaysPayee.dative}} {{overtimeHolidaysTerms}} ödemeyi ' +
+        'kabul ve taahhüt eder. Bu borç, serbest zaman veya izin kullandırılarak ifa edilemez.',
     },
     {
       key: 'notOwed',

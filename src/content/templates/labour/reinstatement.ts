@@ -33,7 +33,7 @@ export const reinstatement: SubTopic = {
       key: 'restart',
       title: 'İşe başlatma',
       text:
-        '{{employer.titled}}, {{employee}} adlı {{employee|işçiyi|işçileri}} {{restartDate}} tarihinde işe ' +
+        '{{employer.titled}}, {{employee|işçiyi|işçileri}} ({{employee}}) {{restartDate}} tarihinde işe ' +
         'başlatmayı kabul ve taahhüt eder. Görev, çalışma yeri ve ücret şöyledir: {{restartTerms}}. İşe ' +
         'başlamayla fesih geçersiz sayılır ve iş ilişkisi, önceki kıdem korunarak sürer.',
       note:
@@ -71,8 +71,8 @@ export const reinstatement: SubTopic = {
         payee: 'employee',
       },
       text:
-        '{{reinstatementPayer.titled}}, boşta geçen süre için ödenecek {{reinstatementTotal}} tutarını, ' +
-        '{{reinstatementPayee.titled}} tarafına {{reinstatementTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{reinstatementPayer.titled}}, boşta geçen süre için ödenecek {{reinstatementTotal}} tutarını ' +
+        '{{reinstatementPayee.dative}} {{reinstatementTerms}} ödemeyi kabul ve taahhüt eder.',
     },
     {
       key: 'compensation',
@@ -80,9 +80,9 @@ export const reinstatement: SubTopic = {
       text:
         'İşe başlatmama tazminatının parasal miktarı {{amountBasis}} {{nonRestartCompensation}} olarak ' +
         'belirlenmiştir. {{employer.titled}}, {{employee|işçinin|işçilerin}} {{restartDate}} tarihinde işe ' +
-        'başlatılmaması hâlinde bu tazminatı, {{employee.titled}} tarafına en geç {{nonRestartDueDate}} ' +
-        'tarihine kadar {{reinstatementIban}} hesabına ödemeyi kabul ve taahhüt eder. Kıdem ve ihbar ' +
-        'tazminatı bu tutarın dışındadır.',
+        'başlatılmaması hâlinde bu tazminatı {{employee.dative}} en geç {{nonRestartDueDate}} tarihine kadar ' +
+        '{{reinstatementIban}} hesabına ödemeyi kabul ve taahhüt eder. Kıdem ve ihbar tazminatı bu tutarın ' +
+        'dışındadır.',
     },
     {
       key: 'failureToStart',

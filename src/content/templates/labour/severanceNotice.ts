@@ -53,9 +53,8 @@ export const severanceNotice: SubTopic = {
         payee: 'employee',
       },
       text:
-        '{{severanceNoticePayer.titled}}, kıdem ve ihbar kalemlerinin toplamı olan ' +
-        '{{severanceNoticeTotal}} tutarını, {{severanceNoticePayee.titled}} tarafına ' +
-        '{{severanceNoticeTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{severanceNoticePayer.titled}}, kıdem ve ihbar kalemlerinin toplamı olan {{severanceNoticeTotal}} ' +
+        'tutarını {{severanceNoticePayee.dative}} {{severanceNoticeTerms}} ödemeyi kabul ve taahhüt eder.',
       note:
         'Geç ödenen kıdem tazminatına mevduata uygulanan en yüksek faiz işler (1475 md. 14). Temerrüt ' +
         'maddesi eklerseniz bu faiz türünü önerin.',

@@ -55,8 +55,8 @@ export const specialCompensation: SubTopic = {
       },
       text:
         '{{specialCompensationPayer.titled}}, özel tazminat kalemlerinin toplamı olan ' +
-        '{{specialCompensationTotal}} tutarını, {{specialCompensationPayee.titled}} tarafına ' +
-        '{{specialCompensationTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{specialCompensationTotal}} tutarını {{specialCompensationPayee.dative}} {{specialCompensationTerms}} ' +
+        'ödemeyi kabul ve taahhüt eder.',
     },
     {
       key: 'noAdmission',

@@ -35,9 +35,9 @@ export const unpaidWages: SubTopic = {
       title: 'Ücret alacağının ödenmesi',
       pay: { debt: 'ücret alacağı', amounts: ['wageItems'], payer: 'employer', payee: 'employee' },
       text:
-        '{{unpaidWagesPayer.titled}}, toplam {{unpaidWagesTotal}} tutarındaki ücret alacağını, ' +
-        '{{unpaidWagesPayee.titled}} tarafına {{unpaidWagesTerms}} ödemeyi kabul ve taahhüt eder. Ücret ' +
-        'banka yoluyla ödenir; yerine senet veya kupon verilemez.',
+        '{{unpaidWagesPayer.titled}}, toplam {{unpaidWagesTotal}} tutarındaki ücret alacağını ' +
+        '{{unpaidWagesPayee.dative}} {{unpaidWagesTerms}} ödemeyi kabul ve taahhüt eder. Ücret banka yoluyla ' +
+        'ödenir; yerine senet veya kupon verilemez.',
       note:
         'Ücret bono ile ödenemez (4857 md. 32). Gününde ödenmeyen ücrete mevduata uygulanan en yüksek faiz ' +
         'işler (4857 md. 34).',

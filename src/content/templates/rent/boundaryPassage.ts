@@ -7,6 +7,14 @@ export const boundaryPassage: SubTopic = {
   shortName: 'Sınır ve geçit',
   base: neighbouring,
   claims: ['komşu taşınmazlar arasında sınırın, geçidin veya mecranın düzenlenmesi'],
+  claimByOption: {
+    key: 'boundaryRemedy',
+    claims: {
+      kaldırma: 'komşu taşınmaza el atmanın giderilmesi',
+      irtifak: 'komşu taşınmaz üzerinde irtifak hakkı kurulması',
+      devir: 'komşu taşınmazın bir kısmının devri',
+    },
+  },
   articles: 'TMK 683, 719, 720, 725, 744, 747, 780; 3194 md. 16; İİK 30, 31',
   conflicts: [],
   placeholders: {
@@ -52,11 +60,10 @@ export const boundaryPassage: SubTopic = {
       key: 'removal',
       title: 'Taşkınlığın kaldırılması ve sınırın işaretlenmesi',
       text:
-        '{{responsibleParty.titled}}, en geç {{boundaryDate}} tarihine kadar, krokide gösterilen alandaki ' +
-        'yapı, duvar, çit, ağaç ve diğer engelleri gideri {{responsibleParty|kendisine|kendilerine}} ait ' +
-        'olmak üzere kaldırmayı, sınırı krokiye göre işaretletmeyi ve alanı boş olarak ' +
-        '{{affectedParty.titled}} tarafına teslim etmeyi; bu alana yeniden el atmamayı kabul ve taahhüt ' +
-        'eder.',
+        '{{responsibleParty.titled}}, en geç {{boundaryDate}} tarihine kadar, krokide gösterilen alandaki yapı, ' +
+        'duvar, çit, ağaç ve diğer engelleri gideri {{responsibleParty|kendisine|kendilerine}} ait olmak üzere ' +
+        'kaldırmayı, sınırı krokiye göre işaretletmeyi ve alanı boş olarak {{affectedParty.dative}} teslim ' +
+        'etmeyi; bu alana yeniden el atmamayı kabul ve taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['kaldırma'] }],
     },
     {
@@ -96,10 +103,9 @@ export const boundaryPassage: SubTopic = {
       key: 'compensation',
       title: 'Alanın geçmiş kullanımının tazmini',
       text:
-        '{{boundaryCompensationPayer.titled}}, krokide gösterilen alana bu belgenin tarihine kadar el ' +
-        'atılmış olmasının tazminatı olarak {{boundaryCompensationTotal}} tutarını ' +
-        '{{boundaryCompensationPayee.titled}} tarafına, {{boundaryCompensationTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        '{{boundaryCompensationPayer.titled}}, krokide gösterilen alana bu belgenin tarihine kadar el atılmış ' +
+        'olmasının tazminatı olarak {{boundaryCompensationTotal}} tutarını {{boundaryCompensationPayee.dative}} ' +
+        '{{boundaryCompensationTerms}} ödemeyi kabul ve taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['kaldırma'] }],
       pay: {
         key: 'boundaryCompensation',
@@ -114,9 +120,8 @@ export const boundaryPassage: SubTopic = {
       key: 'price',
       title: 'İrtifak veya devir bedeli',
       text:
-        '{{boundaryPassagePayer.titled}}, {{boundaryRemedy}} bedeli olarak {{boundaryPassageTotal}} ' +
-        'tutarını {{boundaryPassagePayee.titled}} tarafına, {{boundaryPassageTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        '{{boundaryPassagePayer.titled}}, {{boundaryRemedy}} bedeli olarak {{boundaryPassageTotal}} tutarını ' +
+        '{{boundaryPassagePayee.dative}} {{boundaryPassageTerms}} ödemeyi kabul ve taahhüt eder.',
       when: [{ key: 'boundaryRemedy', is: ['irtifak', 'devir'] }],
       pay: {
         debt: 'irtifak veya arazi bedeli',

@@ -65,8 +65,8 @@ export const condoDamage: SubTopic = {
       title: 'Bağımsız bölümdeki zararın tazmini',
       text:
         '{{condoDamagePayer.titled}}, bağımsız bölümde bu belgenin tarihine kadar oluşan zararın tazminatı ' +
-        'olarak {{condoDamageTotal}} tutarını {{condoDamagePayee.titled}} tarafına, {{condoDamageTerms}} ' +
-        'ödemeyi kabul ve taahhüt eder. Bu ödeme, zararın kaynağını onarma borcunu ortadan kaldırmaz.',
+        'olarak {{condoDamageTotal}} tutarını {{condoDamagePayee.dative}} {{condoDamageTerms}} ödemeyi kabul ve ' +
+        'taahhüt eder. Bu ödeme, zararın kaynağını onarma borcunu ortadan kaldırmaz.',
       pay: {
         debt: 'bağımsız bölüm zararı',
         amounts: ['unitDamageItems'],

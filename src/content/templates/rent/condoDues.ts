@@ -45,9 +45,8 @@ export const condoDues: SubTopic = {
       key: 'payment',
       title: 'Ortak gider borcunun ödenmesi',
       text:
-        '{{condoDuesPayer.titled}}, ortak gider borcunun toplamı olan {{condoDuesTotal}} tutarını, kat ' +
-        'malikleri adına hareket eden {{condoDuesPayee.titled}} tarafına, {{condoDuesTerms}} ödemeyi kabul ' +
-        've taahhüt eder.',
+        '{{condoDuesPayer.titled}}, ortak gider borcunun toplamı olan {{condoDuesTotal}} tutarını, kat malikleri ' +
+        'adına hareket eden {{condoDuesPayee.dative}} {{condoDuesTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: {
         debt: 'ortak gider borcu',
         amounts: ['duesItems'],

@@ -54,7 +54,7 @@ export const depositReturn: SubTopic = {
       title: 'Depozitonun iadesi',
       text:
         '{{depositReturnPayer.titled}}, depozito iadesi olarak {{depositReturnTotal}} tutarını ' +
-        '{{depositReturnPayee.titled}} tarafına, {{depositReturnTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{depositReturnPayee.dative}} {{depositReturnTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'depozito iadesi', amounts: ['depositRefund'], payer: 'landlord', payee: 'tenant' },
     },
     {
@@ -62,10 +62,10 @@ export const depositReturn: SubTopic = {
       title: 'Bankadaki depozitonun serbest bırakılması',
       text:
         'Taraflar, {{depositAccount}} hesabındaki depozitonun {{depositRefund}} tutarındaki kısmının ' +
-        '{{tenant.titled}} tarafına, varsa kalanının {{landlord.titled}} tarafına bankaca ödenmesine, 6098 ' +
-        'sayılı Türk Borçlar Kanunu’nun 342. maddesi uyarınca rıza gösterir ve bankanın isteyeceği ' +
-        'talimatı iade borcunun vadesinden önce vermeyi taahhüt eder.\n' +
-        'Bankanın {{tenant|kiracıya|kiracılara}} ödediği tutar, depozito iadesi borcundan düşülür.',
+        '{{tenant.dative}}, varsa kalanının {{landlord.dative}} bankaca ödenmesine, 6098 sayılı Türk Borçlar ' +
+        'Kanunu’nun 342. maddesi uyarınca rıza gösterir ve bankanın isteyeceği talimatı iade borcunun vadesinden ' +
+        'önce vermeyi taahhüt eder.\nBankanın {{tenant|kiracıya|kiracılara}} ödediği tutar, depozito iadesi ' +
+        'borcundan düşülür.',
       when: [{ key: 'depositHolder', is: ['banka'] }],
     },
   ],

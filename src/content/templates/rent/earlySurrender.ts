@@ -39,10 +39,9 @@ export const earlySurrender: SubTopic = {
       title: 'Makul süre kirası',
       text:
         '{{earlySurrenderPayer.titled}}, kiralananın benzer koşullarla yeniden kiraya verilebileceği makul ' +
-        'sürenin karşılığı olarak {{earlySurrenderTotal}} tutarını {{earlySurrenderPayee.titled}} ' +
-        'tarafına, {{earlySurrenderTerms}} ödemeyi kabul ve taahhüt eder.\n' +
-        'Kiralananın daha erken veya daha geç kiraya verilmesi bu tutarı değiştirmez. Sözleşmenin kalan ' +
-        'süresi için başka bir bedel istenemez.',
+        'sürenin karşılığı olarak {{earlySurrenderTotal}} tutarını {{earlySurrenderPayee.dative}} ' +
+        '{{earlySurrenderTerms}} ödemeyi kabul ve taahhüt eder.\nKiralananın daha erken veya daha geç kiraya ' +
+        'verilmesi bu tutarı değiştirmez. Sözleşmenin kalan süresi için başka bir bedel istenemez.',
       pay: { debt: 'makul süre kirası', amounts: ['relettingAmount'], payer: 'tenant', payee: 'landlord' },
       note:
         'Kiraya verenin yapmaktan kurtulduğu giderler ve kiralananı başka biçimde kullanarak elde ettiği ' +

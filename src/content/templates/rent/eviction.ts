@@ -34,11 +34,10 @@ export const eviction: SubTopic = {
       key: 'vacate',
       title: 'Tahliye ve teslim',
       text:
-        '{{tenant.titled}}, {{premisesAddress}} adresindeki kiralananı hiçbir koşula bağlı olmaksızın en ' +
-        'geç {{evictionDate}} tarihinde tahliye etmeyi ve boş olarak {{landlord.titled}} tarafına teslim ' +
-        'etmeyi kabul ve taahhüt eder.\n' +
-        'Bu madde {{tenant|kiracı|kiracıların her biri}} için kesin bir tahliye ve teslim borcu doğurur. ' +
-        'Borcun yerine getirilmesini istemek için ihtar çekilmesi veya tahliye davası açılması gerekmez.',
+        '{{tenant.titled}}, {{premisesAddress}} adresindeki kiralananı hiçbir koşula bağlı olmaksızın en geç ' +
+        '{{evictionDate}} tarihinde tahliye etmeyi ve boş olarak {{landlord.dative}} teslim etmeyi kabul ve ' +
+        'taahhüt eder.\nBu madde {{tenant|kiracı|kiracıların her biri}} için kesin bir tahliye ve teslim borcu ' +
+        'doğurur. Borcun yerine getirilmesini istemek için ihtar çekilmesi veya tahliye davası açılması gerekmez.',
       note:
         'Bu madde doğrudan tahliye borcu kurar. Metni “tahliye taahhüdü” olarak değiştirmeyin: yalın bir ' +
         'taahhüt için bir ay içinde icraya başvurmak veya dava açmak gerekir (TBK 352/1). Alt kiracı varsa ' +
@@ -48,9 +47,9 @@ export const eviction: SubTopic = {
       key: 'keys',
       title: 'Anahtar teslimi ve tutanak',
       text:
-        'Kiralananın bütün anahtarları, tahliye günü kiralananda {{keyRecipient.titled}} tarafına teslim ' +
-        'edilir. Teslim sırasında kiralananın ve demirbaşların durumu ile sayaç değerleri iki nüsha ' +
-        'tutanağa yazılır; tutanak, teslim eden ve teslim alan tarafça imzalanır.',
+        'Kiralananın bütün anahtarları, tahliye günü kiralananda {{keyRecipient.dative}} teslim edilir. Teslim ' +
+        'sırasında kiralananın ve demirbaşların durumu ile sayaç değerleri iki nüsha tutanağa yazılır; tutanak, ' +
+        'teslim eden ve teslim alan tarafça imzalanır.',
       note:
         'Kiraya veren, teslimde gördüğü eksiklik ve ayıpları hemen yazılı olarak bildirmezse kiracı ' +
         'bunlardan sorumlu tutulamaz (TBK 335).',
@@ -59,13 +58,12 @@ export const eviction: SubTopic = {
       key: 'interimUse',
       title: 'Tahliyeye kadar aylık ödeme',
       text:
-        '{{tenant.titled}}, bu belgenin tarihinden kiralananın fiilen teslimine kadar sürecek kullanım ' +
-        'için aylık {{interimRent}} tutarını {{landlord.titled}} tarafına, her ayın en geç {{rentDay}}. ' +
-        'günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt eder.[[ Aylık tutar, {{newRentDate}} ' +
-        'tarihinden başlayarak {{newRent}} olarak ödenir.]] Bu ödeme aynı sürenin kira bedelinin yerini ' +
-        'tutar ve kirası ödenmiş günler için yeniden istenemez. Bir aydan kısa süre gün hesabıyla ödenir.\n' +
-        'Sözleşme sona erdikten sonra ödeme alınması yeni bir kira ilişkisi kurmaz ve tahliye tarihini ' +
-        'ertelemez.',
+        '{{tenant.titled}}, bu belgenin tarihinden kiralananın fiilen teslimine kadar sürecek kullanım için ' +
+        'aylık {{interimRent}} tutarını {{landlord.dative}}, her ayın en geç {{rentDay}}. günü {{rentIban}} ' +
+        'hesabına ödemeyi kabul ve taahhüt eder.[[ Aylık tutar, {{newRentDate}} tarihinden başlayarak ' +
+        '{{newRent}} olarak ödenir.]] Bu ödeme aynı sürenin kira bedelinin yerini tutar ve kirası ödenmiş günler ' +
+        'için yeniden istenemez. Bir aydan kısa süre gün hesabıyla ödenir.\nSözleşme sona erdikten sonra ödeme ' +
+        'alınması yeni bir kira ilişkisi kurmaz ve tahliye tarihini ertelemez.',
       subject: 'monthlyRent',
       note:
         'Aylık bedel tahliyeden önce değişecekse yeni bedeli ve başlangıç tarihini de girin; ' +
@@ -88,8 +86,8 @@ export const eviction: SubTopic = {
       title: 'Taşınma katkısı',
       text:
         '{{evictionPayer.titled}}, taşınma giderlerine katkı olarak {{evictionTotal}} tutarını ' +
-        '{{evictionPayee.titled}} tarafına, {{evictionTerms}} ödemeyi kabul ve taahhüt eder. Bu ödeme ile ' +
-        'tahliye borcu birbirinin koşulu değildir.',
+        '{{evictionPayee.dative}} {{evictionTerms}} ödemeyi kabul ve taahhüt eder. Bu ödeme ile tahliye borcu ' +
+        'birbirinin koşulu değildir.',
       optional: true,
       pay: { debt: 'taşınma katkısı', amounts: ['movingContribution'], payer: 'landlord', payee: 'tenant' },
     },

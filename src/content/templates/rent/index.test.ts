@@ -1,5 +1,6 @@
 import { sampleDossier } from '../../../../dev/samples/sampleDossier';
-import { seededDraft } from '../../../../dev/samples/sampleDraft';
+import { seededDraft, withOptionalClauses } from '../../../../dev/samples/sampleDraft';
+import { newDraft, shownIn } from '../../../../test/support/agreements';
 import { agreementBody } from '../../../documents/agreement/agreementBody';
 import { renderAgreement } from '../../../documents/agreement/renderAgreement';
 import { plainText } from '../../../documents/plainText';
@@ -57,4 +58,10 @@ test('a release of unpaid rent names its month, so that it reaches no other', ()
   const text = textOf(['rentArrears', 'release'], LEASE_PARTIES, { arrearsItems });
 
   expect(text).toMatch(/kira bedeli \(Ekim 2026\)/i);
+});
+
+test('a tenant’s outlay that is refunded is not also offered as a set-off against rent', () => {
+  const draft = withOptionalClauses(newDraft({ subTopics: ['premisesRepairs'] }));
+
+  expect(shownIn(draft).filter((key) => key.includes('.outlay'))).toEqual(['premisesRepairs.outlayRefund']);
 });

@@ -64,9 +64,9 @@ export const neighbourNuisance: SubTopic = {
       title: 'Geçmiş rahatsızlığın tazmini',
       text:
         '{{neighbourNuisancePayer.titled}}, rahatsızlık yüzünden bu belgenin tarihine kadar doğan zararın ' +
-        'karşılığı olarak {{neighbourNuisanceTotal}} tutarını {{neighbourNuisancePayee.titled}} tarafına, ' +
-        '{{neighbourNuisanceTerms}} ödemeyi kabul ve taahhüt eder. Ödemenin kabulü, rahatsızlığın ' +
-        'sürmesine rıza sayılmaz.',
+        'karşılığı olarak {{neighbourNuisanceTotal}} tutarını {{neighbourNuisancePayee.dative}} ' +
+        '{{neighbourNuisanceTerms}} ödemeyi kabul ve taahhüt eder. Ödemenin kabulü, rahatsızlığın sürmesine rıza ' +
+        'sayılmaz.',
       optional: true,
       pay: {
         debt: 'komşuluk tazminatı',

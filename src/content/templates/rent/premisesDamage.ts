@@ -47,8 +47,7 @@ export const premisesDamage: SubTopic = {
       title: 'Hor kullanma tazminatı',
       text:
         '{{premisesDamagePayer.titled}}, kiralanandaki hasarların tazminatı olarak {{premisesDamageTotal}} ' +
-        'tutarını {{premisesDamagePayee.titled}} tarafına, {{premisesDamageTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        'tutarını {{premisesDamagePayee.dative}} {{premisesDamageTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'hor kullanma tazminatı', amounts: ['damageItems'], payer: 'tenant', payee: 'landlord' },
     },
     {

@@ -26,6 +26,11 @@ export const premisesRepairs: SubTopic = {
     },
     reducedRent: { kind: 'money', label: 'İndirimli aylık kira' },
     tenantOutlay: { kind: 'money', label: 'Kiracının yaptığı masraf' },
+    outlayMode: {
+      kind: 'choice',
+      label: 'Kiracının masrafının karşılanması',
+      options: ['ödeme', 'kiradan mahsup'],
+    },
     reductionFrom: { kind: 'date', label: 'Kira indiriminin ilk günü' },
     reductionTo: { kind: 'date', label: 'Kira indiriminin son günü' },
   },
@@ -64,10 +69,10 @@ export const premisesRepairs: SubTopic = {
       key: 'outlayRefund',
       title: 'Kiracının masrafının ödenmesi',
       text:
-        '{{premisesRepairsPayer.titled}}, {{tenant|kiracının|kiracıların}} kiralananda yaptırdığı onarım ' +
-        've iyileştirmelerin karşılığı olarak {{premisesRepairsTotal}} tutarını ' +
-        '{{premisesRepairsPayee.titled}} tarafına, {{premisesRepairsTerms}} ödemeyi kabul ve taahhüt eder. ' +
-        'Karşılığı ödenen iyileştirmeler kiralananda kalır.',
+        '{{premisesRepairsPayer.titled}}, {{tenant|kiracının|kiracıların}} kiralananda yaptırdığı onarım ve ' +
+        'iyileştirmelerin karşılığı olarak {{premisesRepairsTotal}} tutarını {{premisesRepairsPayee.dative}} ' +
+        '{{premisesRepairsTerms}} ödemeyi kabul ve taahhüt eder. Karşılığı ödenen iyileştirmeler kiralananda ' +
+        'kalır.',
       optional: true,
       pay: {
         debt: 'kiralanana yapılan masraf',
@@ -75,7 +80,7 @@ export const premisesRepairs: SubTopic = {
         payer: 'landlord',
         payee: 'tenant',
       },
-      note: 'Masraf kiradan düşülecekse bunun yerine mahsup maddesini kullanın.',
+      when: [{ key: 'outlayMode', is: ['ödeme'] }],
     },
     {
       key: 'outlaySetOff',
@@ -85,7 +90,7 @@ export const premisesRepairs: SubTopic = {
         'tutarındaki masraf, tükeninceye kadar sırasıyla şu ayların kirasından düşülür: {{setOffMonths}}. ' +
         'Bu ayların kirası, düşülen tutar kadar ödenmiş sayılır; kiradan düşülen masraf ayrıca istenemez.',
       optional: true,
-      note: 'Masraf nakden ödenecekse bunun yerine ödeme maddesini kullanın.',
+      when: [{ key: 'outlayMode', is: ['kiradan mahsup'] }],
     },
   ],
 };

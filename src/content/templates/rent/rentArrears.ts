@@ -35,7 +35,7 @@ export const rentArrears: SubTopic = {
       title: 'Birikmiş kira borcunun ödenmesi',
       text:
         '{{rentArrearsPayer.titled}}, birikmiş kira borcunun toplamı olan {{rentArrearsTotal}} tutarını ' +
-        '{{rentArrearsPayee.titled}} tarafına, {{rentArrearsTerms}} ödemeyi kabul ve taahhüt eder.',
+        '{{rentArrearsPayee.dative}} {{rentArrearsTerms}} ödemeyi kabul ve taahhüt eder.',
       pay: { debt: 'birikmiş kira borcu', amounts: ['arrearsItems'], payer: 'tenant', payee: 'landlord' },
       asks: ['arrearsInterest'],
     },

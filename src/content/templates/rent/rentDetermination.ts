@@ -58,9 +58,9 @@ export const rentDetermination: SubTopic = {
       key: 'monthlyPayment',
       title: 'Yeni kira bedelinin ödenmesi',
       text:
-        '{{tenant.titled}}, kira ilişkisi sürdükçe, yeni bedelin uygulandığı ve vadesi bu belgenin ' +
-        'tarihinden sonra gelen her ay için {{newRent}} tutarındaki kirayı {{landlord.titled}} tarafına, o ' +
-        'ayın en geç {{rentDay}}. günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt eder.',
+        '{{tenant.titled}}, kira ilişkisi sürdükçe, yeni bedelin uygulandığı ve vadesi bu belgenin tarihinden ' +
+        'sonra gelen her ay için {{newRent}} tutarındaki kirayı {{landlord.dative}}, o ayın en geç {{rentDay}}. ' +
+        'günü {{rentIban}} hesabına ödemeyi kabul ve taahhüt eder.',
       subject: 'monthlyRent',
       note:
         'Bu maddeyi silmeyin: bedelin yalnızca belirlenmesi bir tespittir, icraya konulan ise ödeme ' +
@@ -70,19 +70,18 @@ export const rentDetermination: SubTopic = {
       key: 'nextIncrease',
       title: 'Sonraki kira artışı',
       text:
-        'Yeni kira bedeline {{nextIncreaseDate}} tarihinden önce yıllık artış uygulanmaz. Kira ilişkisi ' +
-        'sürdükçe bedel, bu tarihte ve izleyen her kira yılının başında, 6098 sayılı Türk Borçlar ' +
-        'Kanunu’nun 344. maddesine uygun olarak, bir önceki kira yılında tüketici fiyat endeksindeki on ' +
-        'iki aylık ortalamalara göre değişim oranında artırılır.',
+        'Yeni kira bedeline {{nextIncreaseDate}} tarihinden önce yıllık artış uygulanmaz. Kira ilişkisi sürdükçe ' +
+        'bedel, bu tarihte ve izleyen her kira yılının başında, 6098 sayılı Türk Borçlar Kanunu’nun 344. ' +
+        'maddesindeki ölçüye göre, bir önceki kira yılında tüketici fiyat endeksindeki on iki aylık ortalamalara ' +
+        'göre değişim oranında artırılır.',
     },
     {
       key: 'pastDifference',
       title: 'Geçmiş ayların kira farkı',
       text:
-        '{{rentDeterminationPayer.titled}}, {{newRentDate}} tarihinden bu belgenin tarihine kadar vadesi ' +
-        'gelmiş aylar için eski ve yeni kira bedeli arasındaki fark olarak {{rentDeterminationTotal}} ' +
-        'tutarını {{rentDeterminationPayee.titled}} tarafına, {{rentDeterminationTerms}} ödemeyi kabul ve ' +
-        'taahhüt eder.',
+        '{{rentDeterminationPayer.titled}}, {{newRentDate}} tarihinden bu belgenin tarihine kadar vadesi gelmiş ' +
+        'aylar için eski ve yeni kira bedeli arasındaki fark olarak {{rentDeterminationTotal}} tutarını ' +
+        '{{rentDeterminationPayee.dative}} {{rentDeterminationTerms}} ödemeyi kabul ve taahhüt eder.',
       optional: true,
       pay: { debt: 'kira farkı', amounts: ['rentDifference'], payer: 'tenant', payee: 'landlord' },
     },

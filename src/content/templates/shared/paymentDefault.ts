@@ -70,9 +70,9 @@ export const paymentDefault: SubTopic = {
       title: 'Ceza koşulu',
       optional: true,
       text:
-        '{{debtor.titled}}, bu belgeyle üstlenilen para borcunun vadesinde ödenmemesi hâlinde {{creditor.titled}} lehine, bir ' +
-        'defaya mahsus olmak üzere {{penaltyAmount}} ceza ödemeyi kabul ve taahhüt eder. Ceza, asıl borcun ' +
-        'yerine geçmez; asıl borçla birlikte istenebilir.',
+        '{{debtor.titled}}, bu belgeyle üstlenilen para borcunun vadesinde ödenmemesi hâlinde ' +
+        '{{creditor.dative}}, bir defaya mahsus olmak üzere {{penaltyAmount}} ceza ödemeyi kabul ve taahhüt ' +
+        'eder. Ceza, asıl borcun yerine geçmez; asıl borçla birlikte istenebilir.',
     },
   ],
 };

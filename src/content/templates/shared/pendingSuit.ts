@@ -40,8 +40,8 @@ export const pendingSuit: SubTopic = {
       title: 'Derdest dava',
       asks: ['suitOutcome'],
       text:
-        'Taraflar arasında {{suitCourt}} nezdinde {{suitDocketNo}} esas sayılı dava görülmektedir. Bu anlaşma, ' +
-        'anılan davayı {{suitClaims}} yönünden kapsar.',
+        'Taraflar arasında {{suitCourt}} nezdinde bir dava görülmektedir (esas no: {{suitDocketNo}}). Bu ' +
+        'anlaşma, anılan davayı {{suitClaims}} yönünden kapsar.',
       note: 'Boşanma ve velayet davaları anlaşma belgesiyle sona erdirilemez.',
     },
     {
@@ -68,8 +68,9 @@ export const pendingSuit: SubTopic = {
       when: [{ key: 'suitOutcome', is: ['sulh'] }],
       text:
         'Taraflar, bu anlaşmanın kapsadığı talepler yönünden bu belgedeki koşullarla sulh olmuştur. ' +
-        '{{suitPetitioner.titled}}, en geç {{suitPetitionDate}} tarihine kadar bu belgeyi mahkemeye sunarak davanın ' +
-        'sulh nedeniyle sona erdirilmesini isteyecek; diğer taraf da sulhu mahkeme önünde doğrulayacaktır.',
+        '{{suitPetitioner.titled}}, en geç {{suitPetitionDate}} tarihine kadar bu belgeyi mahkemeye sunarak ' +
+        'davanın sulh nedeniyle sona erdirilmesini istemeyi; diğer taraf da sulhu mahkeme önünde doğrulamayı ' +
+        'kabul ve taahhüt eder.',
     },
     {
       key: 'moot',

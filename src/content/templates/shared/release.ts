@@ -33,16 +33,17 @@ export const release: SubTopic = {
       title: 'İbra',
       asks: ['releaseTiming', 'accruedInterest'],
       text:
-        '{{releasor.titled}}, aşağıda gösterilen {{releasedClaims|alacak|alacaklar}} bakımından {{releasee}} adlı ' +
-        '{{releasee|tarafı|tarafları}} ibra eder:\n{{releasedClaims}}',
+        '{{releasor.titled}}, aşağıda gösterilen {{releasedClaims|alacak|alacaklar}} bakımından ' +
+        '{{releasee|borçluyu|borçluları}} ({{releasee}}) ibra eder:\n{{releasedClaims}}',
     },
     {
       key: 'onPayment',
       title: 'İbranın hüküm doğurması',
       when: [{ key: 'releaseTiming', is: ['tam ödemeyle'] }],
       text:
-        'İbra, ibra edilen {{releasee|tarafın|tarafların}} bu belgeyle üstlendiği ödemelerin eksiksiz yapıldığı ' +
-        'anda hüküm doğurur. O ana kadar ödenmeyen tutarlar bu belgeye dayanılarak istenebilir.',
+        'İbra, ibra edilen {{releasee|tarafın|tarafların}} bu belgeyle üstlendiği ödemelerin, ödeme ' +
+        'üstlenilmemişse diğer edimlerin eksiksiz yerine getirildiği anda hüküm doğurur. İbra, bu belgeyle ' +
+        'üstlenilen hiçbir edimin istenmesine engel olmaz.',
     },
     {
       key: 'onSigning',
@@ -56,15 +57,17 @@ export const release: SubTopic = {
       key: 'interestIncluded',
       title: 'İşlemiş faiz ve ceza',
       when: [{ key: 'accruedInterest', is: ['dahil'] }],
-      text: 'İbra, bu belgenin tarihine kadar işlemiş faizi ve doğmuş ceza koşulu alacağını da kapsar.',
+      text:
+        'Başka bir maddede saklı tutulanlar dışında, bu belgenin tarihine kadar işlemiş faiz ile doğmuş ceza ' +
+        'koşulu alacağı da ibranın kapsamındadır.',
     },
     {
       key: 'interestReserved',
       title: 'İşlemiş faiz ve ceza',
       when: [{ key: 'accruedInterest', is: ['saklı'] }],
       text:
-        'Bu belgenin tarihine kadar işlemiş faiz ile doğmuş ceza koşulu alacağı ibranın ve anlaşmanın ' +
-        'dışındadır; bunları isteme hakkı saklıdır.',
+        'Başka bir maddeyle ödemeye katılan veya vazgeçilenler hariç, bu belgenin tarihine kadar işlemiş faiz ' +
+        'ile doğmuş ceza koşulu alacağı ibranın ve anlaşmanın dışındadır; bunları isteme hakkı saklıdır.',
     },
     {
       key: 'futureMaintenance',

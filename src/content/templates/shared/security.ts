@@ -44,9 +44,9 @@ export const security: SubTopic = {
       key: 'undertaking',
       title: 'Teminat',
       text:
-        'Bu belge uyarınca {{debtor.titled}} tarafından {{creditor.titled}} lehine ödenecek borç, ' +
-        '{{securityKind}} ile teminat altına alınacaktır. {{securityGiver.titled}}, {{securityAmount}} ' +
-        'tutarındaki bu teminatı vermeyi kabul ve taahhüt eder. Teminat verilmesi borcun yenilenmesi sayılmaz.',
+        'Bu belge uyarınca {{debtor.titled}} tarafından {{creditor.dative}} ödenecek borç, {{securityKind}} ile ' +
+        'güvence altına alınacaktır. {{securityGiver.titled}}, {{securityAmount}} tutarındaki bu teminatı ' +
+        'vermeyi kabul ve taahhüt eder. Teminat verilmesi borcun yenilenmesi sayılmaz.',
     },
     {
       key: 'surety',
@@ -55,9 +55,11 @@ export const security: SubTopic = {
       asks: ['suretySpouseConsent'],
       note: 'Kefili ve rıza verecek eşini dosyaya “İmzayla katılan” olarak ekleyin.',
       text:
-        '{{securityGiver}}, teminat altına alınan borca kefil olur. Kefalet, bu belgenin imzalanmasından önce ' +
-        'doğmuş olan borcu da kapsar. 6098 sayılı Türk Borçlar Kanunu’nun 583. maddesi uyarınca aşağıdaki ' +
-        'bilgileri {{securityGiver|kefil|her kefil ayrı ayrı}} kendi el yazısıyla yazar ve imzalar:\n' +
+        '{{securityGiver}}, güvence altına alınan borca kefil olur ve bu borcu, aşağıda yazılı azami miktara ' +
+        'kadar, kefalet hükümlerine göre {{creditor|alacaklıya|alacaklılara}} ödemeyi kabul ve taahhüt eder. ' +
+        'Kefalet, bu belgenin imzalanmasından önce doğmuş olan borcu da kapsar. 6098 sayılı Türk Borçlar ' +
+        'Kanunu’nun 583. maddesi uyarınca aşağıdaki bilgileri {{securityGiver|kefil|her kefil ayrı ayrı}} kendi ' +
+        'el yazısıyla yazar ve imzalar:\n' +
         `Sorumlu olduğu azami miktar: ${HANDWRITING_LINE}\n` +
         `Kefalet tarihi: ${HANDWRITING_LINE}\n` +
         `Müteselsil kefil ise bu yöndeki beyanı: ${HANDWRITING_LINE}\n` +
@@ -98,27 +100,28 @@ export const security: SubTopic = {
       title: 'Rehin',
       when: [{ key: 'securityKind', is: ['rehin'] }],
       text:
-        '{{securityGiver.titled}}, aşağıdaki taşınırlar üzerinde en geç {{securityDate}} tarihine kadar {{creditor.titled}} ' +
-        'lehine rehin kuracaktır. Rehin, bir sicile kayıtlı taşınırlarda o sicile yazılarak, diğerlerinde ' +
-        'taşınır teslim edilerek kurulur:\n{{securityItems}}',
+        '{{securityGiver.titled}}, aşağıdaki {{securityItems|taşınır|taşınırlar}} üzerinde en geç ' +
+        '{{securityDate}} tarihine kadar {{creditor.titled}} lehine rehin kurmayı kabul ve taahhüt ' +
+        'eder:\n{{securityItems}}\nRehin, bir sicile kayıtlı taşınırlarda o sicile yazılarak, diğerlerinde ' +
+        'taşınır teslim edilerek kurulur.',
     },
     {
       key: 'delivery',
       title: 'Teminatın teslimi',
       when: [{ key: 'securityKind', is: ['teminat mektubu', 'senet', 'nakit'] }],
       text:
-        '{{securityGiver.titled}}, aşağıda gösterilen teminatı en geç {{securityDate}} tarihine kadar yazılı belge ' +
-        'karşılığında {{creditor|alacaklıya|alacaklılara}} teslim edecektir:\n{{securityItems}}\n' +
-        'Teminata yalnız vadesinde ödenmeyen tutar için başvurulabilir; teminattan tahsil edilen tutar borçtan ' +
-        'düşülür.',
+        '{{securityGiver.titled}}, aşağıda gösterilen teminatı en geç {{securityDate}} tarihine kadar yazılı ' +
+        'belge karşılığında {{creditor|alacaklıya|alacaklılara}} teslim etmeyi kabul ve taahhüt ' +
+        'eder:\n{{securityItems}}\nTeminata yalnız vadesinde ödenmeyen tutar için başvurulabilir; teminattan ' +
+        'tahsil edilen tutar borçtan düşülür.',
     },
     {
       key: 'return',
       title: 'Teminatın sona ermesi',
       text:
-        '{{creditor.titled}}, borcun tamamen ödendiği günden itibaren {{securityReturnDays}} gün içinde teminatın sona ' +
-        'erdiğini yazılı olarak bildirmeyi, teminat olarak teslim edilenleri geri vermeyi ve varsa sicildeki ' +
-        'kaydı terkin ettirmeyi kabul ve taahhüt eder.',
+        '{{creditor.titled}}, borcun tamamen ödendiği günden itibaren {{securityReturnDays}} gün içinde ' +
+        'teminatın sona erdiğini yazılı olarak bildirmeyi; varsa teminat olarak teslim edilenleri geri vermeyi ' +
+        've sicildeki kaydı terkin ettirmeyi kabul ve taahhüt eder.',
     },
   ],
 };

@@ -27,10 +27,10 @@ export const totalDebt: ClauseSet = {
       key: 'total',
       title: 'Toplam borç',
       text:
-        'Bu anlaşma uyarınca {{debtor|borçlu|borçlular}} {{debtor}} tarafından ' +
-        '{{creditor|alacaklı|alacaklılar}} {{creditor}} lehine üstlenilen borcun toplamı {{totalAmount}} ' +
-        'tutarındadır.[[ Bu tutar, bu belgenin {{coveredDebts}} karşılığı olup ayrıca ödenecek ikinci bir borç ' +
-        'değildir.]]',
+        '{{debtor|Borçlu|Borçlular}} {{debtor}} tarafından {{creditor|alacaklıya|alacaklılara}} ({{creditor}}) ' +
+        'ödenmesi kararlaştırılan toplam borç {{totalAmount}} tutarındadır.[[ Bu tutar, bu belgenin ' +
+        '{{coveredDebts}} karşılığı olup ayrıca ödenecek ikinci bir borç değildir; belgede yazılı başka bir ' +
+        'ödemeyi de kapsamaz.]]',
     },
     {
       key: 'jointLiability',

@@ -83,6 +83,7 @@ export const costs: ClauseSet = {
         'Bakanlığı bütçesinden karşılanır.[[ Bakanlıktan istenecek KDV dahil {{ministrysConsumerFee}}, taraflarca ' +
         'ödenecek ücretin dışındadır.]] Bu belgede tüketicinin ödeyeceği bir ücret tutarı ayrıca ' +
         'gösterilmedikçe tüketiciden arabuluculuk ücreti istenmez.',
+      note: 'Ücreti elle yazıyorsanız tüketicinin payını katmayın; yazdığınız tutarı diğer taraf öder.',
     },
     {
       key: 'otherCosts',

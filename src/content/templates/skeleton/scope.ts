@@ -30,9 +30,9 @@ export const scope: ClauseSet = {
       asks: ['agreementExtent'],
       text:
         'Taraflar, aşağıdaki {{settledClaims|talep|talepler}} hakkında bu belgede yazılı koşullarla ' +
-        'anlaşmıştır:\n{{settledClaims}}\n' +
-        '6325 sayılı Kanun’un 18/5. maddesi uyarınca, üzerinde anlaşılan hususlar hakkında taraflarca dava ' +
-        'açılamaz.',
+        'anlaşmıştır:\n{{settledClaims}}\n6325 sayılı Kanun’un 18/5. maddesi uyarınca, üzerinde anlaşılan ' +
+        'hususlar hakkında taraflarca dava açılamaz. Bu belgede açıkça saklı tutulan haklar bu yasağın ' +
+        'dışındadır.',
     },
     {
       key: 'open',
