@@ -36,13 +36,11 @@ export const ANNOTATION_ADVISED = {
   applies: 'Bu uyuşmazlıkta icra edilebilirlik şerhi alınmasını önerin.',
 };
 
-export const EARLY_WAIVER = {
-  id: 'C13',
-  article: 'HMK md. 309/4, 311',
-  rule: 'Davadan feragat koşula bağlanamaz ve ödeme yapılmasa da kesin hüküm gibi sonuç doğurur.',
-  beforePayment: (lastDueDate: string) =>
-    `Feragat dilekçesi, son ödeme gününden (${lastDueDate}) önce veriliyor.`,
-  passed: 'Feragat tarihi son ödeme gününden önce değil',
+export const UNSIGNED_PARTY = {
+  id: 'C07',
+  article: '6325 md. 18/1',
+  rule: 'Belge, onu imzalamayan tarafı bağlamaz. İmzalayanları düzeltin veya bu tarafı maddelerden çıkarın.',
+  named: (names: string) => `Maddelerde adı geçen ${names} belgeyi imzalamıyor.`,
 };
 
 export const CONFLICTING_SUB_TOPICS = {

@@ -1,16 +1,10 @@
-import type { CheckedClause, CheckedKey } from './checkedKeys';
+import type { CheckedClause, CheckedKey, KeyOfKind, ListKey } from './checkedKeys';
 import type { Trap } from './trap';
 
-const FIGURES_DISAGREE = {
+export const FIGURES_DISAGREE = {
   id: 'C06',
   article: '6325 md. 18/3; İİK md. 32',
   rule: 'Birbirini tutmayan rakam ve tarihler borcu belirsiz bırakır.',
-};
-
-export const INSTALMENT_DATES = {
-  ...FIGURES_DISAGREE,
-  outOfOrder: 'Taksit tarihleri sıralı değil; her taksit bir öncekinden sonra olmalı.',
-  startsTooEarly: 'Taksitlerden en az birinin vadesi anlaşma tarihinden önce.',
 };
 
 export interface SumTrap extends Trap {
@@ -27,8 +21,34 @@ export const TOTAL_OF_DEBTS: SumTrap = {
   differs: (parts, whole) => `Alacak kalemleri ${parts} ediyor; toplam borç ise ${whole}.`,
 };
 
-/** In each, `part` and `plus` add up to `whole`. `plus` stands in an optional clause. */
-export const SUMS: readonly (SumTrap & { part: CheckedKey; plus?: CheckedKey })[] = [
+/** `part` and `plus` add up to `whole`. */
+interface Addition extends SumTrap {
+  part: CheckedKey;
+  /** It stands in an optional clause. */
+  plus?: CheckedKey;
+  /** While this is empty, the agreement has nothing that could disagree. */
+  onlyWith?: CheckedKey;
+}
+
+const FEE_SHARES: Omit<Addition, 'clause'> = {
+  ...FIGURES_DISAGREE,
+  part: 'feeShares',
+  whole: 'mediatorFee',
+  onlyWith: 'feeShares',
+  differs: (parts, whole) => `Ücret payları ${parts} ediyor; arabuluculuk ücreti ise ${whole}.`,
+};
+
+const ACCOUNT_BALANCE: Omit<Addition, 'whole'> = {
+  ...FIGURES_DISAGREE,
+  rule: `${FIGURES_DISAGREE.rule} İndirim yapıldıysa “Hesaptan düşülenler” maddesinde gösterin.`,
+  clause: 'invoiceAccount.payment',
+  part: 'accountBalance',
+  plus: 'accountDeductions',
+  differs: (parts, whole) =>
+    `Bakiye ile varsa düşülenler ${parts} ediyor; dökümü verilen alacak ise ${whole}.`,
+};
+
+export const SUMS: readonly Addition[] = [
   {
     ...FIGURES_DISAGREE,
     clause: 'instalments.plan',
@@ -61,4 +81,85 @@ export const SUMS: readonly (SumTrap & { part: CheckedKey; plus?: CheckedKey })[
     whole: 'employerItems',
     differs: (parts, whole) => `Bakiye ile varsa takas ${parts} ediyor; işverenin alacakları ise ${whole}.`,
   },
+  { ...ACCOUNT_BALANCE, whole: 'invoices', onlyWith: 'invoices' },
+  { ...ACCOUNT_BALANCE, whole: 'cutOffBalance', onlyWith: 'cutOffBalance' },
+  {
+    ...FIGURES_DISAGREE,
+    clause: 'producePayment.payment',
+    part: 'produceBalance',
+    plus: 'produceDeductions',
+    whole: 'deliveriesMade',
+    differs: (parts, whole) =>
+      `Net bedel ile varsa kesintiler ${parts} ediyor; teslimlerin bedeli ise ${whole}.`,
+  },
+  {
+    ...FIGURES_DISAGREE,
+    clause: 'security.delivery',
+    part: 'securityItems',
+    whole: 'securityAmount',
+    differs: (parts, whole) => `Teslim edilecek teminatlar ${parts} ediyor; teminat tutarı ise ${whole}.`,
+  },
+  { ...FEE_SHARES, clause: 'costs.fee' },
+  { ...FEE_SHARES, clause: 'costs.feeThroughBureau' },
 ];
+
+interface CrossClaim {
+  sum: CheckedKey;
+  creditor: KeyOfKind<'party'>;
+}
+
+/** Each side has a claim on the other, and the side with the smaller one pays the difference. */
+export interface SetOff {
+  clause: CheckedClause;
+  claims: readonly [CrossClaim, CrossClaim];
+  balance: KeyOfKind<'money'>;
+  payer: KeyOfKind<'party'>;
+}
+
+export const SET_OFFS: readonly SetOff[] = [
+  {
+    clause: 'carriage.payment',
+    claims: [
+      { sum: 'cargoCompensation', creditor: 'sender' },
+      { sum: 'freightOwed', creditor: 'carrier' },
+    ],
+    balance: 'carriageBalance',
+    payer: 'carriagePayer',
+  },
+  {
+    clause: 'advancesInputs.balance',
+    claims: [
+      { sum: 'advances', creditor: 'buyer' },
+      { sum: 'advanceCredits', creditor: 'producer' },
+    ],
+    balance: 'advanceBalance',
+    payer: 'advancesInputsPayer',
+  },
+];
+
+export const SET_OFF_BALANCE = {
+  ...FIGURES_DISAGREE,
+  differs: (difference: string, balance: string) =>
+    `Karşılıklı alacakların farkı ${difference} ediyor; ödenecek bakiye ise ${balance}.`,
+  creditorPays: 'Hesaba göre alacaklı çıkan taraf, bakiyeyi ödeyen olarak gösterilmiş.',
+};
+
+export const TWO_MONTHLY_RENTS = {
+  ...FIGURES_DISAGREE,
+  differs: (interim: string, rent: string) =>
+    `Tahliyeye kadar aylık bedel ${interim}; anlaşma tarihinde yürürlükte olan yeni kira ise ${rent}.`,
+};
+
+/** Lists whose shares must make one whole: for each name in the column `per`, or else all together. */
+export const SHARE_LISTS: readonly { list: ListKey; per?: string }[] = [
+  { list: 'proceedsShares' },
+  { list: 'units' },
+  { list: 'insuranceShares' },
+  { list: 'resultingShares', per: 'asset' },
+  { list: 'bankShares', per: 'account' },
+];
+
+export const SHARES_OF_A_WHOLE = {
+  ...FIGURES_DISAGREE,
+  notWhole: (label: string) => `“${label}” listesinde payların toplamı bir tam etmiyor.`,
+};

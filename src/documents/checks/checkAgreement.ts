@@ -2,8 +2,15 @@ import type { Agreement } from '../agreement/renderAgreement';
 import { agreementReader } from './agreementReader';
 import { checkLongestTerms } from './checkLongestTerms';
 import { checkConsumerAcceleration, checkConsumerSecurity } from './consumerChecks';
+import {
+  checkDaysOfTheMonth,
+  checkDeadlines,
+  checkInstalmentDates,
+  checkOrderOfDays,
+  checkStepsAfterPayment,
+} from './dateChecks';
 import { checkDebts, checkEviction, checkIbans, checkParcels } from './dutyChecks';
-import { checkAnnotation, checkConflicts, checkSuitWaiver, checkSurety } from './enforcementChecks';
+import { checkAnnotation, checkConflicts, checkSignatures, checkSurety } from './enforcementChecks';
 import { checkDivorceTerms, checkDomesticViolence, checkLiquidation } from './familyChecks';
 import type { Finding } from './finding';
 import {
@@ -20,13 +27,14 @@ import {
   checkTenantSanctions,
   checkTenantSecurity,
 } from './rentChecks';
-import { checkInstalmentDates, checkSums, checkTotalOfDebts } from './sumChecks';
+import { checkInterimRent, checkSetOffs, checkShares, checkSums, checkTotalOfDebts } from './sumChecks';
 
 const CHECKS = [
   // What can undo the whole agreement.
   checkDomesticViolence,
   checkReinstatementTerms,
   checkOwners,
+  checkSignatures,
   checkDivorceTerms,
   checkLiquidation,
   checkConflicts,
@@ -37,7 +45,13 @@ const CHECKS = [
   checkEviction,
   checkTotalOfDebts,
   checkSums,
+  checkSetOffs,
+  checkInterimRent,
+  checkShares,
   checkInstalmentDates,
+  checkDeadlines,
+  checkOrderOfDays,
+  checkDaysOfTheMonth,
   // What can undo one clause.
   checkFamilyHomeLease,
   checkRentIncrease,
@@ -51,7 +65,7 @@ const CHECKS = [
   checkFarmland,
   checkFarmingPenalty,
   checkLongestTerms,
-  checkSuitWaiver,
+  checkStepsAfterPayment,
   // What remains to be done at and after signing.
   checkSurety,
   checkAnnotation,

@@ -3,14 +3,17 @@ import {
   ANNOTATION_FOR_DISPUTE,
   ANNOTATION_FOR_LAND,
   CONFLICTING_SUB_TOPICS,
-  EARLY_WAIVER,
+  UNSIGNED_PARTY,
 } from '../../content/checks/enforcementTraps';
 import { SURETY_FOR_PENALTY, SURETY_FORM, SURETY_SPOUSE } from '../../content/checks/suretyTraps';
 import { fallsUnder18B } from '../../content/references';
 import { conflictsIn } from '../../content/templates/catalogue';
-import { formatDay } from '../../domain/day';
-import type { AgreementReader } from './agreementReader';
-import { note, passed, warning, type Finding } from './finding';
+import { joinWithAnd } from '../../domain/turkishText';
+import { partyIdsIn } from '../agreement/debts';
+import type { RenderedClause } from '../draft/renderDraft';
+import { overlap, type AgreementReader } from './agreementReader';
+import { note, warning, type Finding } from './finding';
+import { valuesInClause } from './valuesInClause';
 
 export function checkAnnotation(read: AgreementReader): Finding[] {
   const clause = read.firstClauseOf('annotation');
@@ -46,19 +49,22 @@ export function checkSurety(read: AgreementReader): Finding[] {
   ];
 }
 
-export function checkSuitWaiver(read: AgreementReader): Finding[] {
-  const clause = read.clause('pendingSuit.waiver');
-  const petitionDay = read.day('suitPetitionDate');
-  const dueDays = read.agreement.debts.map(({ dueDay }) => dueDay);
-  const lastDueDay = dueDays
-    .filter((day) => day !== null)
-    .sort()
-    .at(-1);
-  if (!clause || !petitionDay || !lastDueDay) return note(EARLY_WAIVER, clause);
+/** A clause starts from every party of a capacity, so one who stayed away would seem to undertake its duty too. */
+export function checkSignatures(read: AgreementReader): Finding[] {
+  const { clauses, values, dossier } = read.agreement;
+  const unsignedIds = read.partyIds('unsignedParties');
+  if (unsignedIds.length === 0) return [];
 
-  if (petitionDay < lastDueDay)
-    return warning(EARLY_WAIVER, EARLY_WAIVER.beforePayment(formatDay(lastDueDay)), clause);
-  return dueDays.includes(null) ? note(EARLY_WAIVER, clause) : passed(EARLY_WAIVER, clause);
+  const namedIn = (clause: RenderedClause) =>
+    valuesInClause(clause, values).flatMap(({ value }) => partyIdsIn(value));
+  const clause = clauses.find((candidate) => overlap(namedIn(candidate), unsignedIds));
+  if (!clause) return [];
+
+  const namedIds = new Set(clauses.flatMap(namedIn));
+  const names = dossier.parties
+    .filter(({ id }) => namedIds.has(id) && unsignedIds.includes(id))
+    .map(({ name }) => name);
+  return warning(UNSIGNED_PARTY, UNSIGNED_PARTY.named(joinWithAnd(names)), clause);
 }
 
 export function checkConflicts({ agreement, file }: AgreementReader): Finding[] {

@@ -7,30 +7,12 @@ import {
 } from '../../content/checks/landTraps';
 import { addUpToOne } from '../../domain/fraction';
 import { formatQuantity } from '../../domain/quantity';
-import { fold } from '../../domain/turkishText';
-import { ofKind, type Fraction, type Item } from '../../domain/value';
+import { ofKind } from '../../domain/value';
 import { ifFilled, partiesById } from '../values/valueLookup';
 import type { AgreementReader } from './agreementReader';
 import { checkLimits } from './checkLimits';
 import { note, passed, warning, warningsOr, type Finding } from './finding';
-
-interface SharedAsset {
-  name: string;
-  shares: Fraction[];
-}
-
-/** Rows name their asset in free text, so its case, accents and spacing may differ from row to row. */
-function sharedAssets(owners: readonly Item[]): SharedAsset[] {
-  const assets = new Map<string, SharedAsset>();
-  for (const row of owners) {
-    const name = ofKind('text', row.asset)?.text ?? '';
-    const asset = assets.get(fold(name)) ?? { name, shares: [] };
-    const share = ofKind('share', row.share)?.share;
-    if (share) asset.shares.push(share);
-    assets.set(fold(name), asset);
-  }
-  return [...assets.values()];
-}
+import { sharedAssets } from './sharedAssets';
 
 export function checkOwners(read: AgreementReader): Finding[] {
   const trap = MISSING_OWNER;
@@ -40,7 +22,9 @@ export function checkOwners(read: AgreementReader): Finding[] {
 
   const parties = partiesById(read.agreement.dossier.parties);
   const faults = [
-    ...sharedAssets(owners).map(({ name, shares }) => !addUpToOne(shares) && trap.sharesNotWhole(name)),
+    ...sharedAssets(owners, 'asset').map(
+      ({ name, shares }) => !addUpToOne(shares) && trap.sharesNotWhole(name),
+    ),
     owners.some((row) => !ifFilled(row.party, parties)) && trap.notAParty,
   ];
   return warningsOr(trap, faults, clause, passed(trap, clause));
