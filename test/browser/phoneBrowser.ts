@@ -70,6 +70,7 @@ function hands(page: Page) {
     async loadPractice() {
       await tap('Geliştirici paneli');
       await tap(/Örnek büroyu yükle/);
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
     },
   };
 }
