@@ -54,14 +54,8 @@ const REFERENCES = {
     [contractFarming, 5488, ['13/2-e']],
     [generalPeriod, 6325, ['18/A-9']],
   ],
-  determination: [
-    [voluntary, 6325, ['13/1', '14']],
-    [labour, 7036, ['3/6']],
-    [notLabour, 6325, ['18/A-5']],
-    [precondition, 'regulation', ['24/1']],
-  ],
+  determination: [[voluntary, 6325, ['13/1', '14']]],
   invitation: [
-    [voluntary, 6325, ['15/1']],
     [labour, 7036, ['3/2', '3/8', '3/12', '3/13', '3/14', '3/17', '3/18']],
     [notLabour, 6325, ['18/A-2', '18/A-7', '18/A-11', '18/A-12', '18/A-13', '18/A-15']],
     [consumer, 6502, ['73/A-2', '73/A-3']],
@@ -98,6 +92,10 @@ const REFERENCES = {
     [notLabour, 6325, ['18/A-13']],
     [consumer, 6502, ['73/A-3']],
     [precondition, 'regulation', ['26']],
+  ],
+  consumersShare: [
+    [consumer, 6325, ['18/A-12']],
+    [consumer, 6502, ['73/A-3']],
   ],
 } satisfies Record<string, [Applies, Law, string[]][]>;
 

@@ -29,9 +29,29 @@ export const OUTCOMES = [
 ] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-/** How and when the mediation ended. Generating the final record sets it. */
-export interface Ending {
+/** Why a mediation ended with no agreement. */
+export const GROUNDS = [
+  'talksFailed',
+  'absence',
+  'notReached',
+  'respondentWithdrew',
+  'endedTogether',
+  'periodOver',
+  'unfit',
+  'mistakenEntry',
+  'duplicateEntry',
+] as const;
+export type Ground = (typeof GROUNDS)[number];
+
+export interface Result {
   outcome: Outcome;
+  ground?: Ground;
+  /** A court has ruled that the bureau lacks authority. Until then, no record may say so. */
+  objectionUpheld?: boolean;
+}
+
+/** How and when the mediation ended. Generating the final record sets it. */
+export interface Ending extends Result {
   day: Day;
   /** The day on which the final record was drawn up, which can be later. */
   recordDay: Day;

@@ -44,7 +44,7 @@ export async function givenSavedFee(
   const fileFee = (await readFileFee(app.db, fileId, today))!;
   const payers = fileFee.feeCase.payers.map((payer, index) => ({
     ...payer,
-    shareBp: sharesBp[index] ?? null,
+    shareBp: sharesBp[index] ?? payer.shareBp,
   }));
   await saveFee(app, fileFee, calculateCase({ ...fileFee.feeCase, payers, ...fields }, today)!);
 }

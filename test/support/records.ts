@@ -31,6 +31,12 @@ export function signedBy(type: RecordType, dossier: Dossier, options?: RecordOpt
   );
 }
 
+/** The session of `later` becomes the second one of `dossier`, on 12 January. */
+export function withSecondSession(dossier: Dossier, later: Dossier): Dossier {
+  const second = later.sessions.map((session) => ({ ...session, id: 'second', day: '2027-01-12' }));
+  return { ...dossier, sessions: [...dossier.sessions, ...second] };
+}
+
 /** A whole precondition file, of "Paydaş 1" against the other co-owners, with a session today. */
 export async function givenCoownersFile(
   app: AppCore,

@@ -1,12 +1,7 @@
 import type { RecordType } from '../../../src/content/records/documentSets';
-import {
-  GROUND_KEYS,
-  GROUND_NAMES,
-  GROUNDS_BY_KIND,
-  type Ground,
-} from '../../../src/content/records/grounds';
+import { GROUND_KEYS, GROUND_NAMES, GROUNDS_BY_KIND } from '../../../src/content/records/grounds';
 import { claimsOf } from '../../../src/content/templates/catalogue';
-import type { CaseFile, Outcome } from '../../../src/domain/caseFile';
+import type { CaseFile, Ground, Outcome } from '../../../src/domain/caseFile';
 import { deadlineOf } from '../../../src/domain/deadline';
 import type { Dossier } from '../../../src/domain/dossier';
 import type { PartyRole } from '../../../src/domain/party';
@@ -188,6 +183,11 @@ function finalStories(dossier: Dossier): Stories {
         competentBureau: 'Manisa',
       },
     },
+    'agreement-reassigned': {
+      outcome: 'agreement',
+      dossier: withFile(dossier, { assignmentDate: '2027-01-05' }),
+      answers: { venueObjectionDate: '2026-12-29' },
+    },
     'lackOfAuthority-awaitingRuling': {
       outcome: 'lackOfAuthority',
       answers: { ...objection, venueStage: 'Mahkemeye gönderilecek' },
@@ -221,7 +221,7 @@ function receiptStories(dossier: Dossier): Stories {
     '': { dossier: ended('noAgreement'), today, answers },
     publicServant: { dossier: { ...ended('noAgreement'), profile }, today, answers: { ministryFee: 6000 } },
     ...(dossier.file.type === 'consumer' && {
-      consumersShare: { dossier: ended('agreement'), today, answers },
+      consumersShare: { dossier: ended('agreement'), today, answers: { ...answers, ministryFee: 3000 } },
     }),
   };
 }

@@ -1,6 +1,5 @@
-import type { Outcome } from '../../domain/caseFile';
+import type { Ground, Outcome } from '../../domain/caseFile';
 import type { Condition, ClauseTemplate } from '../templates/template';
-import type { Ground } from './grounds';
 
 /** Whether an applicant and a respondent took part in a meeting. */
 export const TURNOUTS = ['bothSides', 'oneSide', 'nobody'] as const;

@@ -16,6 +16,11 @@ export const OUTCOMES_BY_KIND: Record<FileKind, readonly Outcome[]> = {
   precondition: OUTCOMES,
 };
 
+/** False for a draft that was begun before the file's kind was changed. */
+export function belongsToKind(kind: FileKind, docType: DocumentType, outcome: Outcome | null): boolean {
+  return DOCUMENT_SETS[kind].includes(docType) && (!outcome || OUTCOMES_BY_KIND[kind].includes(outcome));
+}
+
 /** In law a partial agreement is an agreement (Yön. 25/6). */
 export function isAgreement(outcome: Outcome | null | undefined): boolean {
   return outcome === 'agreement' || outcome === 'partialAgreement';

@@ -41,7 +41,9 @@ export const finalNotices: ClauseSet = {
       key: 'explained',
       title: 'Açıklama',
       when: [filled('presentParties')],
-      text: 'Arabulucu, bu tutanak ve sonuçları hakkında hazır bulunanlara gerekli açıklamaları yapmıştır.',
+      text:
+        'Arabulucu, bu tutanak ve sonuçları hakkında hazır bulunan {{presentParties|tarafa|taraflara}} gerekli ' +
+        'açıklamaları yapmıştır.',
     },
     {
       key: 'absenteesInformed',

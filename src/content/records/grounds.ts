@@ -1,7 +1,7 @@
-import type { FileKind } from '../../domain/caseFile';
+import { GROUNDS, type FileKind, type Ground } from '../../domain/caseFile';
 
-/** Why a mediation ended with no agreement, as the mediator chooses it. Drafts store these words. */
-export const GROUND_NAMES = {
+/** As the mediator chooses them. Drafts store these words. */
+export const GROUND_NAMES: Record<Ground, string> = {
   talksFailed: 'Görüşme sonuçsuz',
   absence: 'Taraf gelmedi',
   notReached: 'Tarafa ulaşılamadı',
@@ -11,11 +11,7 @@ export const GROUND_NAMES = {
   unfit: 'Elverişli değil',
   mistakenEntry: 'Sehven kayıt',
   duplicateEntry: 'Mükerrer kayıt',
-} as const;
-
-export type Ground = keyof typeof GROUND_NAMES;
-
-export const GROUNDS = Object.keys(GROUND_NAMES) as Ground[];
+};
 
 export const GROUNDS_BY_KIND: Record<FileKind, readonly Ground[]> = {
   precondition: GROUNDS,

@@ -44,8 +44,8 @@ export const information: ClauseSet = {
       key: 'opening',
       title: 'Kimlik ve bilgilendirme',
       text:
-        'Arabulucu, katılanların kimliklerini ve varsa temsil belgelerini incelemiş; arabuluculuğun esasları, ' +
-        'süreci ve hukuki sonuçları hakkında aşağıdaki açıklamaları kendilerine bizzat yapmıştır.',
+        'Arabulucu, toplantıya katılan herkesin kimliğini ve varsa temsil belgesini incelemiş; arabuluculuğun ' +
+        'esasları, süreci ve hukuki sonuçları hakkında aşağıdaki açıklamaları bizzat yapmıştır.',
     },
     {
       key: 'lawyersPowers',
@@ -112,19 +112,26 @@ export const information: ClauseSet = {
       key: 'personalData',
       title: 'Kişisel veriler',
       text:
-        '6698 sayılı Kişisel Verilerin Korunması Kanunu bakımından veri sorumlusu arabulucudur. Kimlik, iletişim ' +
-        've uyuşmazlık bilgileri; taraflardan, temsilcilerinden ve ilgili mercilerden sözlü, yazılı veya ' +
-        'elektronik yolla toplanır. Bu veriler, süreci yürütmek ve belgelemek amacıyla; kanunda açıkça ' +
-        'öngörülmesi, hukuki yükümlülüğün yerine getirilmesi ve bir hakkın tesisi, kullanılması veya korunması ' +
-        'sebeplerine dayanılarak işlenir ve aynı amacın gerektirdiği ölçüde diğer taraflara, Hukuk İşleri Genel ' +
-        'Müdürlüğüne ve kanunen yetkili mercilere aktarılır. Belgeler sürecin bitiminden itibaren beş yıl ' +
-        'saklanır. İlgili kişi, aynı Kanun’un 11. maddesindeki bilgi alma, düzeltme, silme, itiraz ve zararın ' +
-        'giderilmesini isteme haklarını arabulucuya başvurarak kullanabilir.',
+        '6698 sayılı Kişisel Verilerin Korunması Kanunu’nun 10. maddesi uyarınca şu bilgiler verilmiştir: Veri ' +
+        'sorumlusu, yukarıda kimliği yazılı arabulucudur. Kimlik, iletişim ve uyuşmazlık bilgileri; ' +
+        'taraflardan, temsilcilerinden ve ilgili mercilerden sözlü, yazılı veya elektronik yolla toplanır. Bu ' +
+        'veriler, süreci yürütmek ve belgelemek amacıyla; aynı Kanun’un 5/2. maddesindeki kanunlarda açıkça ' +
+        'öngörülme, hukuki yükümlülüğün yerine getirilmesi ve bir hakkın tesisi, kullanılması veya korunması ' +
+        'sebeplerine dayanılarak işlenir; aynı amaçla ve kanuni bildirimler için, gerektiği ölçüde diğer ' +
+        'taraflara, Hukuk İşleri Genel Müdürlüğüne ve kanunen yetkili mercilere aktarılabilir. Belgeler sürecin ' +
+        'bitiminden itibaren beş yıl saklanır.\nHerkes, aynı Kanun’un 11. maddesi uyarınca arabulucuya ' +
+        'başvurarak verilerinin işlenip işlenmediğini, işlenme amacını, bu amaca uygun kullanılıp ' +
+        'kullanılmadığını ve kimlere aktarıldığını öğrenebilir; bunlar hakkında bilgi isteyebilir; verilerinin ' +
+        'düzeltilmesini, şartları varsa silinmesini veya yok edilmesini ve bu işlemlerin verilerin aktarıldığı ' +
+        'kişilere bildirilmesini isteyebilir; yalnızca otomatik sistemlerle yapılan analizden aleyhine çıkan ' +
+        'sonuca itiraz edebilir; kanuna aykırı işlemeden doğan zararının giderilmesini talep edebilir.',
     },
     {
       key: 'understood',
       title: 'Katılanların beyanı',
-      text: 'Katılanlar, yapılan açıklamaları anladıklarını beyan etmiştir.',
+      text:
+        'Toplantıya katılan {{presentParties|taraf|taraflar}}, yapılan açıklamaları ' +
+        '{{presentParties|anladığını|anladıklarını}} beyan etmiştir.',
     },
   ]),
 };

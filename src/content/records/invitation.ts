@@ -97,7 +97,7 @@ export const invitation: ClauseSet = {
       title: 'İşverenin temsili',
       when: [IN_LABOUR],
       text:
-        'İşvereni, yazılı belgeyle yetkilendirdiği bir çalışanı da temsil edebilir ve son tutanağı ' +
+        'İşverenin yazılı belgeyle yetkilendirdiği çalışanı da işvereni temsil edebilir ve son tutanağı ' +
         'imzalayabilir; bu durumda yetki belgesinin sunulması gerekir.',
     },
     ...PRECONDITION_RULES,

@@ -1,4 +1,4 @@
-import { FILE_KINDS, type FileKind } from '../../domain/caseFile';
+import { FILE_KINDS, GROUNDS, type FileKind, type Ground } from '../../domain/caseFile';
 import type { ClauseSet, ClauseTemplate } from '../templates/template';
 import {
   chosen,
@@ -10,15 +10,15 @@ import {
   onlyWhen,
   outcomeIs,
 } from './conditions';
-import { GROUND_KEYS, GROUND_NAMES, GROUNDS, GROUNDS_BY_KIND, type Ground } from './grounds';
+import { GROUND_KEYS, GROUND_NAMES, GROUNDS_BY_KIND } from './grounds';
 import { CONSUMER_EXEMPTION, HALF_COSTS_RULE, OWN_COSTS_RULE } from './preconditionRules';
 import { WITHDRAWAL_NOTICE } from './withdrawal';
 
 const STATEMENTS: Record<Ground, string> = {
   talksFailed:
-    'Yapılan görüşmeler sonunda taraflar anlaşamamıştır. Arabulucu, taraflara danıştıktan sonra daha fazla ' +
-    'çaba gösterilmesinin gereksiz olduğunu tespit etmiş ve faaliyet 6325 sayılı Kanun’un 17/1-b maddesi ' +
-    'uyarınca sona ermiştir.',
+    'Yapılan görüşmeler sonunda anlaşma sağlanamamıştır. Arabulucu, görüşmelere katılan taraflara danıştıktan ' +
+    'sonra daha fazla çaba gösterilmesinin gereksiz olduğunu tespit etmiş ve faaliyet 6325 sayılı Kanun’un ' +
+    '17/1-b maddesi uyarınca sona ermiştir.',
   absence:
     '{{absentParties}}, davet {{absentParties|edildiği|edildikleri}} ilk toplantıya katılmamıştır. Bu sebeple ' +
     '{{absentParties|kendisiyle|kendileriyle}} görüşme yapılamamış ve faaliyet sona erdirilmiştir.',

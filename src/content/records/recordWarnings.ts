@@ -1,5 +1,7 @@
-/** What the mediator is told before generating a record or a letter. None blocks, and none is printed. */
+/** What the mediator is told before generating a record or a letter. None is printed, and only `otherKind` blocks. */
 export const RECORD_WARNINGS = {
+  otherKind:
+    'Bu taslak, dosyanın arabuluculuk türü değişmeden önce başlatıldı ve bu türde oluşturulamaz. “Yeni belge” listesinden devam edin.',
   noSession: 'Dosyada oturum yok; toplantı bilgileri noktalı yazılır.',
   attendanceUnknown: (day: string) => `${day} oturumunda katılımı girilmemiş taraf var; noktalı yazılır.`,
   officerUnnamed: (names: string) =>
@@ -7,8 +9,11 @@ export const RECORD_WARNINGS = {
   commissionShort: (names: string) =>
     `${names} için üç komisyon üyesi birlikte katılmalıdır; idareyi vekil temsil edemez (6325 md. 15/8; Yönetmelik md. 18/1).`,
   excuseUnknown: (names: string) => `${names} için bildirilen mazeret yazılmadı; noktalı yazılır.`,
+  absenteeSigns: (names: string) => `${names} toplantıya katılmadığı hâlde imzalayanlar arasında.`,
+  neverInvited: (names: string) =>
+    `${names} hiçbir toplantıya davet edilmemiş. Arabulucu her tarafı davet etmelidir (6325 md. 15/1).`,
   nobodyRemote: (day: string) => `${day} oturumu karma, ancak telekonferansla katılan işaretlenmedi.`,
-  notStarted: 'İki yan da katılmadığı için bu tutanak süreci başlatmaz (6325 md. 16/1).',
+  notStarted: 'Yanlardan biri katılmadığı için bu tutanak süreci başlatmaz (6325 md. 16/1).',
   bureauUnknown: 'Dosyada arabuluculuk bürosu yazılı değil.',
   applicationDateUnknown:
     'Dosyada başvuru tarihi yazılı değil. Zamanaşımı bu tarihte durduğu için mahkeme tutanakta onu arar.',
@@ -23,7 +28,7 @@ export const RECORD_WARNINGS = {
   agreedOnOneSide: 'Anlaşan taraflar arasında en az bir başvurucu ve bir karşı taraf olmalı.',
   sidesNeverCame: 'Yanlardan biri hiçbir toplantıya katılmadığı hâlde görüşme yapıldığı yazılıyor.',
   nobodyAbsent:
-    'İlk toplantıya gelmeyip süreç boyunca da katılmayan bir taraf yok. Katılımı veya sebebi düzeltin.',
+    'Davet edildiği ilk toplantıya gelmeyip süreç boyunca da katılmayan bir taraf yok. Katılımı veya sebebi düzeltin.',
   unreachedAttended: (names: string) => `${names} toplantıya katıldığı hâlde ulaşılamadığı yazılıyor.`,
   unreachedYetLogged: (names: string) =>
     `İletişim kaydına göre ulaşıldığı hâlde ulaşılamadığı yazılıyor: ${names}.`,
@@ -39,5 +44,5 @@ export const RECORD_WARNINGS = {
   meetingPassed: (day: string) => `Davet edilen toplantının günü (${day}) geçmiş.`,
   placeUnknown: 'Oturumun yeri yazılı değil; mektupta noktalı yazılır.',
   noFinalRecord: 'Dosyanın son tutanağı henüz oluşturulmadı.',
-  ministryDoesNotPay: 'Bu sonuçta Bakanlık ücret ödemez (Yönetmelik md. 25/4, 26).',
+  ministryDoesNotPay: 'Bu sonuçta Bakanlık kural olarak ücret ödemez (Yönetmelik md. 25/4, 26).',
 };

@@ -22,16 +22,16 @@ export function feeClauseValues({ feeCase, figures: { parties, ministry } }: Cal
   };
 }
 
-/**
- * A fee or shares that the mediator writes over the calculated ones make the rest of the calculation untrue. The
- * payers stay, and their sums become blanks.
- */
+/** For a calculation whose sums no longer hold. Without its payers, the clause would say that all pay equally. */
+export function withBlankSums({ feeVatBasis, feeShares }: Values): Values {
+  const payers = ofKind('items', feeShares)?.items.map(({ party }) => ({ party }));
+  return { feeVatBasis, feeShares: payers && itemsValue(payers), ministrysConsumerFee: undefined };
+}
+
+/** A fee or shares that the mediator writes over the calculated ones make the rest of the calculation untrue. */
 export function withoutOverruledFee(source: DraftSource): DraftSource {
   const { values, known = {} } = source;
   const isOverruled = (key: string) => values[key] !== undefined && !isSameData(values[key], known[key]);
-  const shares = ofKind('items', known.feeShares);
-  if (!shares || !['mediatorFee', 'feeVatBasis', 'feeShares'].some(isOverruled)) return source;
-
-  const feeShares = itemsValue(shares.items.map(({ party }) => ({ party })));
-  return { ...source, known: { ...known, feeShares, ministrysConsumerFee: undefined } };
+  if (!['mediatorFee', 'feeVatBasis', 'feeShares'].some(isOverruled)) return source;
+  return { ...source, known: { ...known, ...withBlankSums(known) } };
 }

@@ -3,12 +3,13 @@ import type { Day } from '../../domain/day';
 import type { Dossier } from '../../domain/dossier';
 import type { FileFacts } from '../../domain/fees/feeCalculation';
 import type { Payer } from '../../domain/fees/feeCase';
-import { sum } from '../../domain/money';
 import { isDisputant, type Party } from '../../domain/party';
-import type { Values } from '../../domain/value';
+import { ofKind, type Values } from '../../domain/value';
 import type { Agreement } from '../agreement/renderAgreement';
-import { hasAttendance, meetingAt, turnoutOf } from '../records/meeting';
-import { valueLookup } from '../values/valueLookup';
+import { meetingAt } from '../records/meeting';
+import { minutesOfTalks } from '../records/minutesOfTalks';
+import { partiesIn } from '../records/partyLists';
+import { valueLookup, type ValueOf } from '../values/valueLookup';
 import { NO_SUMS, sumsInAgreement, type AgreedSums } from './sumsInAgreement';
 import { unreachedParties } from './unreachedParties';
 
@@ -17,20 +18,32 @@ interface FactSources {
   today: Day;
   /** Null until its draft is begun. */
   agreement: Agreement | null;
-  finalRecordAnswers: Values;
+  /** What the mediator has told the file's documents. */
+  answers: Values;
 }
 
-function payerOf({ id, name, shareBp, withholdingAgent, capacity }: Party): Payer {
-  return { partyId: id, name, shareBp, withholds: withholdingAgent, isConsumer: capacity === 'tüketici' };
+/** An agreement cannot charge a party who stays outside it. */
+function payersOf(parties: readonly Party[], given: ValueOf): Payer[] {
+  const consumers = new Set(partiesIn(given('consumer'), parties));
+  const outside = new Set(partiesIn(given('partiesOutside'), parties));
+  return parties.map((party) => ({
+    partyId: party.id,
+    name: party.name,
+    shareBp: outside.has(party) ? 0 : null,
+    withholds: party.withholdingAgent,
+    isConsumer: consumers.has(party),
+  }));
 }
 
-/** A session to which one side did not come held no talks, so its time is charged to nobody. */
-function timeSpent(dossier: Dossier, lastDay: Day): Pick<FileFacts, 'minutes'> {
+/** The final record has the real length, where the sessions may have the planned one. */
+function timeSpent(dossier: Dossier, given: ValueOf, lastDay: Day): Pick<FileFacts, 'minutes'> {
+  const recorded = ofKind('count', given('talksMinutes'));
+  if (recorded) return { minutes: recorded.count };
+
   const past = dossier.sessions.filter(({ day }) => day <= lastDay);
-  const held = past.filter(
-    (session) => !hasAttendance(session) || turnoutOf(meetingAt(session, dossier)) === 'bothSides',
-  );
-  return past.length > 0 ? { minutes: sum(held.map(({ durationMin }) => durationMin)) } : {};
+  return past.length > 0
+    ? { minutes: minutesOfTalks(past.map((session) => meetingAt(session, dossier))) }
+    : {};
 }
 
 function agreedSums({ dossier: { file }, agreement }: FactSources): AgreedSums {
@@ -49,6 +62,7 @@ export function fileFacts(sources: FactSources): FileFacts {
   const dossier = { ...sources.dossier, parties };
   const { kind, type, ending } = dossier.file;
   const sums = agreedSums(sources);
+  const given = valueLookup(parties, [sources.answers]);
 
   return {
     kind,
@@ -57,8 +71,8 @@ export function fileFacts(sources: FactSources): FileFacts {
     ...(ending && { outcome: isAgreement(ending.outcome) ? 'agreement' : 'noAgreement' }),
     ...sums,
     ...(sums.agreedAmount ? { nonMonetary: false } : {}),
-    ...timeSpent(dossier, ending?.day ?? sources.today),
-    unreachedCount: unreachedParties(dossier, valueLookup(parties, [sources.finalRecordAnswers])).length,
-    payers: parties.map(payerOf),
+    ...timeSpent(dossier, given, ending?.day ?? sources.today),
+    unreachedCount: unreachedParties(dossier, given).length,
+    payers: payersOf(parties, given),
   };
 }

@@ -1,10 +1,9 @@
 import { soughtInVain } from '../../domain/contacts/reach';
 import type { Dossier } from '../../domain/dossier';
 import type { Party } from '../../domain/party';
-import { neverReached } from '../records/absenceValues';
+import { neverReached } from '../records/absentees';
 import { isSettled, meetingAt } from '../records/meeting';
-import { partiesIn } from '../records/recordFacts';
-import { resultOf } from '../records/resultOf';
+import { partiesIn } from '../records/partyLists';
 import type { ValueOf } from '../values/valueLookup';
 
 /**
@@ -14,7 +13,6 @@ import type { ValueOf } from '../values/valueLookup';
 export function unreachedParties(dossier: Dossier, given: ValueOf): Party[] {
   const { file, parties, sessions } = dossier;
   const meetings = sessions.map((session) => meetingAt(session, dossier)).filter(isSettled);
-  const ground = file.ending && resultOf(file.ending.outcome, file.kind, given).ground;
-  const named = ground === 'notReached' ? partiesIn(given('unreachedParties'), parties) : [];
+  const named = file.ending?.ground === 'notReached' ? partiesIn(given('unreachedParties'), parties) : [];
   return [...new Set([...neverReached(meetings), ...soughtInVain(dossier), ...named])];
 }

@@ -6,10 +6,11 @@ import { formatDay } from '../../domain/day';
 import { deadlineOf } from '../../domain/deadline';
 import { hasBothSides } from '../../domain/party';
 import { joinWithAnd } from '../../domain/turkishText';
-import { absentFromTheStart } from './absenceValues';
+import { dayIn } from '../../domain/value';
+import { absentFromTheStart, neverInvited } from './absentees';
 import { claimsIn, isAmong } from './claimLists';
 import { mayHaveCome, partiesWho } from './meeting';
-import { dayIn, namesOf, partiesIn, without } from './recordFacts';
+import { namesOf, partiesIn, without } from './partyLists';
 import type { RenderedRecord } from './renderRecord';
 
 /** A warning's sentence, or something empty where there is nothing to warn of. */
@@ -104,7 +105,9 @@ function agreementFaults({ source, result, meetings, values }: RenderedRecord): 
 
 export function checkFinalRecord(record: RenderedRecord): Fault[] {
   const { file } = record.source.dossier;
+  const uninvited = namesOf(neverInvited(record.meetings));
   return [
+    uninvited && WARNINGS.neverInvited(uninvited),
     ...groundFaults(record),
     ...contactFaults(record),
     ...partialFaults(record),

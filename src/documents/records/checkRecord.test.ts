@@ -59,6 +59,19 @@ test.each([
   ['başvuru tarihi yazılı değil', rentWith({ applicationDate: null }), { outcome: 'agreement' }],
   ['Zeynep Numune hiçbir toplantıya katılmadığı', tenantAway, { outcome: 'agreement' }],
   ['görüşme yapıldığı yazılıyor', tenantAway, noAgreement('Görüşme sonuçsuz')],
+  [
+    'Zeynep Numune toplantıya katılmadığı hâlde imzalayanlar',
+    tenantAway,
+    {
+      ...noAgreement('Taraf gelmedi'),
+      values: { signing: { kind: 'signing', methods: { zeynep: 'hand' } } },
+    },
+  ],
+  [
+    'hiçbir toplantıya davet edilmemiş',
+    withAbsent(rent, { zeynep: 'notInvited' }),
+    noAgreement('Birlikte bitirdiler'),
+  ],
   ['katılmayan bir taraf yok', rent, noAgreement('Taraf gelmedi')],
   ['ulaşılamadığı yazılıyor', rent, noAgreement('Tarafa ulaşılamadı', { unreachedParties: 'zeynep' })],
   ['henüz dolmadı; son gün 18.01.2027', rent, noAgreement('Süre doldu')],
@@ -118,8 +131,9 @@ test.each([
     'süreci başlatmaz',
     withAbsent(recordDossier('voluntary', 'rent'), { zeynep: 'absent' }),
   ],
+  ['firstSessionRecord', 'bu türde oluşturulamaz', recordDossier('voluntary', 'rent')],
   ['receiptCoverLetter', 'henüz oluşturulmadı', rent],
-  ['receiptCoverLetter', 'Bakanlık ücret ödemez', rentWith({ ending: agreedOn })],
+  ['receiptCoverLetter', 'ücret ödemez', rentWith({ ending: agreedOn })],
 ])('%s warns: %s', (type, words, dossier) => {
   expect(warningsOn(type, dossier)).toEqual([expect.stringContaining(words)]);
 });

@@ -1,8 +1,12 @@
-import type { RecordType } from '../../content/records/documentSets';
+import { belongsToKind, type RecordType } from '../../content/records/documentSets';
 import { RECORD_WARNINGS as WARNINGS } from '../../content/records/recordWarnings';
+import { ministryPays } from '../../content/records/result';
 import { placeholderOf } from '../../content/templates/catalogue';
 import { formatDay } from '../../domain/day';
+import { dayIn } from '../../domain/value';
+import { partiesNotBound } from '../agreement/enforceabilityFacts';
 import type { Finding } from '../checks/finding';
+import { neverCame } from './absentees';
 import { checkFinalRecord, type Fault } from './checkFinalRecord';
 import {
   isSettled,
@@ -13,9 +17,8 @@ import {
   type Meeting,
   type Participation,
 } from './meeting';
-import { dayIn, namesOf } from './recordFacts';
+import { namesOf, without } from './partyLists';
 import type { RenderedRecord } from './renderRecord';
-import { ministryPays } from './resultOf';
 
 /** What a document tells of as having happened. */
 const PAST_DATE_KEYS = [
@@ -45,6 +48,13 @@ function attendanceFaults(meeting: Meeting): Fault[] {
   const present = participations.filter(({ status }) => status === 'present');
   const allInTheRoom = present.length > 0 && !present.some(({ remote }) => remote);
   return [session.mode === 'mixed' && allInTheRoom && WARNINGS.nobodyRemote(formatDay(session.day))];
+}
+
+/** Signers who were confirmed before the meeting stay when attendance is entered after it. */
+function signerFaults({ meetings, signers }: RenderedRecord): Fault[] {
+  const absentees = neverCame(meetings);
+  const signing = namesOf(without(absentees, partiesNotBound(absentees, signers)));
+  return [signing && WARNINGS.absenteeSigns(signing)];
 }
 
 function commonFaults({ type, source, meetings, values, valueOf }: RenderedRecord): Fault[] {
@@ -88,10 +98,15 @@ const OWN_FAULTS: Partial<Record<RecordType, (record: RenderedRecord) => Fault[]
   ],
 };
 
+function faultsOf(record: RenderedRecord): Fault[] {
+  const { type, source } = record;
+  if (!belongsToKind(source.dossier.file.kind, type, source.outcome)) return [WARNINGS.otherKind];
+  return [...commonFaults(record), ...signerFaults(record), ...(OWN_FAULTS[type]?.(record) ?? [])];
+}
+
 /** What a judge would find missing or contradictory. */
 export function checkRecord(record: RenderedRecord): Finding[] {
-  return [...commonFaults(record), ...(OWN_FAULTS[record.type]?.(record) ?? [])].flatMap(
-    (message): Finding[] =>
-      message ? [{ level: 'warning', id: 'record', message, article: '', clauseId: null }] : [],
+  return faultsOf(record).flatMap((message): Finding[] =>
+    message ? [{ level: 'warning', id: 'record', message, article: '', clauseId: null }] : [],
   );
 }

@@ -1,8 +1,10 @@
 import { isAgreement } from '../../content/records/documentSets';
-import type { Result } from '../../content/records/recordWords';
+import { isWithdrawal } from '../../content/records/result';
+import type { Result } from '../../domain/caseFile';
 import type { Day } from '../../domain/day';
+import { dayIn } from '../../domain/value';
 import { hasAttendance, meetingAt, type Meeting } from './meeting';
-import { dayIn, type RecordSource } from './recordFacts';
+import type { RecordSource } from './recordFacts';
 
 /** When a mediation's meetings were held, when it ended, and when its final record is drawn up. */
 interface Course {
@@ -17,10 +19,8 @@ function latestOf(first: Day, ...others: (Day | undefined)[]): Day {
   return others.reduce<Day>((latest, day) => (day && day > latest ? day : latest), first);
 }
 
-export function courseOf(
-  { dossier, today, given }: RecordSource,
-  { outcome, ground, objectionUpheld }: Result,
-): Course {
+export function courseOf({ dossier, today, given }: RecordSource, result: Result): Course {
+  const { outcome, ground, objectionUpheld } = result;
   const { file, sessions } = dossier;
   const endsAtMeeting = isAgreement(outcome) || ground === 'talksFailed' || ground === 'absence';
   const chosenDay = dayIn(given('recordDate'));
@@ -38,8 +38,7 @@ export function courseOf(
     objectionUpheld ? dayIn(given('rulingDate')) : undefined,
   );
   const recordDay = chosenDay ?? (lastEventDay > keptDay ? latestOf(today, lastEventDay) : keptDay);
-  const withdrew = outcome === 'withdrawal' || ground === 'respondentWithdrew';
-  const noticeDay = withdrew ? dayIn(given('withdrawalDate')) : undefined;
+  const noticeDay = isWithdrawal(result) ? dayIn(given('withdrawalDate')) : undefined;
   const signedAtLastMeeting = endsAtMeeting || lastMeetingDay === recordDay;
 
   return {

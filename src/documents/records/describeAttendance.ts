@@ -25,7 +25,9 @@ function predicate(part: Participation, plural = false): string {
     case 'excused':
       return `mazeret bildirerek toplantıya katılmamıştır (mazeret: ${tidyLine(part.excuse) || dottedBlank('Mazeret')}).`;
     case 'notReached':
-      return 'ulaşılamadığı için toplantıda yer almamıştır.';
+      return `${plural ? 'kendilerine' : 'kendisine'} ulaşılamadığı için toplantıda yer almamıştır.`;
+    case 'notInvited':
+      return 'bu toplantıya davet edilmemiştir.';
     case 'unknown':
       return `${dottedBlank('Katılım durumu')}.`;
   }

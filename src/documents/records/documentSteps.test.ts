@@ -1,9 +1,9 @@
 import { documentSteps } from './documentSteps';
 
 const labour = { kind: 'precondition', type: 'labour' };
-const ended = (outcome, more = {}) => ({ outcome, ground: undefined, objectionUpheld: false, ...more });
-const nextOf = (file, result, generated) =>
-  documentSteps(file, result, generated).find(({ mark }) => mark === 'next')?.docType;
+const ended = (outcome, more = {}) => ({ outcome, ...more });
+const nextOf = (file, ending, generated) =>
+  documentSteps({ ...file, ending }, generated).find(({ mark }) => mark === 'next')?.docType;
 
 test('a new precondition file starts with the invitation', () => {
   expect(nextOf(labour, null, [])).toBe('invitationLetter');

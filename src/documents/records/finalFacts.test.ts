@@ -1,4 +1,4 @@
-import { withAbsent } from '../../../dev/samples/records/sampleRecord';
+import { withAbsent, withFirstSession } from '../../../dev/samples/records/sampleRecord';
 import { recordDossier } from '../../../dev/samples/records/sampleRecords';
 import { sampleParty } from '../../../dev/samples/sampleDossier';
 import { printedRecord } from '../../../test/support/records';
@@ -138,6 +138,10 @@ describe('no agreement', () => {
     expect(finalRecord(rent, 'noAgreement')).not.toMatch(/17\/1-|sona erdirilmiştir/);
   });
 
+  test('leaves a dotted blank for the ground in its heading', () => {
+    expect(finalRecord(rent, 'noAgreement')).toContain('Sonuç\t: ANLAŞAMAMA, ……………… (SEBEBİ)');
+  });
+
   test('does not say unasked that the mediator made a proposal', () => {
     expect(finalRecord(rent, 'noAgreement', { preconditionGround: 'Görüşme sonuçsuz' })).not.toContain(
       'öneri',
@@ -177,6 +181,27 @@ describe('lack of authority', () => {
       /YETKİSİZ|yetkisiz/,
     );
   });
+});
+
+test.each([
+  ['while attendance is unknown', withFirstSession(rent, { attendance: {} }), 'noAgreement', {}],
+  [
+    'after a withdrawal before them',
+    rent,
+    'withdrawal',
+    { withdrawalStage: 'müzakerelere başlanmadan önce' },
+  ],
+  ['after an objection to the bureau', rent, 'lackOfAuthority', {}],
+])('talks are given no length %s', (_, dossier, outcome, answers) => {
+  expect(finalRecord(dossier, outcome, answers)).not.toContain('dakika');
+});
+
+test('after a rejected objection, the record says why the assignment is later than the first meeting', () => {
+  const reassigned = recordDossier('precondition', 'rent', { assignmentDate: '2027-01-20' });
+
+  expect(finalRecord(reassigned, 'agreement', { venueObjectionDate: '2027-01-07' })).toContain(
+    '07.01.2027 tarihinde yapılan itirazın reddi üzerine arabulucu yeniden görevlendirilmiş',
+  );
 });
 
 test('two phone numbers print whole and apart', () => {

@@ -1,46 +1,54 @@
 import { UNPAID_GROUNDS } from '../../content/records/grounds';
+import { isWithdrawal } from '../../content/records/result';
 import { BEFORE_TALKS } from '../../content/records/withdrawal';
 import { referencesOn } from '../../content/references';
 import { claimsOf } from '../../content/templates/catalogue';
-import type { CaseFile, Outcome } from '../../domain/caseFile';
+import type { CaseFile, Outcome, Result } from '../../domain/caseFile';
 import { deadlineOf, statutoryPeriod } from '../../domain/deadline';
-import { sum } from '../../domain/money';
-import { choiceValue, dateValue, textValue, type Values } from '../../domain/value';
-import { absenceValues, contactAttemptValues } from './absenceValues';
+import {
+  choiceValue,
+  countValue,
+  dateValue,
+  dayIn,
+  ofKind,
+  textValue,
+  type Value,
+  type Values,
+} from '../../domain/value';
+import { absenceValues } from './absenceValues';
 import { claimsValue } from './claimLists';
+import { contactAttemptValues } from './contactAttemptValues';
 import { courseOf } from './courseOf';
 import { describeMeetings } from './describeAttendance';
-import { mayHaveCome, partiesWho, turnoutOf, type Meeting } from './meeting';
-import {
-  countValue,
-  partiesIn,
-  partiesValue,
-  without,
-  type RecordFacts,
-  type RecordSource,
-} from './recordFacts';
+import { isSettled, type Meeting } from './meeting';
+import { hadTalks, minutesOfTalks } from './minutesOfTalks';
+import { partiesOutside } from './partiesOutside';
+import { partiesValue, without } from './partyLists';
+import type { RecordFacts, RecordSource } from './recordFacts';
 import { recordSigners, signingValues } from './recordSigners';
 import { respondentsIn } from './respondentsIn';
 import { resultOf } from './resultOf';
+import { presumedStart } from './startingMeeting';
 
-/** A meeting that one side missed was no talk, however long it was planned to last. */
-function talksValues(file: CaseFile, meetings: readonly Meeting[]): Values {
-  const talks = meetings.flatMap((meeting) => (turnoutOf(meeting) === 'bothSides' && meeting.session) || []);
-  const [first] = talks;
-  return {
-    talksMinutes: first && countValue(sum(talks.map(({ durationMin }) => durationMin))),
-    processStartDate: first && !file.suitCourt ? dateValue(first.day) : undefined,
-    withdrawalStage: first ? undefined : choiceValue(BEFORE_TALKS),
-  };
+/** A session's length is not given as the length of talks where nothing shows that there were any. */
+function talksValues({ given }: RecordSource, result: Result, meetings: readonly Meeting[]): Values {
+  if (!meetings.some(hadTalks)) return { withdrawalStage: choiceValue(BEFORE_TALKS) };
+
+  const leftBeforeTalks =
+    isWithdrawal(result) && ofKind('choice', given('withdrawalStage'))?.option === BEFORE_TALKS;
+  const talked = meetings.every(isSettled) && !leftBeforeTalks && result.outcome !== 'lackOfAuthority';
+  return talked ? { talksMinutes: countValue(minutesOfTalks(meetings)) } : {};
 }
 
 function agreeingValues({ dossier: { parties }, given }: RecordSource, meetings: readonly Meeting[]): Values {
-  const presumed = parties.length > 2 ? partiesWho(mayHaveCome, meetings) : parties;
-  const agreeingParties = given('agreeingParties') ?? partiesValue(presumed);
-  return {
-    agreeingParties,
-    partiesOutside: partiesValue(without(parties, partiesIn(agreeingParties, parties))),
-  };
+  const outside = partiesOutside(parties, meetings, given('agreeingParties'));
+  return { agreeingParties: partiesValue(without(parties, outside)), partiesOutside: partiesValue(outside) };
+}
+
+/** An objection is older than the assignment only where it failed, and the mediator was assigned again. */
+function rejectedObjection({ dossier, given }: RecordSource): Value | undefined {
+  const day = dayIn(given('venueObjectionDate'));
+  return day && day < dossier.file.assignmentDate ? dateValue(day) : undefined;
 }
 
 function periodValues(file: CaseFile): Values {
@@ -72,7 +80,7 @@ export function finalFacts(source: RecordSource): RecordFacts {
     result,
     presumed: {
       ...signingValues(source, signingMeetings, signers),
-      ...talksValues(file, meetings),
+      ...talksValues(source, result, meetings),
       ...absenceValues(source, meetings),
       ...agreeingValues(source, meetings),
       ...periodValues(file),
@@ -81,7 +89,9 @@ export function finalFacts(source: RecordSource): RecordFacts {
       endingGround,
       unpaidGround: UNPAID_GROUNDS.includes(result.ground) ? endingGround : undefined,
       recordDate: dateValue(recordDay),
+      processStartDate: presumedStart(source.dossier, recordDay),
       processEndDate: dateValue(endDay),
+      rejectedObjectionDate: rejectedObjection(source),
       attendanceAccount: textValue(describeMeetings(meetings)),
       disputedClaims: claimsValue(claimsOf(file)),
     },

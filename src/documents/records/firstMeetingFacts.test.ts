@@ -1,6 +1,6 @@
 import { withAbsent } from '../../../dev/samples/records/sampleRecord';
 import { recordDossier } from '../../../dev/samples/records/sampleRecords';
-import { printedRecord } from '../../../test/support/records';
+import { printedRecord, withSecondSession } from '../../../test/support/records';
 
 const voluntary = recordDossier('voluntary', 'rent');
 
@@ -41,4 +41,16 @@ test('nobody is said to have been informed at a meeting that nobody came to', ()
   const emptyRoom = withAbsent(voluntary, { kemal: 'absent', zeynep: 'absent' });
 
   expect(printedRecord('informationRecord', emptyRoom)).not.toContain('açıklama');
+});
+
+test('a process that one side kept from starting starts at the next meeting', () => {
+  const dossier = withSecondSession(withAbsent(voluntary, { zeynep: 'excused' }), voluntary);
+
+  expect(printedRecord('informationRecord', dossier)).toContain('12.01.2027 tarihinde başlamıştır');
+});
+
+test('a party who came alone is spoken of in the singular', () => {
+  expect(printedRecord('informationRecord', withAbsent(voluntary, { kemal: 'absent' }))).toContain(
+    'Toplantıya katılan taraf, yapılan açıklamaları anladığını beyan etmiştir.',
+  );
 });

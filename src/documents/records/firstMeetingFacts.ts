@@ -4,9 +4,11 @@ import type { CaseFile } from '../../domain/caseFile';
 import { choiceValue, dateValue, textValue } from '../../domain/value';
 import { describeAttendance } from './describeAttendance';
 import { meetingAt, partiesWho, turnoutOf, type Participation } from './meeting';
-import { partiesValue, type RecordFacts, type RecordSource } from './recordFacts';
+import { partiesValue } from './partyLists';
+import type { RecordFacts, RecordSource } from './recordFacts';
 import { recordSigners, signingValues } from './recordSigners';
 import { respondentsIn } from './respondentsIn';
+import { startingMeeting } from './startingMeeting';
 
 /** The most that signatures alone can do for an agreement in this file. */
 function bestEnforceability(file: CaseFile) {
@@ -29,7 +31,8 @@ const cameWithLawyer = ({ representatives }: Participation) =>
 export function firstMeetingFacts(source: RecordSource): RecordFacts {
   const { dossier, today, given } = source;
   const { file, sessions } = dossier;
-  const [first, second] = sessions;
+  const first = (file.kind === 'voluntary' && startingMeeting(dossier)) || sessions[0];
+  const second = first && sessions[sessions.indexOf(first) + 1];
   const meeting = meetingAt(first, dossier);
   const signers = recordSigners(source, [meeting]);
   const recordDate = given('recordDate') ?? dateValue(first?.day ?? today);

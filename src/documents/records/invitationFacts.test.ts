@@ -1,7 +1,7 @@
 import { withFirstSession } from '../../../dev/samples/records/sampleRecord';
 import { recordDossier } from '../../../dev/samples/records/sampleRecords';
 import { sampleParty, sampleRepresentative } from '../../../dev/samples/sampleDossier';
-import { printedRecord } from '../../../test/support/records';
+import { printedRecord, withSecondSession } from '../../../test/support/records';
 import { addresseesOf } from './addressees';
 
 const rent = recordDossier('precondition', 'rent');
@@ -104,4 +104,10 @@ test('a name that looks like notation prints as typed', () => {
   const parties = rent.parties.map((party) => ({ ...party, name: '{{recordDate}} [[A]] <b>' }));
 
   expect(letter({ ...rent, parties }, 'zeynep')).toContain('{{recordDate}} [[A]] <b> tarafından');
+});
+
+test("once today's meeting has been held, a letter invites to the next", () => {
+  const dossier = withSecondSession(rent, withFirstSession(rent, { attendance: {} }));
+
+  expect(letter(dossier, 'zeynep')).toContain('12 Ocak 2027 Salı günü');
 });

@@ -6,7 +6,9 @@ import type { Session } from '../../domain/session';
 import { dateValue, textValue, type Values } from '../../domain/value';
 import { dottedBlank } from '../values/dottedBlank';
 import { addresseesOf } from './addressees';
-import { partiesIn, partiesValue, without, type RecordFacts, type RecordSource } from './recordFacts';
+import { hasAttendance } from './meeting';
+import { partiesIn, partiesValue, without } from './partyLists';
+import type { RecordFacts, RecordSource } from './recordFacts';
 import { mediatorAlone } from './recordSigners';
 
 function whereToCome({ mode, place }: Session): string {
@@ -39,7 +41,8 @@ function invitedValues({ dossier, addressee, given }: RecordSource): Values {
 
 export function invitationFacts(source: RecordSource): RecordFacts {
   const { file, parties, sessions } = source.dossier;
-  const session = sessions.find(({ day }) => day >= source.today) ?? sessions[0];
+  const session =
+    sessions.find((planned) => planned.day >= source.today && !hasAttendance(planned)) ?? sessions[0];
 
   return {
     meetings: [{ session, participations: [] }],

@@ -8,7 +8,7 @@ import { formatIban } from '../../domain/iban';
 import { PARTY_ROLES, type Party } from '../../domain/party';
 import type { Profile } from '../../domain/profile';
 import { joinWithAnd } from '../../domain/turkishText';
-import { ofKind } from '../../domain/value';
+import { dayIn, ofKind } from '../../domain/value';
 import type { Block } from '../documentBody';
 import { fieldBlock, type HeaderField } from '../layout/fieldBlock';
 import { disputeBlock, fileBlock } from '../layout/headerBlocks';
@@ -17,7 +17,6 @@ import { signatureBlocks } from '../layout/signatureBlocks';
 import { dottedBlank } from '../values/dottedBlank';
 import type { Addressee } from './addressees';
 import { clauseSections, firstMeetingFields, recordTitle } from './recordBlocks';
-import { dayIn } from './recordFacts';
 import type { RenderedRecord } from './renderRecord';
 
 function dateLine({ valueOf, source }: RenderedRecord): Block[] {

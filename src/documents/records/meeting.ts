@@ -5,7 +5,7 @@ import type { Attendance, Presence, Session } from '../../domain/session';
 import { representedParties, type RepresentedParty } from '../representedParties';
 import { attendeeIds } from '../signers';
 
-export const ABSENCES = ['absent', 'excused', 'notReached'] as const satisfies Presence[];
+export const ABSENCES = ['absent', 'excused', 'notReached', 'notInvited'] as const satisfies Presence[];
 export type Absence = (typeof ABSENCES)[number];
 
 /** One party's part in one meeting. */

@@ -16,8 +16,8 @@ export const CONFIRMED_KEYS: Record<RecordType, readonly string[]> = {
   informationRecord: DRAWING_UP,
   invitationLetter: [],
   firstSessionRecord: DRAWING_UP,
-  finalRecord: ['processEndDate', ...DRAWING_UP],
-  receiptCoverLetter: ['recordDate', 'receiptOffice'],
+  finalRecord: ['processEndDate', 'talksMinutes', ...DRAWING_UP],
+  receiptCoverLetter: ['ministryFee', 'recordDate', 'receiptOffice'],
 };
 
 export type FileGap = 'bureau' | 'mediationNo' | 'applicationDate' | 'claims';
@@ -39,8 +39,7 @@ export function fileGapsOf({ type, source }: RenderedRecord): FileGap[] {
 /** The placeholders that are asked one by one, in reading order. One that has been answered here stays. */
 export function askedKeysOf({ type, source, fields }: RenderedRecord): string[] {
   function isAsked({ key, filled, optional }: Field): boolean {
-    // These two are worked out, and are too weighty to go into a document unseen.
-    if (key === 'ministryFee') return true;
+    // It is presumed from attendance, and is too weighty to go into a document unseen.
     if (key === 'agreeingParties') return source.dossier.parties.length > 2;
     if (optional || placeholderOf(key).kind === 'items' || CONFIRMED_KEYS[type].includes(key)) return false;
     return !filled || key in source.values;

@@ -2,9 +2,9 @@ import { withAbsent, withFirstSession } from '../../../dev/samples/records/sampl
 import { recordDossier } from '../../../dev/samples/records/sampleRecords';
 import { printedRecord } from '../../../test/support/records';
 
-const ended = (type, outcome) =>
+const ended = (type, outcome, ground) =>
   recordDossier('precondition', type, {
-    ending: { outcome, day: '2027-01-05', recordDay: '2027-01-06', sentToMinistry: false },
+    ending: { outcome, ground, day: '2027-01-05', recordDay: '2027-01-06', sentToMinistry: false },
   });
 const coowners = ended('coownership', 'noAgreement');
 const letter = (dossier, answers = {}) => printedRecord('receiptCoverLetter', dossier, { answers });
@@ -39,4 +39,21 @@ test('a public servant encloses proof of that', () => {
   const profile = { ...coowners.profile, publicServant: true };
 
   expect(letter({ ...coowners, profile })).toContain('Ek 2\t: Kamu görevlisi olduğumu gösteren belge');
+});
+
+test.each([
+  [3, '6.300,00 TL'],
+  [2, '6.000,00 TL'],
+])('with %i of three parties reached, it asks for %s', (reachedCount, fee) => {
+  expect(letter(coowners, { reachedCount })).toContain(`KDV dahil ${fee}`);
+});
+
+test('it names no sum for a duplicate entry', () => {
+  expect(letter(ended('rent', 'noAgreement', 'duplicateEntry'))).not.toContain('TL');
+});
+
+test("a consumer's share is not asked for under the article on no agreement", () => {
+  expect(letter(ended('consumer', 'agreement'))).toContain(
+    '18/A-12. maddesi ile 6502 sayılı Kanun’un 73/A-3.',
+  );
 });

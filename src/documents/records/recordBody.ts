@@ -1,11 +1,11 @@
-import { DOCUMENT_NAMES } from '../../content/names';
+import { DOCUMENT_NAMES, OUTCOME_NAMES } from '../../content/names';
 import type { RecordType } from '../../content/records/documentSets';
 import { UNPAID_GROUNDS } from '../../content/records/grounds';
-import { resultName } from '../../content/records/recordWords';
+import { resultName } from '../../content/records/result';
 import { BEFORE_TALKS } from '../../content/records/withdrawal';
 import { claimsOf } from '../../content/templates/catalogue';
 import { upperTr } from '../../domain/turkishText';
-import { ofKind } from '../../domain/value';
+import { dayIn, ofKind } from '../../domain/value';
 import type { Block, DocumentBody } from '../documentBody';
 import { fieldBlock, type HeaderField } from '../layout/fieldBlock';
 import {
@@ -21,9 +21,9 @@ import { signatureBlocks } from '../layout/signatureBlocks';
 import { dottedBlank } from '../values/dottedBlank';
 import { claimsIn } from './claimLists';
 import { invitationSections, receiptSections } from './letterSections';
-import { turnoutOf } from './meeting';
+import { hadTalks } from './minutesOfTalks';
+import { partiesIn } from './partyLists';
 import { clauseSections, firstMeetingFields, recordTitle } from './recordBlocks';
-import { dayIn, partiesIn } from './recordFacts';
 import type { RenderedRecord } from './renderRecord';
 
 const ROOM_FOR_A_DATE = 'İmza tarihi: …/…/……';
@@ -46,9 +46,10 @@ function signatures({ signers, clauses }: RenderedRecord): Block[] {
 
 /** Practice tells no agreement after talks from none without them. */
 function noAgreementHeading({ result, meetings, values }: RenderedRecord): string {
-  const sidesMet = meetings.some((meeting) => turnoutOf(meeting) === 'bothSides');
+  if (!result?.ground) return `${OUTCOME_NAMES.noAgreement}, ${dottedBlank('Sebebi')}`;
+
   const leftBeforeTalks = ofKind('choice', values.withdrawalStage)?.option === BEFORE_TALKS;
-  const talked = result?.ground === 'talksFailed' || (sidesMet && !leftBeforeTalks);
+  const talked = result.ground === 'talksFailed' || (meetings.some(hadTalks) && !leftBeforeTalks);
   return talked ? 'Görüşme sonunda anlaşamama' : 'Görüşme yapılmadan anlaşamama';
 }
 
@@ -60,7 +61,8 @@ function resultHeading(record: RenderedRecord): string {
 
   const withdrawing = partiesIn(values.withdrawingParty, source.dossier.parties);
   const byApplicant = withdrawing.length > 0 && withdrawing.every(({ role }) => role === 'applicant');
-  return byApplicant ? 'Başvurucunun vazgeçmesi' : resultName(result);
+  if (!byApplicant) return resultName(result);
+  return withdrawing.length > 1 ? 'Başvurucuların vazgeçmesi' : 'Başvurucunun vazgeçmesi';
 }
 
 function determinationSections(record: RenderedRecord): Block[][] {

@@ -1,8 +1,5 @@
-import type { Result } from '../../content/records/recordWords';
-import type { Outcome } from '../../domain/caseFile';
-import type { Party } from '../../domain/party';
-import { joinWithAnd } from '../../domain/turkishText';
-import { ofKind, partyValue, type Value, type Values } from '../../domain/value';
+import type { Outcome, Result } from '../../domain/caseFile';
+import type { Values } from '../../domain/value';
 import type { DraftSource } from '../draft/renderDraft';
 import type { Signer } from '../signers';
 import type { ValueOf } from '../values/valueLookup';
@@ -28,24 +25,4 @@ export interface RecordFacts {
   presumed: Values;
   /** They stand over what the mediator entered. */
   binding?: Values;
-}
-
-export const partiesValue = (parties: readonly Party[]) => partyValue(parties.map(({ id }) => id));
-
-export const countValue = (count: number): Value => ({ kind: 'count', count });
-
-export const dayIn = (value: Value | undefined) => ofKind('date', value)?.day;
-
-export function partiesIn(value: Value | undefined, parties: readonly Party[]): Party[] {
-  const ids = new Set(ofKind('party', value)?.partyIds);
-  return parties.filter(({ id }) => ids.has(id));
-}
-
-export function without(parties: readonly Party[], excluded: readonly Party[]): Party[] {
-  const left = new Set(excluded);
-  return parties.filter((party) => !left.has(party));
-}
-
-export function namesOf(parties: readonly Party[]): string {
-  return joinWithAnd(parties.map(({ name }) => name));
 }

@@ -5,7 +5,7 @@ import { partiesNotBound } from '../agreement/enforceabilityFacts';
 import type { DraftSource } from '../draft/renderDraft';
 import { signersOf, SIGNING_KEY, type Signer } from '../signers';
 import { mayHaveCome, partiesWho, type Meeting } from './meeting';
-import { partiesValue, without } from './recordFacts';
+import { partiesValue, without } from './partyLists';
 
 /** A lawyer who came for two of three clients signs for those two. */
 function forThoseRepresented(representatives: readonly Representative[], meetings: readonly Meeting[]) {

@@ -3,7 +3,7 @@ import { referencesOn } from '../../content/references';
 import { statutoryPeriod } from '../../domain/deadline';
 import { isDisputant } from '../../domain/party';
 import { mediatorName } from '../../domain/profile';
-import { dateValue, textValue, type Values } from '../../domain/value';
+import { countValue, dateValue, textValue, type Values } from '../../domain/value';
 import { renderDraft, type DraftSource, type RenderedDraft } from '../draft/renderDraft';
 import { dottedBlank } from '../values/dottedBlank';
 import { partiesById, valueLookup } from '../values/valueLookup';
@@ -13,8 +13,9 @@ import { finalFacts } from './finalFacts';
 import { firstMeetingFacts } from './firstMeetingFacts';
 import { invitationFacts } from './invitationFacts';
 import { partiesWho, type Meeting } from './meeting';
+import { partiesValue } from './partyLists';
 import { receiptFacts } from './receiptFacts';
-import { countValue, partiesValue, type RecordFacts, type RecordSource } from './recordFacts';
+import type { RecordFacts, RecordSource } from './recordFacts';
 
 type WantedRecord = Pick<RecordSource, 'outcome' | 'addressee'> & { type: RecordType };
 

@@ -1,5 +1,6 @@
 import type { Value } from '../../domain/value';
-import { partiesIn, partiesValue, type RecordSource } from './recordFacts';
+import { partiesIn, partiesValue } from './partyLists';
+import type { RecordSource } from './recordFacts';
 
 /** The answer to a question that only a respondent can be, such as who contested the bureau (6325 md. 18/A-8). */
 export function respondentsIn(

@@ -5,44 +5,41 @@ import { ListRow } from '../../components/ListRow';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { KIND_NAMES } from '../../content/names';
-import type { Result } from '../../content/records/recordWords';
 import { documentSteps, type DocumentStep } from '../../documents/records/documentSteps';
 import type { DocumentType } from '../../domain/caseDocument';
 import type { CaseFile, Outcome } from '../../domain/caseFile';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
-import { useApp } from '../../stores/appCore';
 import { useFileDocuments, type ListedDocument } from '../../stores/documents/documentQueries';
 import { documentIdOf } from '../../stores/drafts/openDraft';
-import { beginDocument } from '../../stores/records/beginDocument';
-import { useFileResult } from '../../stores/records/useFileResult';
+import { useHasOutdatedLetters } from '../../stores/records/invitationQueries';
+import { useDossier } from '../../stores/useDossier';
 import { together } from '../../stores/useLiveQuery';
 import { DocumentStepRow } from '../records/DocumentStepRow';
 import { OutcomeSheet } from '../records/OutcomeSheet';
+import { useOpenDraft } from '../records/useOpenDraft';
 import { useSubscriptionGate } from '../subscription/useSubscriptionGate';
 
 export function DocumentPickerScreen({ route: { params } }: ScreenProps<'DocumentPicker'>) {
   const { t } = useTranslation();
-  const loaded = together(useFileResult(params.fileId), useFileDocuments(params.fileId));
+  const loaded = together(useDossier(params.fileId), useFileDocuments(params.fileId));
   return (
     <LoadedScreen title={t('files.detail.newDocument')} from={loaded}>
-      {([{ file, result }, documents]) => (
-        <DocumentPicker file={file} result={result} documents={documents} />
-      )}
+      {([{ file }, documents]) => <DocumentPicker file={file} documents={documents} />}
     </LoadedScreen>
   );
 }
 
 interface DocumentPickerProps {
   file: CaseFile;
-  result: Result | null;
   documents: ListedDocument[];
 }
 
-function DocumentPicker({ file, result, documents }: DocumentPickerProps) {
+function DocumentPicker({ file, documents }: DocumentPickerProps) {
   const { t } = useTranslation();
-  const app = useApp();
   const navigation = useStackNavigation();
   const passGate = useSubscriptionGate();
+  const openDraft = useOpenDraft();
+  const hasOutdatedLetters = useHasOutdatedLetters(file.id);
   const [askingOutcome, setAskingOutcome] = useState(false);
   const fileId = file.id;
   const generated = documents.filter(({ currentVersion }) => currentVersion).map(({ docType }) => docType);
@@ -50,11 +47,7 @@ function DocumentPicker({ file, result, documents }: DocumentPickerProps) {
 
   /** The one way in which a new document is begun. */
   async function begin(docType: DocumentType, outcome?: Outcome) {
-    if (!(await passGate())) return;
-    const { document, hasQuestions } = await beginDocument(app, { fileId, docType, outcome });
-    if (hasQuestions) navigation.navigate('RecordQuestions', { documentId: document.id });
-    else if (docType === 'invitationLetter') navigation.navigate('InvitationLetters', { fileId });
-    else navigation.navigate('DraftEditor', { documentId: document.id });
+    if (await passGate()) await openDraft({ fileId, docType, outcome });
   }
 
   function openGenerated(docType: DocumentType) {
@@ -70,17 +63,18 @@ function DocumentPicker({ file, result, documents }: DocumentPickerProps) {
   return (
     <Screen title={t('files.detail.newDocument')} subtitle={`${file.fileNo} · ${KIND_NAMES[file.kind]}`}>
       <RowGroup>
-        {documentSteps(file, result, generated).map((step) => (
+        {documentSteps(file, generated).map((step) => (
           <DocumentStepRow
             key={step.docType}
             step={step}
-            result={result}
+            result={file.ending}
             hasDraft={draftOf(step.docType) !== undefined}
+            outdated={step.docType === 'invitationLetter' && hasOutdatedLetters}
             onPress={() => choose(step)}
           />
         ))}
       </RowGroup>
-      {result && (
+      {file.ending && (
         <RowGroup>
           <ListRow
             icon="swap-horizontal"

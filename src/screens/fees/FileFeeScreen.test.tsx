@@ -33,6 +33,12 @@ test('opened from a file, the calculator needs nothing typed', async () => {
   expectToPay('Deneme A.Ş.', '6.000,00 TL');
 });
 
+test('after a duplicate entry it says that the Ministry does not pay', async () => {
+  await openFilesCalculator({ ending: { ...ended('noAgreement'), ground: 'duplicateEntry' } });
+
+  expect(screen.getByText(/Bakanlık kural olarak ücret ödemez/)).toBeOnTheScreen();
+});
+
 test('what was typed is not lost by going back', async () => {
   await openFilesCalculator();
   await fill('Anlaşılan tutar', '200.000');

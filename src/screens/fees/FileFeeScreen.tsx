@@ -5,6 +5,10 @@ import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Notice } from '../../components/Notice';
+import { isAgreement } from '../../content/records/documentSets';
+import { RECORD_WARNINGS } from '../../content/records/recordWarnings';
+import { ministryPays } from '../../content/records/result';
+import type { CaseFile } from '../../domain/caseFile';
 import type { CalculatedCase } from '../../domain/fees/feeCalculation';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
@@ -28,6 +32,14 @@ export function FileFeeScreen({ route: { params } }: ScreenProps<'FileFee'>) {
     <LoadedScreen title={t('fees.title')} from={loaded}>
       {([fileFee, unsaved]) => <FileCalculator fileFee={fileFee} unsaved={unsaved} />}
     </LoadedScreen>
+  );
+}
+
+/** The calculator knows only "no agreement", and would promise the Ministry's fee for a duplicate entry too. */
+function endedUnpaid(file: CaseFile): boolean {
+  const { kind, ending } = file;
+  return (
+    kind === 'precondition' && ending !== null && !isAgreement(ending.outcome) && !ministryPays(ending, file)
   );
 }
 
@@ -60,13 +72,18 @@ function FileCalculator({ fileFee, unsaved }: { fileFee: FileFee; unsaved: Parti
       )}
     </>
   );
-  const notice = resumed && form.isEdited && (
-    <Notice
-      tone="blue"
-      icon="time"
-      text={t('fees.unsaved')}
-      action={{ label: t('common.startOver'), onPress: form.startOver }}
-    />
+  const notice = (
+    <>
+      {endedUnpaid(file) && <Notice text={RECORD_WARNINGS.ministryDoesNotPay} />}
+      {resumed && form.isEdited && (
+        <Notice
+          tone="blue"
+          icon="time"
+          text={t('fees.unsaved')}
+          action={{ label: t('common.startOver'), onPress: form.startOver }}
+        />
+      )}
+    </>
   );
   return <FeeCalculator form={form} fileNo={file.fileNo} toolbar={toolbar} notice={notice} onSave={save} />;
 }

@@ -4,9 +4,10 @@ import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { DOCUMENT_NAMES } from '../../content/names';
-import { resultName, type Result } from '../../content/records/recordWords';
+import { resultName } from '../../content/records/result';
 import type { DocumentStep } from '../../documents/records/documentSteps';
 import type { DocumentType } from '../../domain/caseDocument';
+import type { Result } from '../../domain/caseFile';
 
 const ICONS: Record<DocumentType, IconName> = {
   determinationRecord: 'person',
@@ -22,6 +23,7 @@ interface DocumentStepRowProps {
   step: DocumentStep;
   result: Result | null;
   hasDraft: boolean;
+  outdated: boolean;
   onPress(): unknown;
 }
 
@@ -29,6 +31,7 @@ export function DocumentStepRow({
   step: { docType, mark },
   result,
   hasDraft,
+  outdated,
   onPress,
 }: DocumentStepRowProps) {
   const { t } = useTranslation();
@@ -42,6 +45,7 @@ export function DocumentStepRow({
   }
 
   function trailing() {
+    if (outdated) return <Pill tone="amber" label={t('records.letters.outdated')} />;
     if (mark === 'done') return <Pill tone="green" icon="checkmark" label={t('records.picker.done')} />;
     if (mark === 'next') return <Pill tone="blue" label={t('records.picker.next')} />;
     return <Icon name="chevron-forward" ink="secondary" size={18} />;

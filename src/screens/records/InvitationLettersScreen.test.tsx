@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openPicker, sharedText } from '../../../test/support/recordSteps';
 import { fill, meanwhile, tap } from '../../../test/support/screens';
-import { givenSession } from '../../../test/support/testApp';
+import { givenParty, givenSession } from '../../../test/support/testApp';
 import { saveProfile } from '../../stores/profile';
 
 async function openLetters(circumstances = {}) {
@@ -54,6 +54,17 @@ test('a letter to a meeting that has since moved is not offered for sharing', as
 
   expect(screen.getAllByText(/Güncel değil$/)).toHaveLength(2);
   expect(screen.queryByRole('button', { name: /UDF olarak paylaş/ })).toBeNull();
+});
+
+test('the picker says so when a party has been added since the letters were written', async () => {
+  const { app, file } = await openLetters();
+  await tap('2 mektubu oluştur');
+  await allWritten();
+  await tap('Geri');
+
+  await meanwhile(() => givenParty(app, { fileId: file.id, role: 'respondent', name: 'Paydaş 3' }));
+
+  expect(screen.getByRole('button', { name: /^Davet Mektubu/ })).toHaveTextContent(/Güncel değil/);
 });
 
 test("no letter is written without the mediator's name", async () => {

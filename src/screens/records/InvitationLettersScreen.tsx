@@ -10,7 +10,7 @@ import type { DraftActions } from '../../stores/drafts/draftStore';
 import { documentIdOf } from '../../stores/drafts/openDraft';
 import type { ShownDraft } from '../../stores/drafts/shownDraft';
 import { useDraft } from '../../stores/drafts/useDraft';
-import { useInvitations } from '../../stores/records/invitations';
+import { useInvitations } from '../../stores/records/invitationQueries';
 import { recordIn } from '../../stores/records/recordIn';
 import { SessionRow } from '../sessions/SessionRow';
 import { AddSessionRow } from './AddSessionRow';

@@ -73,6 +73,14 @@ describe("the agreement's fee clause", () => {
     expect(blanks).toContain('mediatorFee');
   });
 
+  test('still names the side that pays all once the calculation is outdated', async () => {
+    const fileId = await givenFileWithFee({}, {}, [0, 10_000]);
+
+    await updateFile(app, fileId, { agreedAmount: 500_000_00 });
+
+    expect((await clauseOf(fileId)).rows).toEqual([['Deneme A.Ş.', '……………… (Ücret payı)']]);
+  });
+
   test('asks for the shares again under a fee that the mediator wrote in', async () => {
     const { text, blanks } = await clauseOf(await givenFileWithFee(), 'costs.fee', { mediatorFee: 20_000 });
 
@@ -128,10 +136,8 @@ describe('the receipt cover letter', () => {
     return fileId;
   }
 
-  test('asks for two hours and the extra party, with no calculation saved', async () => {
-    const values = await valuesOf(await givenThreePartiesWhoDidNotAgree());
-
-    expect(values.ministryFee.amount).toBe(6_300_00);
+  test('names no sum while it is not known how many were reached', async () => {
+    expect((await valuesOf(await givenThreePartiesWhoDidNotAgree())).ministryFee).toBeUndefined();
   });
 
   test('follows a saved calculation on how many were reached', async () => {
@@ -143,6 +149,15 @@ describe('the receipt cover letter', () => {
       ministryFee: { amount: 6_000_00 },
       reachedCount: { count: 2 },
     });
+  });
+
+  test("does not take a calculation for no agreement as a consumer's share", async () => {
+    const fileId = await givenFileWithFee(
+      { type: 'consumer', ending: ended('agreement') },
+      { outcome: 'noAgreement' },
+    );
+
+    expect((await valuesOf(fileId)).ministryFee).toBeUndefined();
   });
 
   test("does not guess a consumer's share", async () => {

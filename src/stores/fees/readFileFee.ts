@@ -12,8 +12,10 @@ import type { Dossier } from '../../domain/dossier';
 import { caseOfFile, haveSamePayers, haveSameReceipts } from '../../domain/fees/caseOfFile';
 import type { FeeCalculation, FileFacts } from '../../domain/fees/feeCalculation';
 import type { FeeCase } from '../../domain/fees/feeCase';
+import type { Values } from '../../domain/value';
+import type { KnownValues } from '../drafts/draftKind';
 import { documentIdOf } from '../drafts/openDraft';
-import { resultAnswers } from '../records/sharedAnswers';
+import { askedOnce, feeAnswers, scopeInFinalRecord } from '../records/sharedAnswers';
 import { calculateCase } from './calculateCase';
 
 export interface FileFee {
@@ -23,6 +25,8 @@ export interface FileFee {
   /** What its calculator opens with. */
   feeCase: FeeCase;
 }
+
+const ANSWERS: KnownValues[] = [askedOnce, feeAnswers, scopeInFinalRecord];
 
 async function readAgreement(reader: Reader, dossier: Dossier, today: Day): Promise<Agreement | null> {
   const documentId = documentIdOf({ fileId: dossier.file.id, docType: 'agreement' });
@@ -36,11 +40,13 @@ export async function readFileFee(reader: Reader, fileId: string, today: Day): P
   const dossier = await readDossier(reader, fileId);
   if (!dossier) return null;
 
+  const answers: Values = {};
+  for (const { read } of ANSWERS) Object.assign(answers, await read(reader, fileId, today));
   const facts = fileFacts({
     dossier,
     today,
+    answers,
     agreement: await readAgreement(reader, dossier, today),
-    finalRecordAnswers: await resultAnswers.read(reader, fileId, today),
   });
   const saved = await readFeeCalculation(reader, fileId);
   return { file: dossier.file, facts, saved, feeCase: caseOfFile(facts, saved) };
@@ -51,6 +57,8 @@ export interface SavedFee {
   calculation: FeeCalculation;
   /** The file or the tariff has changed since, so that the calculator would now give other receipts. */
   outdated: boolean;
+  /** It is for the outcome with which the file has ended. */
+  fitsEnding: boolean;
 }
 
 export async function readSavedFee(reader: Reader, fileId: string, today: Day): Promise<SavedFee | null> {
@@ -59,7 +67,7 @@ export async function readSavedFee(reader: Reader, fileId: string, today: Day): 
   const fileFee = saved && (await readFileFee(reader, fileId, today));
   if (!fileFee) return null;
 
-  const { feeCase } = fileFee;
+  const { feeCase, facts } = fileFee;
   const calculated = calculateCase(feeCase, today);
   const names = new Map(feeCase.payers.map(({ partyId, name }) => [partyId, name]));
   const payers = saved.feeCase.payers.map((payer) => ({
@@ -69,5 +77,6 @@ export async function readSavedFee(reader: Reader, fileId: string, today: Day): 
   return {
     calculation: { ...saved, feeCase: { ...saved.feeCase, payers } },
     outdated: !calculated || !haveSameReceipts(calculated, saved) || !haveSamePayers(feeCase, saved.feeCase),
+    fitsEnding: saved.input.outcome === facts.outcome,
   };
 }

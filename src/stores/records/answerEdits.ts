@@ -1,5 +1,5 @@
-import { accountsIn, accountsValue } from '../../documents/records/absenceValues';
 import { claimsIn, claimsValue, isAmong } from '../../documents/records/claimLists';
+import { accountsIn, accountsValue } from '../../documents/records/contactAttemptValues';
 import type { ValueOf } from '../../documents/values/valueLookup';
 import { valueEdit, type Edit } from '../drafts/edits';
 import type { Draft } from '../drafts/loadDraft';

@@ -85,3 +85,21 @@ test('reopening can be undone', async () => {
     ending: { outcome: 'lackOfAuthority' },
   });
 });
+
+test('a ground that is changed in the draft alone does not change the ending', async () => {
+  const { end, draft, read } = await coownersFile();
+  await end('noAgreement', { preconditionGround: 'Görüşme sonuçsuz' });
+
+  await draft('noAgreement', { preconditionGround: 'Mükerrer kayıt' });
+
+  expect((await read()).ending.ground).toBe('talksFailed');
+});
+
+test('a record with another ground has to go to the Ministry again', async () => {
+  const { end, markSent } = await coownersFile();
+  await markSent(await end('noAgreement', { preconditionGround: 'Görüşme sonuçsuz' }));
+
+  const { ending } = await end('noAgreement', { preconditionGround: 'Mükerrer kayıt' });
+
+  expect(ending.sentToMinistry).toBe(false);
+});

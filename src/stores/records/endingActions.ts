@@ -2,11 +2,12 @@ import { writeValue } from '../../db/draftValues';
 import { files } from '../../db/files';
 import { findRow } from '../../db/table';
 import type { Transaction } from '../../db/transaction';
-import { dayIn } from '../../documents/records/recordFacts';
 import type { RenderedRecord } from '../../documents/records/renderRecord';
 import { SIGNING_KEY } from '../../documents/signers';
 import type { CaseFile } from '../../domain/caseFile';
 import type { Day } from '../../domain/day';
+import { isSameData } from '../../domain/isSameData';
+import { dayIn } from '../../domain/value';
 import { i18n } from '../../i18n';
 import type { AppCore } from '../appCore';
 import { documentIdOf } from '../drafts/openDraft';
@@ -21,18 +22,17 @@ export async function endFile(
   const file = await findRow(transaction, files, source.dossier.file.id);
   if (!file || !result) return;
 
-  const { outcome } = result;
   const recordDay = dayIn(valueOf('recordDate')) ?? source.today;
   const day = dayIn(valueOf('processEndDate')) ?? recordDay;
-  const earlier = file.ending;
-  const sentToMinistry = earlier?.outcome === outcome && earlier.day === day && earlier.sentToMinistry;
-  await transaction.update(files, file.id, { ending: { outcome, day, recordDay, sentToMinistry } });
+  const ending = { ...result, day, recordDay };
+  const sentToMinistry = isSameData(file.ending, { ...ending, sentToMinistry: true });
+  await transaction.update(files, file.id, { ending: { ...ending, sentToMinistry } });
 }
 
-/** The dates and signers that the mediator confirmed for one ending are not those of the next. */
+/** The dates, length and signers that the mediator confirmed for one ending are not those of the next. */
 export async function forgetConfirmedEnding(transaction: Transaction, fileId: string): Promise<void> {
   const finalRecord = { id: documentIdOf({ fileId, docType: 'finalRecord' }), fileId };
-  for (const key of ['recordDate', 'processEndDate', SIGNING_KEY])
+  for (const key of ['recordDate', 'processEndDate', 'talksMinutes', SIGNING_KEY])
     await writeValue(transaction, finalRecord, key, null);
 }
 

@@ -4,7 +4,9 @@ import { givenSession, openTestApp } from '../../../test/support/testApp';
 import { listDocuments } from '../../db/documents';
 import { readVersionBytes } from '../../db/versionParts';
 import { addresseesOf } from '../../documents/records/addressees';
+import { absenceOf } from '../../documents/records/meeting';
 import { saveParty } from '../partyActions';
+import { saveAttendance } from './attendanceActions';
 import { generateInvitations, listInvitations } from './invitations';
 
 async function fileToInvite(partyCount = 3) {
@@ -70,6 +72,31 @@ test('moving the meeting outdates every letter', async () => {
   await givenSession(app, { ...file.session, day: '2027-01-15' });
 
   expect(await outdated()).toEqual([true, true, true]);
+});
+
+describe('after the first meeting', () => {
+  async function invitedAndMet() {
+    const invited = await fileToInvite(2);
+    const { app, file, generate } = invited;
+    await generate();
+    await saveAttendance(app, file.session.id, { [file.partyIds[1]]: absenceOf('notReached') });
+    return { ...invited, second: await givenSession(app, { fileId: file.id, day: '2027-01-18' }) };
+  }
+
+  test('a second meeting does not outdate the letters to the first', async () => {
+    const { outdated } = await invitedAndMet();
+
+    expect(await outdated()).toEqual([false, false]);
+  });
+
+  test('moving the second meeting outdates the letters to it', async () => {
+    const { app, second, generate, outdated } = await invitedAndMet();
+    await generate();
+
+    await givenSession(app, { ...second, day: '2027-01-15' });
+
+    expect(await outdated()).toEqual([true, true]);
+  });
 });
 
 test("a new address outdates that party's letter alone", async () => {

@@ -2,7 +2,7 @@ import type { RecordType } from '../../content/records/documentSets';
 import { REINSTATEMENT_KEYS } from '../../documents/records/checkFinalRecord';
 import type { KnownValues } from '../drafts/draftKind';
 import { feeInCoverLetter } from '../fees/knownFees';
-import { answersIn, resultAnswers, scopeInAgreement } from './sharedAnswers';
+import { answersIn, feeAnswers, scopeInAgreement, startInInformationRecord } from './sharedAnswers';
 
 const VENUE_OBJECTION_KEYS = ['venueObjector', 'venueObjectionDate', 'venueDocuments', 'venueAnswer'];
 
@@ -12,6 +12,7 @@ export const KNOWN_VALUES: Partial<Record<RecordType, readonly KnownValues[]>> =
     answersIn(['firstSessionRecord'], VENUE_OBJECTION_KEYS),
     answersIn(['agreement'], REINSTATEMENT_KEYS),
     scopeInAgreement,
+    startInInformationRecord,
   ],
-  receiptCoverLetter: [resultAnswers, feeInCoverLetter],
+  receiptCoverLetter: [feeAnswers, feeInCoverLetter],
 };

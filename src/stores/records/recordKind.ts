@@ -13,6 +13,7 @@ import { renderRecord, type RenderedRecord } from '../../documents/records/rende
 import type { DraftKind } from '../drafts/draftKind';
 import { endFile } from './endingActions';
 import { KNOWN_VALUES } from './knownValues';
+import { refuseOtherKind } from './refuseOtherKind';
 import { answersOutside } from './sharedAnswers';
 
 export function recordKind(type: RecordType): DraftKind<RenderedRecord> {
@@ -21,7 +22,7 @@ export function recordKind(type: RecordType): DraftKind<RenderedRecord> {
     numbered: isNumbered(type),
     needsBothSides: true,
     confirmedKeys: CONFIRMED_KEYS[type],
-    known: [answersOutside(type), ...(KNOWN_VALUES[type] ?? [])],
+    known: [...(KNOWN_VALUES[type] ?? []), answersOutside(type)],
     seed: (document, { clauses }) => seedRecord(type, document, clauses),
     render: (source, { outcome }) => renderRecord(source, { type, outcome }),
     body: recordBody,
@@ -29,6 +30,9 @@ export function recordKind(type: RecordType): DraftKind<RenderedRecord> {
     findings: checkRecord,
     signers: ({ signers }) => signers,
     offeredClauses: hasOffers ? offeredRecordClauses : undefined,
-    onGenerated: type === 'finalRecord' ? endFile : undefined,
+    async onGenerated(transaction, record) {
+      refuseOtherKind(record);
+      if (type === 'finalRecord') await endFile(transaction, record);
+    },
   };
 }

@@ -1,6 +1,7 @@
 import { beginDraft, givenCoownersFile } from '../../../test/support/records';
 import { givenFile, openTestApp } from '../../../test/support/testApp';
 import { plainText } from '../../documents/plainText';
+import { updateFile } from '../fileActions';
 import { beginDocument } from './beginDocument';
 
 const printed = ({ kind, rendered }) => plainText(kind.body(rendered));
@@ -9,9 +10,9 @@ const PARTITION_AGREED = {
   openMatters: [{ claim: 'ecrimisil' }],
 };
 
-async function coownersFile() {
+async function coownersFile(partyCount = 2) {
   const app = await openTestApp();
-  const { id: fileId, partyIds } = await givenCoownersFile(app, 2);
+  const { id: fileId, partyIds } = await givenCoownersFile(app, partyCount);
   const begin = (docType, outcome, answers) => beginDraft(app, { fileId, docType, outcome }, answers);
   return { app, fileId, partyIds, begin };
 }
@@ -83,4 +84,31 @@ test('an objection that the first session recorded is not asked for again', asyn
   const { rendered } = await begin('finalRecord', 'lackOfAuthority');
 
   expect(rendered.unfilled.map(({ key }) => key)).toEqual(['venueStage']);
+});
+
+test("a voluntary process starts on the information record's date in the final record too", async () => {
+  const { app, fileId, begin } = await coownersFile();
+  await updateFile(app, fileId, { kind: 'voluntary' });
+  await begin('informationRecord', null, { recordDate: '2027-01-05' });
+
+  expect(printed(await begin('finalRecord', 'agreement'))).toContain('Sürecin başladığı tarih\t: 05.01.2027');
+});
+
+describe('where two of three parties agree on every claim, their agreement', () => {
+  async function agreementOfTwo() {
+    const { begin, partyIds } = await coownersFile(3);
+    await begin('finalRecord', 'partialAgreement', {
+      agreeingParties: partyIds.slice(0, 2),
+      settledClaims: [{ claim: 'ortaklığın giderilmesi' }, { claim: 'ecrimisil' }],
+    });
+    return printed(await begin('agreement'));
+  }
+
+  test('does not bind the third', async () => {
+    expect(await agreementOfTwo()).toContain('imzalamayan Paydaş 3 anlaşmanın tarafı değildir');
+  });
+
+  test('asks for no open claims', async () => {
+    expect(await agreementOfTwo()).not.toContain('Üzerinde anlaşılamayan talepler');
+  });
 });

@@ -1,14 +1,15 @@
-import { GROUND_KEYS } from '../../content/records/grounds';
 import { PARTIAL_AGREEMENT } from '../../content/templates/skeleton/scope';
 import { documents } from '../../db/documents';
-import { draftValues, readValues } from '../../db/draftValues';
+import { readDossier } from '../../db/dossier';
+import { draftValues, readValue, readValues } from '../../db/draftValues';
 import { files } from '../../db/files';
 import type { Reader } from '../../db/sql';
 import { findRow, rowsOfFile } from '../../db/table';
 import { scopeValues } from '../../documents/agreement/scopeValues';
+import { partialScope } from '../../documents/records/partialScope';
 import { valueLookup } from '../../documents/values/valueLookup';
 import { DOCUMENT_TYPES, type DocumentType } from '../../domain/caseDocument';
-import { choiceValue, ofKind, type Values } from '../../domain/value';
+import { ofKind, type Values } from '../../domain/value';
 import type { KnownValues } from '../drafts/draftKind';
 import { documentIdOf } from '../drafts/openDraft';
 
@@ -46,25 +47,34 @@ export function answersIn(docTypes: readonly DocumentType[], keys: readonly stri
   } satisfies KnownValues;
 }
 
+export const askedOnce = answersIn(DOCUMENT_TYPES, ASKED_ONCE);
+
 export function answersOutside(own: DocumentType): KnownValues {
   const others = DOCUMENT_TYPES.filter((docType) => docType !== own);
   return answersIn(others, ASKED_ONCE);
 }
 
-/** What tells one result from another, beyond the outcome. */
-export const resultAnswers = answersIn(
-  ['finalRecord'],
-  [...Object.values(GROUND_KEYS), 'venueStage', 'unreachedParties'],
-);
+/** A voluntary process starts on the date of its information record, unless a suit is pending (6325 md. 16/1). */
+export const startInInformationRecord: KnownValues = {
+  tables: [],
+  async read(reader, fileId) {
+    const id = documentIdOf({ fileId, docType: 'informationRecord' });
+    const recordDate = await readValue(reader, id, 'recordDate');
+    const file = recordDate && (await findRow(reader, files, fileId));
+    return file && !file.suitCourt ? { processStartDate: recordDate } : {};
+  },
+};
 
-/** For the agreement: claim by claim, what the final record of a partial agreement says was and was not agreed. */
+/** What the final record's draft knows that bears on the fee. */
+export const feeAnswers = answersIn(['finalRecord'], ['unreachedParties', 'talksMinutes']);
+
+/** For the agreement and the fee: what the final record of a partial agreement says was agreed, and by whom. */
 export const scopeInFinalRecord: KnownValues = {
   tables: [],
   async read(reader, fileId) {
     const finalRecord = await findRow(reader, documents, documentIdOf({ fileId, docType: 'finalRecord' }));
-    if (finalRecord?.outcome !== 'partialAgreement') return {};
-    const lists = await readAnswers(reader, fileId, ['finalRecord'], SCOPE_KEYS);
-    return { ...lists, agreementExtent: choiceValue(PARTIAL_AGREEMENT) };
+    const dossier = finalRecord?.outcome === 'partialAgreement' && (await readDossier(reader, fileId));
+    return dossier ? partialScope(dossier, await readValues(reader, finalRecord.id)) : {};
   },
 };
 

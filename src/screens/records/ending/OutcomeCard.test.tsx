@@ -33,6 +33,12 @@ test('after its final record, a file shows its outcome and no days left', async 
   expect(screen.queryByText(/gün kaldı/)).toBeNull();
 });
 
+test('a file is not shown as ended for lack of authority before a court has ruled', async () => {
+  await openEndedFile('lackOfAuthority');
+
+  expect(screen.getByText('Yetki itirazı')).toBeOnTheScreen();
+});
+
 test('a record of 29 January is due at the Ministry on 28 February', async () => {
   await openEndedFile('agreement', '2027-01-29');
 

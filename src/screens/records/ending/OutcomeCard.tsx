@@ -8,7 +8,7 @@ import { layout } from '../../../components/layout';
 import { LinkButton } from '../../../components/LinkButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { OUTCOME_NAMES } from '../../../content/names';
+import { resultName } from '../../../content/records/result';
 import type { CaseFile, Ending } from '../../../domain/caseFile';
 import { formatDay } from '../../../domain/day';
 import { ministryDueDay } from '../../../domain/ending';
@@ -36,7 +36,7 @@ export function OutcomeCard({ file, ending }: EndedFileProps) {
           <Text variant="caption" ink="secondary">
             {t('files.card.endedOn', { day: formatDay(ending.day) })}
           </Text>
-          <Text variant="heading">{OUTCOME_NAMES[ending.outcome]}</Text>
+          <Text variant="heading">{resultName(ending)}</Text>
         </View>
       </View>
       <MinistryTick file={file} ending={ending} />

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { ChoiceField } from '../../../components/form/ChoiceField';
 import { layout } from '../../../components/layout';
 import { LinkButton } from '../../../components/LinkButton';
 import { optionsOf } from '../../../components/options';
-import { Segmented } from '../../../components/Segmented';
 import { Text } from '../../../components/Text';
 import { ROLE_NAMES } from '../../../content/names';
 import {
@@ -90,11 +90,11 @@ export function PartyAttendance({ session, participation, representatives }: Par
         <Chip label={t('records.meeting.away')} selected={isAway} onPress={toggleAway} />
       </View>
       {isAway && (
-        <Segmented
-          label={t('records.meeting.away')}
+        <ChoiceField
+          label={t('records.meeting.whyAway')}
           options={optionsOf(ABSENCES, (absence) => t(`records.meeting.absence.${absence}`))}
-          value={ABSENCES.find((absence) => absence === status)}
-          onChange={(absence) => absence && save(absenceOf(absence, excuse))}
+          value={ABSENCES.find((absence) => absence === status) ?? null}
+          onChange={(absence) => save(absenceOf(absence, excuse))}
         />
       )}
       {status === 'excused' && (

@@ -24,6 +24,15 @@ test('a record that the file can fill asks nothing', async () => {
   expect(await screen.findByRole('button', { name: 'Oluştur' })).toBeOnTheScreen();
 });
 
+test('a draft that is opened from File detail asks its open questions', async () => {
+  await openFirstSession();
+  await tap('Geri');
+  await tap('Geri');
+  await tap(/^İlk Oturum/);
+
+  expect(await screen.findByText('Kim katıldı?')).toBeOnTheScreen();
+});
+
 test('only the missing details of the file are asked for', async () => {
   await openFirstSession(lacking({ bureau: '' }));
 
