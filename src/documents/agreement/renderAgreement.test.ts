@@ -1,4 +1,4 @@
-import { sampleParty, sampleRepresentative } from '../../../dev/samples/sampleDossier';
+import { sampleParty, sampleRepresentative, sampleSession } from '../../../dev/samples/sampleDossier';
 import {
   newDraft,
   printedClause,
@@ -197,4 +197,12 @@ describe('a party whom the final record leaves outside the agreement', () => {
   test('is given no share of the fee', () => {
     expect(printedClause(draft, 'costs.fee')).toContain('Hasan Farazi ve Kemal Misal tarafından eşit olarak');
   });
+});
+
+test('a voluntary process is not dated from a session that one side missed', () => {
+  const came = (presence) => ({ presence, representativeIds: [] });
+  const sessions = [sampleSession({ kemal: came('inPerson'), zeynep: came('absent') })];
+  const draft = withDossier(newDraft({ kind: 'voluntary' }), { sessions });
+
+  expect(printedClause(draft, 'legalBasis.voluntary')).not.toContain('tarihinde başlamış');
 });
