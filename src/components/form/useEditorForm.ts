@@ -11,12 +11,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { ZodType } from 'zod';
 import { changedFields } from '../../domain/changedFields';
+import { isSameData } from '../../domain/isSameData';
 import { useApp } from '../../stores/appCore';
 import { Refusal } from '../../stores/describeFailure';
 import { finishDictation } from '../../stores/dictation/dictationStore';
 import { reportFailure } from '../../stores/toastStore';
 import { forgetUnsavedForm, keepUnsavedForm, type FormId } from '../../stores/unsavedForms';
 import { useAutosave } from '../../stores/useAutosave';
+import { useFollowRecord } from './useFollowRecord';
 
 interface EditorFormOptions<Typed extends FieldValues, Parsed> {
   id: FormId;
@@ -59,8 +61,14 @@ export function useEditorForm<Typed extends FieldValues, Parsed extends FieldVal
     defaultValues: { ...initial, ...unsaved } as DefaultValues<Typed>,
   });
 
+  // The form's own save is not followed: it blanks hidden fields, which the mediator may yet go back to.
+  const lastSaved = useRef<Parsed>(null);
+  const isOwnSave = isSameData(schema.safeParse(initial).data, lastSaved.current);
+  useFollowRecord(form, isNew || isOwnSave ? null : initial);
+
   /** False when the record refused one field, which then shows why. */
   async function trySave(parsed: Parsed): Promise<boolean> {
+    lastSaved.current = parsed;
     try {
       await save(parsed);
       return true;
