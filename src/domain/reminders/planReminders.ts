@@ -2,8 +2,8 @@ import { agendaByDay, type Agenda } from '../agenda';
 import { mondayOf, plusDays, toDate, type ClockTime, type Day } from '../day';
 import type { Reminder, ReminderChoices, ReminderKind } from './reminder';
 
-/** Every reminder that is still to come, nearest first. A day or week with nothing in it gets none. */
-export function planReminders(agenda: Agenda, choices: ReminderChoices, now: Date): Reminder[] {
+/** In time order, those whose time has passed included. A day or week with nothing in it gets none. */
+export function allReminders(agenda: Agenda, choices: ReminderChoices): Reminder[] {
   const times: Record<ReminderKind, ClockTime> = {
     deadline: '09:00',
     briefing: choices.briefingTime,
@@ -34,5 +34,10 @@ export function planReminders(agenda: Agenda, choices: ReminderChoices, now: Dat
     if (choices.weekly) remind('weekly', mondayOf(day), { deadlines, sessions });
   }
 
-  return [...reminders.values()].filter(({ at }) => at > now).sort((a, b) => a.at.getTime() - b.at.getTime());
+  return [...reminders.values()].sort((a, b) => a.at.getTime() - b.at.getTime());
+}
+
+/** Every reminder that is still to come, nearest first. */
+export function planReminders(agenda: Agenda, choices: ReminderChoices, now: Date): Reminder[] {
+  return allReminders(agenda, choices).filter(({ at }) => at > now);
 }

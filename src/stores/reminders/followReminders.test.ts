@@ -193,30 +193,50 @@ describe('at home', () => {
     expect((await pendingMoments(app)).at(-1)).toBe('2027-03-17 08:00');
   });
 
-  describe('a reminder that Android has not set off on time', () => {
-    async function returnAt(time) {
-      phone.system.minutesLate = 24 * 60;
-      app.services.clock.set(toDate('2027-01-14', time));
-      await returnToApp();
+  describe('the reminder of 14 January', () => {
+    const timesShown = () => phone.delivered().filter(({ id }) => id === 'deadline-2027-01-14').length;
+
+    function missItUntil(day, time) {
+      phone.system.minutesLate = 30 * 24 * 60;
+      app.services.clock.set(toDate(day, time));
     }
 
-    test('is left to come within the hour', async () => {
-      await returnAt('09:10');
+    test.each([
+      ['2027-01-14', '09:10', 1],
+      ['2027-01-18', '15:00', 1],
+      ['2027-01-29', '15:00', 0],
+    ])('that Android has not set off by %s %s is shown %i times on return', async (day, time, times) => {
+      missItUntil(day, time);
 
-      expect(await pendingMoments(app, 'deadline')).toEqual(['2027-01-14 09:00', '2027-01-21 09:00']);
+      await returnToApp();
+      await returnToApp();
+
+      expect(timesShown()).toBe(times);
     });
 
-    test('is cancelled if its file is archived meanwhile', async () => {
-      await returnAt('09:10');
+    test('is not shown late for a file that has been archived', async () => {
+      missItUntil('2027-01-14', '09:10');
+
       await after(() => archiveFile(app, file));
 
-      expect(await pendingMoments(app, 'deadline')).toEqual([]);
+      expect(timesShown()).toBe(0);
     });
 
-    test('leaves the list after the hour', async () => {
-      await returnAt('10:10');
+    test('is not shown again if it came on time', async () => {
+      app.services.clock.set(toDate('2027-01-14', '09:10'));
 
-      expect(await pendingMoments(app, 'deadline')).toEqual(['2027-01-21 09:00']);
+      await returnToApp();
+
+      expect(timesShown()).toBe(1);
+    });
+
+    test('is shown on landing in a zone where 09:00 has passed', async () => {
+      travelTo('Asia/Baku');
+      app.services.clock.set(toDate('2027-01-14', '09:30'));
+
+      await returnToApp();
+
+      expect(timesShown()).toBe(1);
     });
   });
 

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand';
-import { createQueue } from '../../domain/queue';
 import { nearestFirst, type PhoneNotification } from '../../domain/reminders/notification';
 import {
   kindOf,
@@ -7,6 +6,7 @@ import {
   type ReminderChoices,
   type ReminderKind,
 } from '../../domain/reminders/reminder';
+import { createSharedTurn } from '../../domain/sharedTurn';
 import { i18n } from '../../i18n';
 import type { NotificationPermission } from '../../services/notifications';
 import { useAppStore, type AppCore } from '../appCore';
@@ -41,8 +41,7 @@ function allowedBy({ permission, mutedChannels }: SystemSettings, choices: Remin
 
 export function createScheduleStore(app: AppCore) {
   const phone = app.services.notifications;
-  const inTurn = createQueue();
-  let waitingPass: Promise<void> | null = null;
+  const inSharedTurn = createSharedTurn();
   let prepared = false;
 
   async function pass(): Promise<Omit<ScheduleState, 'refresh'>> {
@@ -58,16 +57,13 @@ export function createScheduleStore(app: AppCore) {
     mutedChannels: [],
     pending: [],
     failed: false,
-    refresh() {
-      waitingPass ??= inTurn(async () => {
-        waitingPass = null;
+    refresh: () =>
+      inSharedTurn(async () => {
         const outcome = await pass().catch(() => ({ failed: true }));
         if (outcome.failed && !get().failed)
           reportFailure(app, new Refusal(i18n.t('notifications.trouble.failed')));
         set(outcome);
-      });
-      return waitingPass;
-    },
+      }),
   }));
 }
 
