@@ -15,10 +15,10 @@ export async function purgeRowsOfFile(transaction: Transaction, fileId: string):
 
 export async function purgeFile(transaction: Transaction, fileId: string): Promise<void> {
   await purgeRowsOfFile(transaction, fileId);
-  await transaction.purge(files, [fileId]);
+  await transaction.remove(files, fileId);
 }
 
-/** Another phone's trash gets its 30 days here too, or a wrong clock on either would purge it on both at once. */
+/** Trash from another phone or a backup gets its 30 days here too, or a wrong clock on either side would purge it at once. */
 export function noteTrashArrivals(transaction: Transaction, arrived: Change[], now: Date): Promise<void> {
   const fileIds = arrived.filter(({ table }) => table === files.name).map(({ id }) => id);
   return transaction.run(
@@ -34,5 +34,9 @@ export async function purgeTrashedUpTo(transaction: Transaction, cutOff: Instant
        AND id NOT IN (SELECT fileId FROM trashArrivals WHERE arrivedAt > ?)`,
     [cutOff, cutOff],
   );
-  for (const { id } of due) await purgeFile(transaction, id);
+  for (const { id } of due) {
+    await purgeRowsOfFile(transaction, id);
+    // Stamped as of its trashing, since the mediator has decided nothing about it since.
+    await transaction.unseed(files, [id]);
+  }
 }

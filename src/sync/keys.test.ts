@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { CODE } from '../../test/sync/codes';
 import { deriveKeys } from './keys';
 
@@ -5,8 +6,8 @@ test('the token is HKDF-SHA256 of the secret, as an independent implementation g
   expect(deriveKeys(CODE).token).toBe('3a9e0c82f33dd23a9efbd1efb779f8ce11aecdd700b89bac501327e6366727db');
 });
 
-test('no two of the keys are the same', () => {
-  const inHex = Object.values(deriveKeys(CODE)).map((key) => Buffer.from(key, 'hex').toString('hex'));
+test('what leaves the phone is none of the keys that stay on it', () => {
+  const { token, fingerprint, payloadKey, backupKey } = deriveKeys(CODE);
 
-  expect(new Set(inHex).size).toBe(5);
+  expect(new Set([token, fingerprint, bytesToHex(payloadKey), bytesToHex(backupKey)]).size).toBe(4);
 });

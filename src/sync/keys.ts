@@ -1,4 +1,5 @@
 import { hkdf } from '@noble/hashes/hkdf.js';
+import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { secretOf, type RecoveryCode } from './recoveryCode';
@@ -10,8 +11,9 @@ export interface Keys {
   /** Heads a backup, so that a wrong code can be told from a damaged file. */
   fingerprint: string;
   payloadKey: Uint8Array;
-  idKey: Uint8Array;
   backupKey: Uint8Array;
+  /** Keyed once and cloned for each id, which halves its cost. */
+  idMac: ReturnType<typeof hmac.create>;
 }
 
 export function deriveKeys(code: RecoveryCode): Keys {
@@ -21,7 +23,7 @@ export function deriveKeys(code: RecoveryCode): Keys {
     token: bytesToHex(derive('token')),
     fingerprint: bytesToHex(derive('fingerprint')),
     payloadKey: derive('payload'),
-    idKey: derive('id'),
     backupKey: derive('backup'),
+    idMac: hmac.create(sha256, derive('id')),
   };
 }

@@ -7,7 +7,7 @@ import {
   type LedgerEntry,
   type Revision,
 } from '../db/ledger';
-import { purgeRowsOfFile } from '../db/purge';
+import { noteTrashArrivals, purgeRowsOfFile } from '../db/purge';
 import { SYNCED_TABLES } from '../db/syncedTables';
 import { rewind } from '../db/syncState';
 import type { Table } from '../db/table';
@@ -22,6 +22,13 @@ function unlessPurged(revision: Revision, purgedFileIds: string[]): Revision {
   const fileId = revision.row?.fileId;
   const isPurged = fileId && purgedFileIds.includes(fileId);
   return isPurged ? { ...revision, updatedAt: PURGED_STAMP, row: null, bytes: null } : revision;
+}
+
+/** A purge that has not been sent yet must not destroy a file that has been in use since. That use counts as a restore. */
+function restoredIfUsedSince(own: LedgerEntry, offered: Revision): Revision {
+  const isUnsentPurge = own.table === files.name && !own.row && own.unsent;
+  const isUsedSince = isUnsentPurge && offered.row && offered.updatedAt > own.updatedAt;
+  return isUsedSince ? { ...offered, restores: Math.max(offered.restores, own.restores + 1) } : offered;
 }
 
 async function followFile(transaction: Transaction, before: Revision | undefined, after: Revision) {
@@ -46,7 +53,7 @@ async function mergeIntoTable(
   for (const { record, revision } of arrivals) {
     const own = ownById.get(revision.id);
     const offered = unlessPurged(revision, purgedFileIds);
-    const merged = own ? mergeRevisions(own, offered) : offered;
+    const merged = own ? mergeRevisions(own, restoredIfUsedSince(own, offered)) : offered;
     const isChange = !own || !isSameRevision(merged, own);
 
     if (isChange) changed.push(merged);
@@ -65,18 +72,20 @@ async function mergeIntoTable(
 }
 
 /**
- * Returns the rows that changed. A row that comes before its file is stored like any other, and waits there unseen,
+ * Returns how many rows changed. A row that comes before its file is stored like any other, and waits there unseen,
  * since the app reaches every row through its file.
  */
 export async function mergeArrivals(
   transaction: Transaction,
   arrivals: OpenedRecord[],
   source: Source,
-): Promise<Revision[]> {
+  now: Date,
+): Promise<number> {
   const changed: Revision[] = [];
   for (const table of SYNCED_TABLES) {
     const ofTable = arrivals.filter(({ revision }) => revision.table === table.name);
     if (ofTable.length > 0) changed.push(...(await mergeIntoTable(transaction, table, ofTable, source)));
   }
-  return changed;
+  await noteTrashArrivals(transaction, changed, now);
+  return changed.length;
 }

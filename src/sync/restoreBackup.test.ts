@@ -73,6 +73,16 @@ test('a backup brings back a purged file whole, if it was restored from the tras
   expect(await contentsOf(copy)).toEqual(await contentsOf(phone));
 });
 
+test("a backup's trash gets 30 days on the new phone, whatever its clock says", async () => {
+  await trashFile(phone, file);
+  const copy = await openTestApp();
+  copy.services.clock.advanceDays(60);
+
+  await restore(copy, await backupOf(phone));
+
+  expect(await valuesOf(await openTestApp(copy.services), files, 'status')).toEqual(['trashed']);
+});
+
 test('what a backup brings goes on to the other phones', async () => {
   const { first, second } = await twoPhones();
   await updateFile(phone, file.id, { fileNo: '2026/7' });

@@ -21,6 +21,7 @@ export class BackupError extends Error {
 interface RestoreRun {
   db: Database;
   keys: Keys;
+  now: Date;
   /** From 0 to 1. */
   onProgress?(share: number): void;
 }
@@ -62,7 +63,10 @@ async function forEachStretch(
 }
 
 /** Merges the backup into the phone's data, whole or not at all. Returns how many rows changed. */
-export async function restoreBackup({ db, keys, onProgress }: RestoreRun, file: PickedFile): Promise<number> {
+export async function restoreBackup(
+  { db, keys, now, onProgress }: RestoreRun,
+  file: PickedFile,
+): Promise<number> {
   const header = await readBackupHeader(file);
   if (header.fingerprint !== keys.fingerprint) throw new BackupError('wrongCode');
 
@@ -79,7 +83,7 @@ export async function restoreBackup({ db, keys, onProgress }: RestoreRun, file: 
 
       const { opened, unreadable } = await openInSlices(keys, records);
       if (unreadable.length > 0) throw new BackupError('damaged');
-      changes += (await mergeArrivals(transaction, opened, 'backup')).length;
+      changes += await mergeArrivals(transaction, opened, 'backup', now);
       onProgress?.(share);
     });
 

@@ -1,8 +1,6 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { hmac } from '@noble/hashes/hmac.js';
-import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
+import * as base64 from 'base64-js';
 import type { LedgerEntry, Revision } from '../db/ledger';
 import { stampAfter } from '../db/stamp';
 import { fitsItsTable } from '../db/syncedTables';
@@ -25,7 +23,7 @@ function cipherFor(keys: Keys, nonce: Uint8Array, { table, id, updatedAt }: Omit
 
 /** Some ids are derived from a placeholder's name or a clause's wording, which a server could guess and confirm. */
 function disguise(keys: Keys, id: string): string {
-  return bytesToHex(hmac(sha256, keys.idKey, utf8ToBytes(id)).subarray(0, 16));
+  return bytesToHex(keys.idMac.clone().update(utf8ToBytes(id)).digest().subarray(0, 16));
 }
 
 /** The server keeps the later stamp, yet what the phones prefer, such as a purge, can have the earlier one. */
@@ -39,13 +37,13 @@ export function sealRecord(keys: Keys, random: Random, entry: LedgerEntry): Sync
   const nonce = random.bytes(NONCE_BYTES);
   const line = utf8ToBytes(`${JSON.stringify({ id, updatedAt, restores, row })}\n`);
   const ciphertext = cipherFor(keys, nonce, label).encrypt(bytes ? concatBytes(line, bytes) : line);
-  return { ...label, payload: base64.encode(concatBytes(Uint8Array.of(FORMAT), nonce, ciphertext)) };
+  return { ...label, payload: base64.fromByteArray(concatBytes(Uint8Array.of(FORMAT), nonce, ciphertext)) };
 }
 
 /** Null for a record that is damaged or forged, or that only a later release could store. */
 export function openRecord(keys: Keys, record: SyncRecord): Revision | null {
   try {
-    const payload = base64.decode(record.payload);
+    const payload = base64.toByteArray(record.payload);
     if (payload[0] !== FORMAT) return null;
     const nonce = payload.subarray(1, 1 + NONCE_BYTES);
     const plaintext = cipherFor(keys, nonce, record).decrypt(payload.subarray(1 + NONCE_BYTES));

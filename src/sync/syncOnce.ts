@@ -1,7 +1,6 @@
 import type { Database } from '../db/database';
 import type { LedgerEntry } from '../db/ledger';
 import { countEntries, nextUnsentBatch } from '../db/ledgerBatches';
-import { noteTrashArrivals } from '../db/purge';
 import { changeSyncState, forgetServer, markSent, readSyncState } from '../db/syncState';
 import { clearUnreadable, noteUnreadable, retryUnreadableAfterUpdate } from '../db/unreadableRecords';
 import type { Services } from '../services/services';
@@ -36,8 +35,7 @@ async function pull({ db, services, server, keys, beforeRequest }: SyncRun): Pro
     const { opened, unreadable } = await openInSlices(keys, records);
     position = await db.write(async (transaction) => {
       await changeSyncState(transaction, { cursor, checkpoint });
-      const changed = await mergeArrivals(transaction, opened, 'server');
-      await noteTrashArrivals(transaction, changed, services.clock.now());
+      await mergeArrivals(transaction, opened, 'server', services.clock.now());
       await clearUnreadable(transaction, records);
       await noteUnreadable(transaction, unreadable);
       return readSyncState(transaction);

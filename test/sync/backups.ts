@@ -13,6 +13,6 @@ export async function backupOf({ db, services: { random, clock } }: AppCore): Pr
   return Buffer.concat(stretches);
 }
 
-export function restore({ db }: AppCore, backup: Uint8Array, code = CODE): Promise<number> {
-  return restoreBackup({ db, keys: deriveKeys(code) }, pickedFile(backup));
+export function restore({ db, services }: AppCore, backup: Uint8Array, code = CODE): Promise<number> {
+  return restoreBackup({ db, keys: deriveKeys(code), now: services.clock.now() }, pickedFile(backup));
 }

@@ -18,6 +18,11 @@ export function servicesOn(server) {
   return { ...createTestServices(), syncServer: createDirectServer(server) };
 }
 
+/** A new phone that was set up from the system's own backup of this one. */
+export function withoutSecureStore(services) {
+  return { ...services, secrets: createTestServices().secrets };
+}
+
 export function statusOf(phone) {
   return phone.store(createSyncStore).getState();
 }

@@ -1,7 +1,7 @@
 import { files } from '../../src/db/files';
 import { listParties, parties } from '../../src/db/parties';
 import { RowGoneError } from '../../src/db/transaction';
-import { deleteForGood, restoreFile, trashFile, updateFile } from '../../src/stores/fileActions';
+import { archiveFile, deleteForGood, restoreFile, trashFile, updateFile } from '../../src/stores/fileActions';
 import { removeParty } from '../../src/stores/partyActions';
 import { turnSyncOff } from '../../src/stores/sync/syncSwitch';
 import { givenParty, openTestApp } from '../support/testApp';
@@ -139,6 +139,63 @@ test('a phone that purged with sync off gets the restored file back from the ser
   await join(returned);
 
   await expectWholeFileOn(returned, await newPhoneOn(server));
+});
+
+describe('a phone that purged its old trash with sync off, and joins again', () => {
+  async function returnAfterMonths(phone) {
+    await turnSyncOff(phone);
+    return join(await launchAfterDays(phone, 90));
+  }
+
+  test('purges the file on the other phone if nobody has touched it since', async () => {
+    const { first, second, file } = await twoPhones();
+    await trashFile(first, file);
+
+    await sync(await returnAfterMonths(first), second);
+
+    expect(await rowsOf(second)).toEqual([]);
+  });
+
+  test('gets back a file that the other phone never saw in the trash and has archived since', async () => {
+    const { first, second, file } = await twoPhones();
+    await trashFile(first, file);
+    second.services.clock.advanceDays(20);
+    await archiveFile(second, file);
+    await sync(second);
+    const archived = await contentsOf(second);
+
+    const returned = await returnAfterMonths(first);
+    await sync(second);
+
+    expect([await contentsOf(returned), await contentsOf(second)]).toEqual([archived, archived]);
+  });
+
+  test('gets back a file that was restored elsewhere, though it had once restored it too', async () => {
+    const { first, second, file } = await twoPhonesWithTrash();
+    await restoreFile(first, file);
+    await trashFile(first, file);
+    second.services.clock.advanceDays(5);
+    await restoreFile(second, file);
+    await sync(second);
+
+    const returned = await returnAfterMonths(first);
+    await sync(second);
+
+    await expectWholeFileOn(returned, second);
+  });
+});
+
+test('deleting a file for good beats an earlier edit that this phone had not seen', async () => {
+  const { first, second, file } = await twoPhones();
+  await trashFile(first, file);
+  second.services.clock.advanceDays(1);
+  await updateFile(second, file.id, { subject: 'Tahliye' });
+  first.services.clock.advanceDays(2);
+
+  await deleteForGood(first, file.id);
+  await sync(second, first, second);
+
+  expect(await rowsOf(second)).toEqual([]);
 });
 
 test('a file that was restored offline outlives the purge that another phone has sent since', async () => {

@@ -57,7 +57,7 @@ export const sync = {
       'Sunucu şu anda hizmet veremiyor. Çalışmaya devam edebilirsiniz; değişiklikleriniz sonra gönderilir.',
     full: 'Sunucuda size ayrılan yer doldu. Gerekmeyen dosyaları çöp kutusundan kalıcı olarak silin.',
     noCode:
-      'Kurtarma kodu bu telefonda bulunamadı. Eşitlemeyi kapatın, sonra “Kurtarma kodum var” ile yeniden bağlanın.',
+      'Kurtarma kodu bu telefonda bulunamadı. Kodunuzu “Şifreli eşitleme” sayfasında yeniden girin. Kod sizde de yoksa eşitlemeyi kapatıp açın; yeni bir kod verilir.',
   },
   unreadable:
     '{{records, number}} kayıt açılamadı; diğerleri eşitlendi. Uygulamayı güncelleyin. Uyarı sürerse, kayıtları eksiksiz olan telefonda eşitlemeyi sunucudaki kopyayı silerek kapatıp yeniden açın.',

@@ -3,8 +3,9 @@ import { fill, launch, meanwhile, tap, toggle } from '../../../test/support/scre
 import { givenEvictionFile, openTestApp } from '../../../test/support/testApp';
 import { backupOf, restore } from '../../../test/sync/backups';
 import { CODE, OTHER_CODE } from '../../../test/sync/codes';
-import { valuesOf } from '../../../test/sync/phones';
+import { join, statusOf, valuesOf, withoutSecureStore } from '../../../test/sync/phones';
 import { files } from '../../db/files';
+import { syncNow } from '../../stores/sync/syncRuns';
 
 let oldPhone;
 
@@ -96,6 +97,33 @@ test('if the secure store has lost the code, no backup is made before a new one 
 
   expect(screen.getByRole('button', { name: 'Yedeği oluştur' })).toBeDisabled();
   expect(services.fileExchange.shared).toHaveLength(1);
+});
+
+describe('on a phone that has sync on and has lost its code', () => {
+  let phone;
+
+  beforeEach(async () => {
+    await join(oldPhone, OTHER_CODE);
+    phone = await openBackup(withoutSecureStore(oldPhone.services));
+  });
+
+  test("restoring a colleague's backup sends nothing to their store", async () => {
+    phone.services.fileExchange.toPick = await backupOf(await openTestApp());
+    phone.services.syncServer.requests = [];
+
+    await tap(/^Yedekten geri yükle/);
+    await enterCode(CODE);
+    await meanwhile(() => syncNow(phone));
+
+    expect(phone.services.syncServer.requests).toEqual([]);
+  });
+
+  test('a backup asks for that code, and does not turn sync off for a new one', async () => {
+    await tap('Yedek al');
+
+    expect(screen.getByText(/^Kurtarma kodu bu telefonda bulunamadı/)).toBeOnTheScreen();
+    expect(statusOf(phone).enabled).toBe(true);
+  });
 });
 
 test('a new phone restores a backup with its code', async () => {

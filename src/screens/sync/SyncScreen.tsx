@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useApp } from '../../stores/appCore';
 import { syncNow } from '../../stores/sync/syncRuns';
 import { useSyncStatus } from '../../stores/sync/syncStore';
+import { JoinSheet } from './JoinSheet';
 import { RecoveryCodeRow } from './RecoveryCodeRow';
 import { StatusCard } from './StatusCard';
 import { SyncSetUp } from './SyncSetUp';
@@ -23,15 +24,18 @@ export function SyncScreen() {
 function SyncOverview() {
   const { t } = useTranslation();
   const app = useApp();
-  const { progress, failure, unreadable } = useSyncStatus();
+  const { progress, failure, needsCode, unreadable } = useSyncStatus();
   const { look, headline, count, lastSync } = useSyncTexts();
-  const [turningOff, setTurningOff] = useState(false);
+  const [sheet, setSheet] = useState<'join' | 'turnOff' | null>(null);
+  const close = () => setSheet(null);
 
+  const footer = needsCode ? (
+    <Button icon="key" label={t('sync.join.open')} onPress={() => setSheet('join')} />
+  ) : (
+    <Button icon="sync" label={t('sync.now')} onPress={() => syncNow(app)} />
+  );
   return (
-    <Screen
-      title={t('sync.title')}
-      footer={<Button icon="sync" label={t('sync.now')} onPress={() => syncNow(app)} />}
-    >
+    <Screen title={t('sync.title')} footer={footer}>
       <StatusCard {...look} title={headline} subtitle={count ?? lastSync}>
         {count && progress?.step === 'sending' && (
           <ProgressBar label={headline} fraction={progress.done / progress.total} />
@@ -40,17 +44,18 @@ function SyncOverview() {
         {unreadable > 0 && <Notice text={t('sync.unreadable', { records: unreadable })} />}
       </StatusCard>
       <RowGroup>
-        <RecoveryCodeRow subtitle={t('sync.code.forSync')} />
+        {!needsCode && <RecoveryCodeRow subtitle={t('sync.code.forSync')} />}
         <ListRow
           icon="power"
           tone="red"
           title={t('sync.turnOff.title')}
           subtitle={t('sync.turnOff.hint')}
-          onPress={() => setTurningOff(true)}
+          onPress={() => setSheet('turnOff')}
         />
       </RowGroup>
       <TwinFilesSection />
-      {turningOff && <TurnOffSheet onClose={() => setTurningOff(false)} />}
+      {sheet === 'join' && <JoinSheet onClose={close} />}
+      {sheet === 'turnOff' && <TurnOffSheet onClose={close} />}
     </Screen>
   );
 }

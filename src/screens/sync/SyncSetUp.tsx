@@ -8,7 +8,7 @@ import { useApp } from '../../stores/appCore';
 import { useSyncStatus } from '../../stores/sync/syncStore';
 import { turnSyncOn } from '../../stores/sync/syncSwitch';
 import type { RecoveryCode } from '../../sync/recoveryCode';
-import { EnterCodeSheet } from './EnterCodeSheet';
+import { JoinSheet } from './JoinSheet';
 import { RecoveryCodeSheet } from './RecoveryCodeSheet';
 import { StatusCard } from './StatusCard';
 
@@ -54,13 +54,7 @@ export function SyncSetUp() {
         <RecoveryCodeSheet next={{ label: t('sync.start'), onPress: turnOn }} onClose={close} />
       )}
       {sheet === 'join' && (
-        <EnterCodeSheet
-          text={t('sync.join.text')}
-          warning={backedUpAt ? t('sync.join.earlierBackups') : undefined}
-          confirmLabel={t('sync.join.confirm')}
-          onCode={turnOn}
-          onClose={close}
-        />
+        <JoinSheet warning={backedUpAt ? t('sync.join.earlierBackups') : undefined} onClose={close} />
       )}
     </Screen>
   );

@@ -81,13 +81,15 @@ export async function restoreChosenBackup(
   { file, createdAt }: ChosenBackup,
   code: RecoveryCode,
 ): Promise<void> {
-  const { inTurn } = app.store(createSyncStore).getState();
+  const { inTurn, enabled } = app.store(createSyncStore).getState();
+  const run = { db: app.db, keys: deriveKeys(code), now: app.services.clock.now() };
   const changes = await withProgress(app, 'restoring', (onProgress) =>
-    inTurn(() => restoreBackup({ db: app.db, keys: deriveKeys(code), onProgress }, file)),
+    inTurn(() => restoreBackup({ ...run, onProgress }, file)),
   ).catch(explain);
 
   // A new phone takes over the backup's code, so that the mediator goes on with the one that they have written down.
-  if (!(await recoveryCodeInUse(app))) {
+  // Not while sync is on, which would then send every file to whoever else has that code.
+  if (!enabled && !(await recoveryCodeInUse(app))) {
     await writeRecoveryCode(app, code);
     await saveSyncStatus(app, { backedUpAt: createdAt });
   }

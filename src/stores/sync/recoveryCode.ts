@@ -1,11 +1,20 @@
 import { useCallback } from 'react';
+import { i18n } from '../../i18n';
 import { newRecoveryCode, type RecoveryCode } from '../../sync/recoveryCode';
 import { useApp, type AppCore } from '../appCore';
+import { Refusal } from '../describeFailure';
 import { useLiveQuery, type Loadable } from '../useLiveQuery';
 import { createSyncStore, saveSyncStatus } from './syncStore';
 
 const SECRET_KEY = 'recoveryCode';
 const NO_TABLES = [] as const;
+
+/** Sync is on and has no code: the system's own backup brings the database to a new phone, but not the secure store. */
+export class CodeLostError extends Refusal {
+  constructor() {
+    super(i18n.t('sync.failure.noCode'));
+  }
+}
 
 export function readRecoveryCode({ services }: AppCore): Promise<RecoveryCode | null> {
   return services.secrets.getItem(SECRET_KEY);
@@ -25,8 +34,9 @@ export async function recoveryCodeInUse(app: AppCore): Promise<RecoveryCode | nu
 async function ownRecoveryCode(app: AppCore): Promise<RecoveryCode> {
   const known = await readRecoveryCode(app);
   if (known) return known;
-  // If the secure store lost an earlier code, sync must not carry on under a new one, apart from the other phones.
-  await saveSyncStatus(app, { enabled: false, syncedAt: null, backedUpAt: null });
+  if (app.store(createSyncStore).getState().enabled) throw new CodeLostError();
+  // Whatever was synced or backed up before was under a code that the secure store has lost.
+  await saveSyncStatus(app, { syncedAt: null, backedUpAt: null });
   const code = newRecoveryCode(app.services.random);
   await writeRecoveryCode(app, code);
   return code;

@@ -7,7 +7,7 @@ import { syncOnce, type SyncProgress } from '../../sync/syncOnce';
 import type { AppCore } from '../appCore';
 import { describeFailure, Refusal } from '../describeFailure';
 import { purgeOldTrash } from '../fileActions';
-import { readRecoveryCode } from './recoveryCode';
+import { CodeLostError, readRecoveryCode } from './recoveryCode';
 import { createSyncStore, saveSyncStatus } from './syncStore';
 
 const DELAY_AFTER_CHANGE_MS = 5_000;
@@ -15,9 +15,8 @@ const DELAY_AFTER_CHANGE_MS = 5_000;
 export async function serverAccess(app: AppCore): Promise<{ server: SyncServer; keys: Keys }> {
   const server = app.services.syncServer;
   if (!server) throw new Refusal(i18n.t('sync.failure.refused'));
-  // A database can come to a new phone in the system's own transfer, while the secure store stays behind.
   const code = await readRecoveryCode(app);
-  if (!code) throw new Refusal(i18n.t('sync.failure.noCode'));
+  if (!code) throw new CodeLostError();
   return { server, keys: deriveKeys(code) };
 }
 
@@ -46,24 +45,17 @@ async function run(app: AppCore): Promise<void> {
     // Only now is it known that no other phone has restored these files.
     await purgeOldTrash(app);
     await saveSyncStatus(app, { syncedAt: services.clock.now().toISOString() });
-    setState({ progress: null, failure: null });
+    setState({ progress: null, failure: null, needsCode: false });
   } catch (error) {
-    setState({ progress: null, failure: maySync(app) ? describeSyncFailure(error) : null });
+    const failure = maySync(app) ? describeSyncFailure(error) : null;
+    setState({ progress: null, failure, needsCode: error instanceof CodeLostError });
   }
 }
 
 /** Never rejects: a failure goes to the store, and from there to the banner. */
 export async function syncNow(app: AppCore): Promise<void> {
-  if (!maySync(app)) return;
-  const { getState, setState } = app.store(createSyncStore);
-  const waitingRun =
-    getState().waitingRun ??
-    getState().inTurn(() => {
-      setState({ waitingRun: null });
-      return run(app);
-    });
-  setState({ waitingRun });
-  await waitingRun;
+  const { inSharedTurn } = app.store(createSyncStore).getState();
+  if (maySync(app)) await inSharedTurn(() => run(app));
 }
 
 /** Syncs now, on each return to the app, and soon after a change. Returns the way to stop. */

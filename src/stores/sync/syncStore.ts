@@ -3,6 +3,7 @@ import { changeSyncState, readSyncState, type SyncState } from '../../db/syncSta
 import { countUnreadable } from '../../db/unreadableRecords';
 import { createQueue } from '../../domain/queue';
 import type { Instant } from '../../domain/row';
+import { createSharedTurn } from '../../domain/sharedTurn';
 import type { SyncProgress } from '../../sync/syncOnce';
 import { useAppStore, type AppCore } from '../appCore';
 
@@ -16,18 +17,20 @@ interface SyncStatus {
   progress: SyncProgress | null;
   /** Why the last run failed, in the mediator's words. */
   failure: string | null;
+  /** It failed because the phone has lost its recovery code. */
+  needsCode: boolean;
 }
 
 interface SyncStoreState extends SyncStatus {
   /** A sync, a restore and a change of code each assume that the others are not running. */
   inTurn<T>(work: () => Promise<T>): Promise<T>;
-  /** A run that is waiting for its turn, and so will do for whoever asks for one meanwhile. */
-  waitingRun: Promise<void> | null;
+  inSharedTurn(run: () => Promise<void>): Promise<void>;
   /** The server's copy is about to be erased, so no run may go on filling it. */
   erasing: boolean;
 }
 
 export function createSyncStore() {
+  const inTurn = createQueue();
   return createStore<SyncStoreState>(() => ({
     enabled: false,
     syncedAt: null,
@@ -35,8 +38,9 @@ export function createSyncStore() {
     unreadable: 0,
     progress: null,
     failure: null,
-    inTurn: createQueue(),
-    waitingRun: null,
+    needsCode: false,
+    inTurn,
+    inSharedTurn: createSharedTurn(inTurn),
     erasing: false,
   }));
 }

@@ -14,7 +14,7 @@ export async function turnSyncOn(app: AppCore, code: RecoveryCode): Promise<void
   await getState().inTurn(async () => {
     await writeRecoveryCode(app, code);
     await app.db.write(forgetServer);
-    setState({ failure: null });
+    setState({ failure: null, needsCode: false });
     await saveSyncStatus(app, { enabled: true, syncedAt: null });
   });
   void syncNow(app);
