@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
+import { createHttpServer } from './createHttpServer';
 import { migrate } from './migrate';
 import { openPool } from './pool';
 import { createPostgresStorage } from './postgresStorage';
@@ -25,7 +26,7 @@ async function main(): Promise<void> {
     const app = createApp(createPostgresStorage(pool, settings.STORE_BYTES), settings.REQUESTS_PER_MINUTE);
     // The listeners stay, because npm passes a signal on and so it can come twice.
     const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
-    const server = createServer(app).listen(settings.PORT, settings.HOST);
+    const server = createHttpServer(app).listen(settings.PORT, settings.HOST);
     await once(server, 'listening');
     console.log(`Listening on port ${(server.address() as AddressInfo).port}`);
 
