@@ -43,5 +43,6 @@ export function Segmented<T>({ label, options, value, onChange }: SegmentedProps
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.control, padding: 3 },
-  segment: { flex: 1, minHeight: TOUCH_SIZE, borderRadius: radii.tile, padding: space.xs },
+  // Equal widths would break a long word in two on a small phone.
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_SIZE, borderRadius: radii.tile, padding: space.xs },
 });
