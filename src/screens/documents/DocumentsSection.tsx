@@ -16,6 +16,7 @@ import {
   type ListedDocument,
 } from '../../stores/documents/documentQueries';
 import { shareVersion } from '../../stores/documents/shareVersion';
+import { useOpenDraft } from '../records/useOpenDraft';
 import { versionDay } from './versionDay';
 
 const GENERATED_LOOK = { icon: 'checkmark-done', tone: 'green' } as const;
@@ -98,7 +99,7 @@ function GeneratedRow({ document, version }: { document: CaseDocument; version: 
 
 function DraftRow({ document }: { document: CaseDocument }) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const openDraft = useOpenDraft();
   const count = useUnfilledCount(document.id, { live: useIsFocused() });
   return (
     <ListRow
@@ -107,7 +108,7 @@ function DraftRow({ document }: { document: CaseDocument }) {
       subtitle={
         count > 0 ? `${t('documents.draft')} · ${t('drafts.unfilledCount', { count })}` : t('documents.draft')
       }
-      onPress={() => navigation.navigate('DraftEditor', { documentId: document.id })}
+      onPress={() => openDraft({ fileId: document.fileId, docType: document.docType })}
     />
   );
 }

@@ -18,15 +18,16 @@ export function DraftNotices({ draft, filling }: DraftNoticesProps) {
   const { t } = useTranslation();
   const { clauses, fields, unfilled } = draft.rendered;
   const inClauses = new Set(clauses.flatMap((clause) => clause.fields.map(({ key }) => key)));
+  const warnings = draft.findings.filter(({ id, clauseId }) => id === 'conflict' || clauseId === null);
   return (
     <View style={[styles.notices, unfilled.length === 0 && styles.topmost]}>
       <AnswersRow document={draft.document} />
-      {unfilled.length === 0 && <Notice tone="green" icon="checkmark-circle" text={t('drafts.allFilled')} />}
-      {draft.findings
-        .filter(({ id, clauseId }) => id === 'conflict' || clauseId === null)
-        .map(({ message }, index) => (
-          <Notice key={index} tone="red" icon="warning" text={message} />
-        ))}
+      {unfilled.length === 0 && warnings.length === 0 && (
+        <Notice tone="green" icon="checkmark-circle" text={t('drafts.allFilled')} />
+      )}
+      {warnings.map(({ message }, index) => (
+        <Notice key={index} tone="red" icon="warning" text={message} />
+      ))}
       <FieldChips
         fields={shownFields(
           draft,

@@ -9,7 +9,7 @@ import { withoutOverruledFee } from '../../documents/fees/feeClauseValues';
 import { ofKind } from '../../domain/value';
 import { i18n } from '../../i18n';
 import { feeInAgreement } from '../fees/knownFees';
-import { answersOutside, scopeInFinalRecord } from '../records/sharedAnswers';
+import { answersOutside, scopeInFinalRecord, startInInformationRecord } from '../records/sharedAnswers';
 import type { DraftKind } from './draftKind';
 
 function signingEffect({ enforceability, valueOf }: Agreement): string {
@@ -21,7 +21,7 @@ export const agreementKind: DraftKind<Agreement> = {
   numbered: true,
   needsBothSides: true,
   confirmedKeys: ['agreementDate', 'agreementPlace'],
-  known: [answersOutside('agreement'), scopeInFinalRecord, feeInAgreement],
+  known: [startInInformationRecord, answersOutside('agreement'), scopeInFinalRecord, feeInAgreement],
   seed: seedAgreement,
   render: (source) => renderAgreement(withoutOverruledFee(source)),
   body: agreementBody,
