@@ -5,7 +5,7 @@ import { RowGoneError, type Transaction } from '../../src/db/transaction';
 import { positionForNewClause } from '../../src/documents/agreement/addClause';
 import { seedAgreement } from '../../src/documents/agreement/seedAgreement';
 import type { DraftClause } from '../../src/domain/draft';
-import { findOrCreateDocument } from '../../src/stores/drafts/openDraft';
+import { findOrCreateDocument } from '../../src/stores/drafts/findOrCreateDocument';
 
 type OwnClause = Pick<DraftClause, 'title' | 'text'>;
 

@@ -3,10 +3,9 @@ import { readValues, writeValue } from '../../src/db/draftValues';
 import type { CaseFile } from '../../src/domain/caseFile';
 import type { Values } from '../../src/domain/value';
 import { loadDraft } from '../../src/stores/drafts/loadDraft';
-import { openDraft } from '../../src/stores/drafts/openDraft';
 import { saveProfile } from '../../src/stores/profile';
 import { launch, settle, tap } from './screens';
-import { givenEvictionFile, openTestApp, type TestApp } from './testApp';
+import { givenDocument, givenEvictionFile, openTestApp, type TestApp } from './testApp';
 
 interface Arrangement {
   givenFile?: (app: TestApp) => Promise<CaseFile>;
@@ -22,7 +21,7 @@ export async function inAgreementEditor({
 }: Arrangement = {}) {
   const before = await openTestApp();
   const file = await givenFile(before);
-  const document = await openDraft(before, { fileId: file.id, docType: 'agreement' });
+  const document = await givenDocument(before, { fileId: file.id, docType: 'agreement' });
   if (hasProfile) await saveProfile(before, { name: 'Selin Timsal', registryNo: '00000', city: 'İzmir' });
   for (const [key, value] of Object.entries(values))
     await before.db.write((transaction) => writeValue(transaction, document, key, value));

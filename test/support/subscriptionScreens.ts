@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openDraft } from '../../src/stores/drafts/openDraft';
 import { saveProfile } from '../../src/stores/profile';
 import { launchAtAgreement } from './previewScreen';
-import { givenEvictionFile, type TestApp } from './testApp';
+import { givenDocument, givenEvictionFile, type TestApp } from './testApp';
 
 export function paywall() {
   return screen.queryByText('Taraflar masadan kalkmadan belge hazır.');
@@ -11,7 +10,7 @@ export function paywall() {
 /** Starts the app in the draft of an agreement that was begun earlier. */
 export async function launchAtDraft(phone: TestApp) {
   const file = await givenEvictionFile(phone);
-  const document = await openDraft(phone, { fileId: file.id, docType: 'agreement' });
+  const document = await givenDocument(phone, { fileId: file.id, docType: 'agreement' });
   await saveProfile(phone, { name: 'Selin Timsal', registryNo: '00000' });
   return { app: await launchAtAgreement(phone.services), document };
 }

@@ -1,5 +1,7 @@
 import type { Session } from '../../src/domain/session';
 import type { AppCore } from '../../src/stores/appCore';
+import type { WantedDocument } from '../../src/stores/drafts/documentIdOf';
+import { findOrCreateDocument } from '../../src/stores/drafts/findOrCreateDocument';
 import { createFile, type NewFile } from '../../src/stores/fileActions';
 import { saveParty, type PartyFields, type RepresentativeFields } from '../../src/stores/partyActions';
 import { saveSession } from '../../src/stores/sessionActions';
@@ -30,6 +32,10 @@ export function givenParty(
   representatives: RepresentativeFields[] = [],
 ) {
   return saveParty(app, { id: app.services.random.uuid(), ...fields }, representatives);
+}
+
+export function givenDocument({ db, services }: AppCore, wanted: WantedDocument) {
+  return db.write((transaction) => findOrCreateDocument(transaction, wanted, services.clock.now()));
 }
 
 export function givenSession(app: AppCore, fields: Pick<Session, 'fileId'> & Partial<Session>) {

@@ -3,9 +3,8 @@ import { paragraph } from '../../src/documents/layout/paragraphs';
 import type { CaseDocument, DocumentVersion } from '../../src/domain/caseDocument';
 import type { AppCore } from '../../src/stores/appCore';
 import { addVersion } from '../../src/stores/documents/addVersion';
-import { openDraft } from '../../src/stores/drafts/openDraft';
 import { writeUdf } from '../../src/udf/writeUdf';
-import { givenEvictionFile, openTestApp } from './testApp';
+import { givenDocument, givenEvictionFile, openTestApp } from './testApp';
 
 export function udfSaying(text: string): Promise<Uint8Array> {
   return writeUdf({ blocks: [paragraph('left', { text })] });
@@ -35,7 +34,7 @@ export async function givenTwinVersion(app: AppCore, twin: DocumentVersion, text
 export async function phoneWithAgreement(...texts: string[]) {
   const app = await openTestApp();
   const file = await givenEvictionFile(app);
-  const document = await openDraft(app, { fileId: file.id, docType: 'agreement' });
+  const document = await givenDocument(app, { fileId: file.id, docType: 'agreement' });
   const versions = [];
   for (const text of texts) versions.push(await givenVersion(app, document, text));
   return { app, services: app.services, file, document, versions };

@@ -10,7 +10,7 @@ import type { DocumentType } from '../../domain/caseDocument';
 import type { CaseFile, Outcome } from '../../domain/caseFile';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useFileDocuments, type ListedDocument } from '../../stores/documents/documentQueries';
-import { documentIdOf } from '../../stores/drafts/openDraft';
+import { documentIdOf } from '../../stores/drafts/documentIdOf';
 import { useHasOutdatedLetters } from '../../stores/records/invitationQueries';
 import { useDossier } from '../../stores/useDossier';
 import { together } from '../../stores/useLiveQuery';

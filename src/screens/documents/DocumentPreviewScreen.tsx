@@ -19,7 +19,7 @@ import {
   useVersionedDocument,
   type VersionedDocument,
 } from '../../stores/documents/documentQueries';
-import { documentIdOf } from '../../stores/drafts/openDraft';
+import { documentIdOf } from '../../stores/drafts/documentIdOf';
 import { space } from '../../theme/tokens';
 import { Paper, PAPER_SURROUND } from './paper/Paper';
 import { PreviewFooter } from './PreviewFooter';

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { launch, meanwhile, tap } from '../../../test/support/screens';
-import { givenFile, openTestApp } from '../../../test/support/testApp';
+import { givenDocument, givenFile, openTestApp } from '../../../test/support/testApp';
 import { givenVersion, phoneWithAgreement } from '../../../test/support/versions';
 import { writeValue } from '../../db/draftValues';
-import { openDraft } from '../../stores/drafts/openDraft';
 
 async function openFileDetail(services) {
   const app = await launch(services);
@@ -66,12 +65,12 @@ test('a blank that was filled in the editor is counted no more on going back', a
 test('sixty invitation letters take one row', async () => {
   const app = await openTestApp();
   const { id: fileId } = await givenFile(app);
-  await openDraft(app, { fileId, docType: 'invitationLetter' });
+  await givenDocument(app, { fileId, docType: 'invitationLetter' });
   for (let index = 0; index < 60; index += 1) {
     const addressee = { id: String(index), name: `Paydaş ${index}` };
     await givenVersion(
       app,
-      await openDraft(app, { fileId, docType: 'invitationLetter', addressee }),
+      await givenDocument(app, { fileId, docType: 'invitationLetter', addressee }),
       'Davet',
     );
   }

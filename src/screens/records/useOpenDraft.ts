@@ -1,6 +1,6 @@
 import { useStackNavigation } from '../../navigation/routes';
 import { useApp } from '../../stores/appCore';
-import type { WantedDocument } from '../../stores/drafts/openDraft';
+import type { WantedDocument } from '../../stores/drafts/documentIdOf';
 import { beginDocument } from '../../stores/records/beginDocument';
 
 /** Goes to a document's draft, by way of its questions while any is open. */

@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { givenDocument } from '../../../test/support/testApp';
 import { givenTwinVersion, givenVersion, phoneWithAgreement } from '../../../test/support/versions';
 import { listVersions } from '../../db/documentVersions';
-import { openDraft } from '../drafts/openDraft';
 import { printVersion, shareVersion, shareVersionAsPdf } from './shareVersion';
 
 async function forEachVersion(app, document, action) {
@@ -23,7 +23,7 @@ test('two phones’ versions with one number go out under different names', asyn
 test('an invitation letter is named after its addressee, in plain letters', async () => {
   const { app, services, file } = await phoneWithAgreement();
   const addressee = { id: 'party', name: 'Işıl Örnek' };
-  const letter = await openDraft(app, { fileId: file.id, docType: 'invitationLetter', addressee });
+  const letter = await givenDocument(app, { fileId: file.id, docType: 'invitationLetter', addressee });
   await givenVersion(app, letter, 'Davet');
 
   await forEachVersion(app, letter, shareVersion);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { givenEvictionFile, openTestApp } from '../../../test/support/testApp';
+import { givenDocument, givenEvictionFile, openTestApp } from '../../../test/support/testApp';
 import { sync, twoPhones } from '../../../test/sync/phones';
 import { findClause } from '../../content/templates/catalogue';
 import { dateValue, textValue } from '../../domain/value';
@@ -7,10 +7,9 @@ import { updateFile } from '../fileActions';
 import { createToastStore } from '../toastStore';
 import { createDraftStore } from './draftStore';
 import { additionEdit, clauseEdit, valueEdit } from './edits';
-import { openDraft } from './openDraft';
 
 async function editorOn(app, fileId) {
-  const { id } = await openDraft(app, { fileId, docType: 'agreement' });
+  const { id } = await givenDocument(app, { fileId, docType: 'agreement' });
   const { actions, follow } = createDraftStore(app, id).getState();
   follow();
   const clauses = async () => (await actions.refresh()).rendered.clauses;

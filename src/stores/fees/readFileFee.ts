@@ -13,8 +13,8 @@ import { caseOfFile, haveSamePayers, haveSameReceipts } from '../../domain/fees/
 import type { FeeCalculation, FileFacts } from '../../domain/fees/feeCalculation';
 import type { FeeCase } from '../../domain/fees/feeCase';
 import type { Values } from '../../domain/value';
+import { documentIdOf } from '../drafts/documentIdOf';
 import type { KnownValues } from '../drafts/draftKind';
-import { documentIdOf } from '../drafts/openDraft';
 import { askedOnce, feeAnswers, scopeInFinalRecord } from '../records/sharedAnswers';
 import { calculateCase } from './calculateCase';
 

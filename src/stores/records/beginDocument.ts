@@ -3,8 +3,9 @@ import { findRow } from '../../db/table';
 import { hasOpenQuestions } from '../../documents/records/questionsOf';
 import type { CaseDocument } from '../../domain/caseDocument';
 import type { AppCore } from '../appCore';
+import { documentIdOf, type WantedDocument } from '../drafts/documentIdOf';
+import { findOrCreateDocument } from '../drafts/findOrCreateDocument';
 import { loadDraft } from '../drafts/loadDraft';
-import { documentIdOf, findOrCreateDocument, type WantedDocument } from '../drafts/openDraft';
 import { forgetConfirmedEnding } from './endingActions';
 import { recordIn } from './recordIn';
 

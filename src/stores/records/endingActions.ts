@@ -10,7 +10,7 @@ import { isSameData } from '../../domain/isSameData';
 import { dayIn } from '../../domain/value';
 import { i18n } from '../../i18n';
 import type { AppCore } from '../appCore';
-import { documentIdOf } from '../drafts/openDraft';
+import { documentIdOf } from '../drafts/documentIdOf';
 import { updateFile } from '../fileActions';
 import { showToast } from '../toastStore';
 

@@ -16,8 +16,8 @@ import { dateValue, textValue } from '../../domain/value';
 import { writeUdf } from '../../udf/writeUdf';
 import type { AppCore } from '../appCore';
 import { addVersion } from '../documents/addVersion';
+import { findOrCreateDocument } from '../drafts/findOrCreateDocument';
 import type { Draft } from '../drafts/loadDraft';
-import { findOrCreateDocument } from '../drafts/openDraft';
 import { recordIn } from './recordIn';
 import { refuseOtherKind } from './refuseOtherKind';
 

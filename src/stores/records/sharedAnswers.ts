@@ -10,8 +10,8 @@ import { partialScope } from '../../documents/records/partialScope';
 import { valueLookup } from '../../documents/values/valueLookup';
 import { DOCUMENT_TYPES, type DocumentType } from '../../domain/caseDocument';
 import { ofKind, type Values } from '../../domain/value';
+import { documentIdOf } from '../drafts/documentIdOf';
 import type { KnownValues } from '../drafts/draftKind';
-import { documentIdOf } from '../drafts/openDraft';
 
 // An answer is stored with the document that asked for it, and the file's other documents read it there.
 // None of these watches `draftValues`, or each edit of an open draft would read its whole file again.

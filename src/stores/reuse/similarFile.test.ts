@@ -7,8 +7,8 @@ import { FILE_TABLES } from '../../db/fileTables';
 import { rowsOfFile } from '../../db/table';
 import { plainText } from '../../documents/plainText';
 import { choiceValue, moneyValue, textValue } from '../../domain/value';
+import { documentIdOf } from '../drafts/documentIdOf';
 import { loadDraft } from '../drafts/loadDraft';
-import { documentIdOf } from '../drafts/openDraft';
 import { createSimilarFile, readFilePattern } from './similarFile';
 
 const FIRST = 'first';

@@ -1,7 +1,6 @@
 import { givenArchived } from '../../../test/support/archive';
-import { givenEvictionFile, openTestApp } from '../../../test/support/testApp';
+import { givenDocument, givenEvictionFile, openTestApp } from '../../../test/support/testApp';
 import { loadDraft } from '../drafts/loadDraft';
-import { openDraft } from '../drafts/openDraft';
 import { catchUpOnArchive } from './learningStore';
 import { createSuggestionListStore } from './suggestionListStore';
 
@@ -13,7 +12,10 @@ test('scrolling to the end lists every group once', async () => {
   const app = await openTestApp();
   await givenArchived(app, FIFTEEN);
   await catchUpOnArchive(app);
-  const { id } = await openDraft(app, { fileId: (await givenEvictionFile(app)).id, docType: 'agreement' });
+  const { id } = await givenDocument(app, {
+    fileId: (await givenEvictionFile(app)).id,
+    docType: 'agreement',
+  });
   const list = createSuggestionListStore(app, await loadDraft(app, id));
   await list.getState().find('');
 
