@@ -22,6 +22,16 @@ async function wordingIdOf(transaction: Transaction, { type, clause: { text } }:
   return known?.id ?? addWording(transaction, { wordingKey, type, letters: wordingLetters(text) });
 }
 
+/** A search finds a wording by any title that an archived file gives it. */
+function gatherTitles(transaction: Transaction, wordingIds: number[]): Promise<void> {
+  return transaction.run(
+    `UPDATE wordings SET titleLetters =
+       (SELECT group_concat(DISTINCT titleLetters) FROM learnedClauses WHERE wordingId = wordings.id)
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(wordingIds)],
+  );
+}
+
 /** Replaces all that a file has taught, so it counts once however often it is learned. */
 export async function replaceLessons(
   transaction: Transaction,
@@ -49,9 +59,7 @@ export async function replaceLessons(
 
   const forgottenIds = forgotten.map(({ wordingId }) => wordingId);
   const regroupedIds = await removeUnusedWordings(transaction, forgottenIds);
-  await countGroupsOf(transaction, [
-    ...forgottenIds,
-    ...regroupedIds,
-    ...rows.map(({ wordingId }) => wordingId),
-  ]);
+  const changedIds = [...forgottenIds, ...rows.map(({ wordingId }) => wordingId)];
+  await gatherTitles(transaction, changedIds);
+  await countGroupsOf(transaction, [...changedIds, ...regroupedIds]);
 }

@@ -30,12 +30,18 @@ interface RankedWording {
   suggestion: Suggestion;
 }
 
+/** A pasted page would make a longer condition than SQLite takes. */
+const MOST_SEARCH_WORDS = 50;
+
+const NOT_HIDDEN = `wordingKey NOT IN (SELECT wordingKey FROM suggestionMarks WHERE kind = 'hiddenWording')`;
+
 /** A condition on `wordings`: each word of the search is in the text or in a title. */
 function matching(search: string): { sql: string; params: SqlValue[] } {
-  const words = search.split(' ').map(lettersOf).filter(Boolean);
-  const holdsWord = ` AND (instr(letters, ?)
-    OR wordings.id IN (SELECT wordingId FROM learnedClauses WHERE instr(titleLetters, ?)))`;
-  return { sql: `(TRUE${holdsWord.repeat(words.length)})`, params: words.flatMap((word) => [word, word]) };
+  const words = search.split(' ').map(lettersOf).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
+  return {
+    sql: `(TRUE${' AND (letters GLOB ? OR wordings.titleLetters GLOB ?)'.repeat(words.length)})`,
+    params: words.flatMap((word) => [`*${word}*`, `*${word}*`]),
+  };
 }
 
 async function rankedWordings(
@@ -50,8 +56,7 @@ async function rankedWordings(
      shown AS (
        SELECT groupId, wordingKey, ${sql} AS matches, count(*) AS fileCount, max(archivedAt) AS archivedAt, clause
        FROM wordings JOIN learnedClauses ON wordingId = wordings.id
-       WHERE groupId IN (SELECT value FROM json_each(?))
-         AND wordingKey NOT IN (SELECT wordingKey FROM suggestionMarks WHERE kind = 'hiddenWording')
+       WHERE groupId IN (SELECT value FROM json_each(?)) AND ${NOT_HIDDEN}
        GROUP BY groupId, wordings.id),
      ranked AS (
        SELECT *, count(*) OVER (PARTITION BY groupId) AS wordingCount, row_number() OVER (
@@ -78,12 +83,11 @@ export async function listSuggestionGroups(
   const groups = await reader.all<{ id: number; fileCount: number }>(
     `WITH marked AS (
        SELECT groupId, max(markedAt) FILTER (WHERE kind = 'used') AS usedAt,
-         max(kind = 'hiddenGroup') OR sum(kind = 'hiddenWording') =
-           (SELECT count(*) FROM wordings AS members WHERE members.groupId = wordings.groupId) AS hidden
+         max(kind = 'hiddenGroup') AS hidden
        FROM suggestionMarks CROSS JOIN wordings USING (wordingKey) GROUP BY groupId)
      SELECT id, fileCount FROM wordingGroups LEFT JOIN marked ON groupId = id
      WHERE type = ? AND hidden IS NOT TRUE
-       ${params.length > 0 ? `AND id IN (SELECT groupId FROM wordings WHERE ${sql})` : ''}
+       AND EXISTS (SELECT 1 FROM wordings WHERE wordings.groupId = wordingGroups.id AND ${sql} AND ${NOT_HIDDEN})
      ORDER BY fileCount DESC, max(archivedAt, coalesce(usedAt, '')) DESC, id LIMIT ? OFFSET ?`,
     [filter.type, ...params, page.limit, page.offset],
   );

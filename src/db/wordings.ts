@@ -1,5 +1,5 @@
 import type { DisputeType } from '../domain/caseFile';
-import { areSimilar, groupsOf, syllablePairsOf } from '../domain/suggestions/similarWordings';
+import { areSimilar, groupsOf, SIMILAR_FROM } from '../domain/suggestions/similarWordings';
 import type { Reader } from './sql';
 import type { Transaction } from './transaction';
 
@@ -17,33 +17,33 @@ interface StoredWording {
   letters: string;
 }
 
-/**
- * Files a wording under the rarer half of its syllable pairs, and returns the wordings that may be similar to it.
- * Similar wordings have 60% of their pairs in common, so at least 10% lie in both rarer halves, and none is missed.
- * A pair that was first seen late counts as rare, since that order never changes.
- */
-async function fileUnderRarePairs(
-  transaction: Transaction,
-  id: number,
-  { type, letters }: NewWording,
-): Promise<StoredWording[]> {
-  const pairs = syllablePairsOf(letters);
-  const count = pairs.length;
-  await transaction.run('INSERT OR IGNORE INTO syllablePairs (pair) SELECT value FROM json_each(?)', [
-    JSON.stringify(pairs),
-  ]);
-  await transaction.run(
-    `INSERT INTO rarePairs SELECT ?, id, ?, ? FROM syllablePairs
-     WHERE pair IN (SELECT value FROM json_each(?)) ORDER BY id DESC LIMIT ?`,
-    [type, count, id, JSON.stringify(pairs), Math.ceil(count / 2)],
+const CHUNK_LENGTH = 5;
+
+/** The chunk that starts at each letter. Its place is in half letters from the middle, so an edit moves it by one. */
+function chunksOf(letters: string): [chunk: string, place: number][] {
+  return [...letters].map((_, at) => [letters.slice(at, at + CHUNK_LENGTH), 2 * at - letters.length]);
+}
+
+/** Only chunks that do not overlap are stored, so an edit spoils one at most. */
+function storeChunks(transaction: Transaction, id: number, { type, letters }: NewWording): Promise<void> {
+  const chunks = chunksOf(letters).filter((_, at) => at % CHUNK_LENGTH === 0);
+  return transaction.run(
+    'INSERT INTO wordingChunks SELECT ?, value ->> 0, value ->> 1, ?, ? FROM json_each(?)',
+    [type, id, letters.length, JSON.stringify(chunks)],
   );
-  return transaction.all<StoredWording>(
+}
+
+/** The few wordings worth comparing: those of a like length, a third of whose chunks these letters have in place. */
+function candidatesFor(reader: Reader, { type, letters }: NewWording): Promise<StoredWording[]> {
+  const [shortest, longest] = [letters.length * SIMILAR_FROM, letters.length / SIMILAR_FROM];
+  const mostEdits = Math.ceil(longest * (1 - SIMILAR_FROM));
+  return reader.all<StoredWording>(
     `SELECT id, groupId, letters FROM wordings WHERE id IN (
-       SELECT other.wordingId FROM rarePairs AS own CROSS JOIN rarePairs AS other USING (type, pairId)
-       WHERE own.wordingId = ? AND other.wordingId <> own.wordingId
-         AND other.syllableCount BETWEEN own.syllableCount * 4 / 5 AND own.syllableCount * 5 / 4
-       GROUP BY other.wordingId HAVING count(*) * 10 >= max(own.syllableCount, other.syllableCount))`,
-    [id],
+       SELECT wordingId FROM json_each(?) CROSS JOIN wordingChunks AS stored
+       WHERE stored.type = ? AND chunk = value ->> 0 AND place BETWEEN (value ->> 1) - ? AND (value ->> 1) + ?
+         AND letterCount BETWEEN ? AND ?
+       GROUP BY wordingId HAVING 3 * count(*) >= letterCount / ${CHUNK_LENGTH})`,
+    [JSON.stringify(chunksOf(letters)), type, mostEdits, mostEdits, Math.floor(shortest), Math.ceil(longest)],
   );
 }
 
@@ -55,7 +55,7 @@ export async function addWording(transaction: Transaction, wording: NewWording):
   )) as [{ id: number }];
 
   const groupIds = [id];
-  for (const { groupId, letters } of await fileUnderRarePairs(transaction, id, wording)) {
+  for (const { groupId, letters } of await candidatesFor(transaction, wording)) {
     if (!groupIds.includes(groupId) && areSimilar(letters, wording.letters)) groupIds.push(groupId);
   }
   await transaction.run(
@@ -63,6 +63,7 @@ export async function addWording(transaction: Transaction, wording: NewWording):
     [Math.min(...groupIds), id, JSON.stringify(groupIds)],
   );
   await dropCounts(transaction, groupIds);
+  await storeChunks(transaction, id, wording);
   return id;
 }
 

@@ -32,9 +32,10 @@ export const SUGGESTIONS = `
     wordingKey TEXT NOT NULL UNIQUE,
     type TEXT NOT NULL,
     groupId INTEGER,
-    letters TEXT NOT NULL
+    letters TEXT NOT NULL,
+    titleLetters TEXT NOT NULL DEFAULT ''
   );
-  CREATE INDEX wordingsByGroup ON wordings (groupId);
+  CREATE INDEX wordingsByGroup ON wordings (groupId, titleLetters, letters);
 
   CREATE TABLE wordingGroups (
     id INTEGER PRIMARY KEY,
@@ -42,6 +43,7 @@ export const SUGGESTIONS = `
     fileCount INTEGER NOT NULL,
     archivedAt TEXT NOT NULL
   );
+  CREATE INDEX wordingGroupsByUse ON wordingGroups (type, fileCount);
 
   CREATE TABLE learnedClauses (
     fileId TEXT NOT NULL,
@@ -51,18 +53,17 @@ export const SUGGESTIONS = `
     clause TEXT NOT NULL,
     PRIMARY KEY (fileId, wordingId)
   );
-  CREATE INDEX learnedClausesByWording ON learnedClauses (wordingId, archivedAt, fileId, titleLetters);
+  CREATE INDEX learnedClausesByWording ON learnedClauses (wordingId, archivedAt, fileId);
 
-  CREATE TABLE syllablePairs (id INTEGER PRIMARY KEY, pair TEXT NOT NULL UNIQUE);
-
-  CREATE TABLE rarePairs (
+  CREATE TABLE wordingChunks (
     type TEXT NOT NULL,
-    pairId INTEGER NOT NULL,
-    syllableCount INTEGER NOT NULL,
+    chunk TEXT NOT NULL,
+    place INTEGER NOT NULL,
     wordingId INTEGER NOT NULL REFERENCES wordings (id) ON DELETE CASCADE,
-    PRIMARY KEY (type, pairId, syllableCount, wordingId)
+    letterCount INTEGER NOT NULL,
+    PRIMARY KEY (type, chunk, place, wordingId)
   ) WITHOUT ROWID;
-  CREATE INDEX rarePairsByWording ON rarePairs (wordingId);
+  CREATE INDEX wordingChunksByWording ON wordingChunks (wordingId);
 
   -- Triggers fill it, so that no write is missed: not sync's, nor the last one before the app is killed.
   CREATE TABLE filesToLearn (turn INTEGER PRIMARY KEY, fileId TEXT NOT NULL UNIQUE);

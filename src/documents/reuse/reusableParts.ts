@@ -4,11 +4,11 @@ import { ofKind, type Value, type Values } from '../../domain/value';
 import { renderAgreement } from '../agreement/renderAgreement';
 import type { DraftSource } from '../draft/renderDraft';
 import type { ClauseRow } from '../draft/shownClauses';
-import { parseTokens, writeTokens } from '../notation/tokens';
 import { knownDetails } from '../suggestions/knownDetails';
 import { knownSearch, type KnownSearch } from '../suggestions/knownSearches';
 import { isPickedByApp } from '../suggestions/learnClauses';
 import { hasDetails, scrubClause } from '../suggestions/scrubClause';
+import { withFreeTerms } from '../suggestions/withFreeTerms';
 
 type ReusableClause = LearnedClause & Pick<ClauseRow, 'position' | 'pinned'>;
 
@@ -44,12 +44,6 @@ function choicesBetween(rows: readonly ClauseRow[], values: Values): Record<stri
   );
 }
 
-/** With no sub-topic, the whole settlement is typed as one value, and no value is carried over. */
-function withFreeTerms(text: string, values: Values): string {
-  const terms = ofKind('text', values.agreedTerms)?.text;
-  return terms ? text.replace('{{agreedTerms}}', () => writeTokens([{ type: 'text', text: terms }])) : text;
-}
-
 function reusableClause(row: ClauseRow, values: Values, known: readonly KnownSearch[]): ReusableClause {
   const { title, originKey, position } = row;
   const template = findClause(originKey);
@@ -64,7 +58,7 @@ function reusableClause(row: ClauseRow, values: Values, known: readonly KnownSea
   };
   if (title === template?.title && text === template.text) return copy;
 
-  const scrubbed = scrubClause({ title, tokens: parseTokens(text), template }, known);
+  const scrubbed = scrubClause({ title, text, template }, known);
   return text === template?.text ? { ...copy, title: scrubbed.title } : { ...copy, ...scrubbed };
 }
 
@@ -72,9 +66,7 @@ function reusableClause(row: ClauseRow, values: Values, known: readonly KnownSea
 export function reusableParts(source: DraftSource): ReusableParts {
   const { dossier, clauses, values } = source;
   const { subject, claims } = dossier.file;
-  // A hidden clause can repeat a value that no longer shows. The free terms would be taken for one long detail.
-  const entered = { ...values, agreedTerms: undefined };
-  const known = knownDetails({ ...renderAgreement(source), values: entered }).map(knownSearch);
+  const known = knownDetails(renderAgreement(source), values).map(knownSearch);
 
   return {
     subject: hasDetails(subject, known) ? null : subject,

@@ -24,6 +24,7 @@ export interface Detail extends Span {
 }
 
 const DEALT_WITH = '¤';
+const LONGEST_WORD = 40;
 
 /** In `a` to `z` and one kind of apostrophe, hyphen and space. It keeps the text's length, unlike `fold`. */
 export function plainLetters(text: string): string {
@@ -42,7 +43,9 @@ export const wordsIn = (plain: string): string[] => plain.match(/[a-z0-9]+/g) ??
 export class Passage {
   readonly text: string;
   readonly details: Detail[] = [];
-  /** The text in `plainLetters`, with what has been dealt with blotted out. */
+  /** The text in `plainLetters`. */
+  readonly plain: string;
+  /** The same, with what has been dealt with blotted out. */
   rest: string;
 
   constructor(
@@ -51,7 +54,8 @@ export class Passage {
   ) {
     // A pasted name can hold invisible marks, which would hide it from every search.
     this.text = text.normalize('NFC').replace(/\u0307|[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g, '');
-    this.rest = plainLetters(this.text);
+    this.plain = plainLetters(this.text);
+    this.rest = this.plain;
   }
 
   /** `pattern` must be global. */
@@ -68,6 +72,16 @@ export class Passage {
 
   isOpen(span: Span): boolean {
     return !this.restOf(span).includes(DEALT_WITH);
+  }
+
+  /** Empty unless a single space parts the two. */
+  wordBefore({ start }: Span): string {
+    return /([a-z]+) $/.exec(this.plain.slice(Math.max(0, start - LONGEST_WORD), start))?.[1] ?? '';
+  }
+
+  /** Empty unless a single space parts the two. */
+  wordAfter({ end }: Span): string {
+    return /^ ([a-z]+)/.exec(this.plain.slice(end, end + LONGEST_WORD))?.[1] ?? '';
   }
 
   isCapitalised(index: number): boolean {

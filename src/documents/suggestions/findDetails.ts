@@ -1,13 +1,13 @@
 import type { FreeKind } from '../../content/templates/freePlaceholders';
 import { blankForCode, takeKnown, type KnownSearch } from './knownSearches';
 import type { Detail, Passage, Span } from './Passage';
-import { CITATIONS, EMAIL, FIGURES, HARMLESS_FIGURES, SHAPES } from './shapes';
+import { CITATIONS, EMAIL, FIGURES, HARMLESS_FIGURES, PERIOD_FOLLOWS, SHAPES } from './shapes';
 import { takeOtherNames } from './takeOtherNames';
 
 function isHarmless(passage: Passage, span: Span): boolean {
   const figures = passage.restOf(span);
-  const countsDays = figures.length === 3 && passage.rest.startsWith(' gun', span.end);
-  return countsDays || HARMLESS_FIGURES.test(figures);
+  const isPeriod = figures.length === 3 && PERIOD_FOLLOWS.test(passage.rest.slice(span.end));
+  return isPeriod || HARMLESS_FIGURES.test(figures);
 }
 
 /** What two parts that stand together make: a street and a door number, or a son's name and the tenant's surname. */

@@ -3,7 +3,7 @@ import type { FreeKind } from '../../content/templates/freePlaceholders';
 import { representativesOf, type Party, type Representative } from '../../domain/party';
 import type { FillSource } from '../../domain/suggestions/learnedClause';
 import { fold } from '../../domain/turkishText';
-import type { Value } from '../../domain/value';
+import type { Value, Values } from '../../domain/value';
 import { partyIdsIn } from '../agreement/debts';
 import type { Agreement } from '../agreement/renderAgreement';
 import type { Blank } from './Passage';
@@ -106,16 +106,19 @@ function valueDetails(valueKey: string, value: Value | undefined): KnownDetail[]
   }
 }
 
-export function knownDetails(agreement: Agreement): KnownDetail[] {
+/** Takes all the `values` that were ever entered, since a clause can repeat one that no longer shows. */
+export function knownDetails(agreement: Agreement, values: Values): KnownDetail[] {
   const { file, parties } = agreement.dossier;
   const fileNumbers = (['fileNo', 'mediationNo', 'suitNo'] as const).map((field): KnownDetail => ({
     text: file[field],
     form: 'code',
     blank: { kind: 'number', source: { field } },
   }));
+  // The free terms would be taken for one long detail.
+  const entered = { ...values, ...agreement.values, agreedTerms: undefined };
   return [
     ...parties.flatMap((party) => partyDetails(party, agreement)),
     ...fileNumbers,
-    ...Object.entries(agreement.values).flatMap(([key, value]) => valueDetails(key, value)),
+    ...Object.entries(entered).flatMap(([key, value]) => valueDetails(key, value)),
   ];
 }

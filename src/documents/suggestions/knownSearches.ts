@@ -2,8 +2,8 @@ import type { FreeKind } from '../../content/templates/freePlaceholders';
 import { isSameData } from '../../domain/isSameData';
 import type { KnownDetail } from './knownDetails';
 import { plainLetters, wordsIn, type Blank, type Passage, type Span } from './Passage';
-import { WORD_END } from './shapes';
-import { isOrdinary } from './vocabulary';
+import { HONORIFIC, WORD_END } from './shapes';
+import { isOrdinary, isWordName, standTogether } from './vocabulary';
 
 /** A known detail, ready to be looked for. */
 export interface KnownSearch extends KnownDetail {
@@ -21,14 +21,22 @@ const CODE_ENDING_LENGTH = 10;
 
 const isTelling = (word: string) => !isOrdinary(word) && !/^\d{1,2}$/.test(word);
 
-/** With the words that are abbreviated one time and spelt out the next. */
+const SOFTENED: Record<string, string> = { k: 'g', p: 'b', t: 'd' };
+
+/** Without an apostrophe, a last consonant softens before a vowel: `Çolak`, `çolağın`. */
+function softening(word: string): string {
+  return word.replace(/(?<=..)[kpt]$/, (last) => `(?:${last}|${SOFTENED[last]}(?=[aeiu]))`);
+}
+
+/** With the words that are run together or abbreviated one time, and not the next. */
 function partsOf(form: KnownDetail['form'], words: string[]): string[] {
   const named = words.filter((word) => word !== 've');
+  const names = [...named, ...named.slice(1).map((word) => named[0] + word)];
   switch (form) {
     case 'personName':
-      return named;
+      return names;
     case 'companyName':
-      return [...named, ...wordsIn('sanayi san. ticaret tic. limited ltd. anonim sirketi sti. a.s.')];
+      return [...names, ...wordsIn('sanayi san. ticaret tic. limited ltd. anonim sirketi sti. a.s.')];
     case 'place':
       return [...words.filter(isTelling), 'mahalle', 'cadde', 'sokak'];
     default:
@@ -42,14 +50,19 @@ export function knownSearch(detail: KnownDetail): KnownSearch {
   const search: KnownSearch = { ...detail, words };
   if (form === 'code' || words.length === 0) return search;
 
+  // Left behind, "A." would tell of this Ahmet, and "Bey" would follow the next file's Zeynep.
+  const isPerson = form === 'personName';
+  const start = isPerson ? `\\b(?:[${words.map(([initial]) => initial).join('')}]\\. ?){0,2}` : '\\b';
+  const end = isPerson ? `(?: ${HONORIFIC})?${WORD_END}` : WORD_END;
+
   if (words.some(isTelling) || (form !== 'phrase' && words.length > 1))
-    search.whole = new RegExp(`\\b${words.join("[\\s.,:;/&()'-]{0,4}")}${WORD_END}`, 'g');
+    search.whole = new RegExp(`\\b${words.map(softening).join("[\\s.,:;/&()'-]{0,4}")}${end}`, 'g');
 
   const parts = partsOf(form, words).sort((a, b) => b.length - a.length);
-  const anyPart = `(?:${parts.join('|')})`;
+  const anyPart = `(?:${(form === 'place' ? parts : parts.map(softening)).join('|')})`;
   if (parts.length > 0)
     search.part = new RegExp(
-      `\\b(?=\\w\\w)${anyPart}(?:(?:\\.? ve |[ .&-]{1,3})${anyPart})*${WORD_END}`,
+      `${start}(?=\\w\\w)${anyPart}(?:(?:\\.? ve |[ .&-]{1,3})${anyPart})*${end}`,
       'g',
     );
   return search;
@@ -73,6 +86,17 @@ export function blankForCode(kind: FreeKind, typed: string, searches: readonly K
   );
 }
 
+/** Whether agreements use the word beside the same neighbour, as in "her ay" and "sözleşmeden doğan". */
+function readsAsWord(passage: Passage, span: Span): boolean {
+  const [before, word, after] = [passage.wordBefore(span), passage.restOf(span), passage.wordAfter(span)];
+  return (before !== '' && standTogether(before, word)) || (after !== '' && standTogether(word, after));
+}
+
+function isWrittenAsName(passage: Passage, span: Span): boolean {
+  const hasSeveralWords = wordsIn(passage.restOf(span)).length > 1;
+  return hasSeveralWords || passage.isCapitalised(span.start) || passage.hasApostrophe(span);
+}
+
 /** Mr Ay is `Ay` and `ay’a`, but "her ay" is every month; and "ticaret" alone is no company. */
 function givesAway(passage: Passage, span: Span, { form, words }: KnownSearch): boolean {
   const found = wordsIn(passage.restOf(span));
@@ -80,9 +104,17 @@ function givesAway(passage: Passage, span: Span, { form, words }: KnownSearch): 
   if (found.length === 1 && suffix && isOrdinary(found[0] + suffix)) return false;
   if (found.some(isTelling)) return true;
 
-  const isWrittenAsName =
-    found.length > 1 || passage.isCapitalised(span.start) || passage.hasApostrophe(span);
-  return isWrittenAsName && (form === 'personName' || found.includes(words[0] ?? ''));
+  if (form === 'personName' || found.some(isWordName))
+    return isWrittenAsName(passage, span) || !readsAsWord(passage, span);
+  return isWrittenAsName(passage, span) && found.includes(words[0] ?? '');
+}
+
+/** A town is not the address that it is a part of, and "barış" may be no Barış, so neither is filled in. */
+function blankForPart(passage: Passage, span: Span, blank: Blank): Blank {
+  if (blank.kind === 'address') return { kind: 'address' };
+  const word = passage.restOf(span);
+  const mayBeWord = !isWrittenAsName(passage, span) && (isOrdinary(word) || isWordName(word));
+  return mayBeWord ? { kind: 'text' } : blank;
 }
 
 /** The longest finds come first, so `Ömer Farazi` is not taken for his sister's surname. */
@@ -106,11 +138,9 @@ export function takeKnown(
       find.search.blank.kind,
       alike.map(({ search }) => search),
     );
-    // A town is not the address that it is a part of.
-    const isPartOfAddress = extent === 'part' && blank.kind === 'address';
     passage.take(
       find,
-      isPartOfAddress ? { kind: 'address' } : blank,
+      extent === 'part' ? blankForPart(passage, find, blank) : blank,
       extent === 'part' || find.search.words.length === 1,
     );
   }

@@ -22,7 +22,7 @@ function evictionBetween(landlord = LANDLORD, tenant = TENANT) {
   return { ...draft, dossier: { ...draft.dossier, parties } };
 }
 
-const lessonsOf = (draft) => learnClauses(draft.document, renderAgreement(draft));
+const lessonsOf = (draft) => learnClauses(draft.document, draft);
 
 /** A clause as the mediator typed it, and as the next mediator's editor would show it. */
 function learned(typed, draft = evictionBetween()) {
@@ -54,6 +54,12 @@ describe('which clauses an agreement teaches', () => {
     expect(originsTaughtBy(draft)).toEqual(['eviction.movingContribution']);
   });
 
+  test('the terms that were typed freely in a file with no sub-topic', () => {
+    const draft = newDraft({ subTopics: [] }, { agreedTerms: 'Zeynep Numune 500 TL öder.' });
+
+    expect(lessonsOf(draft)[0].text.split('\n')[1]).toBe('{{tenant}} {{money#1}} öder.');
+  });
+
   test('no clause of a branch that the agreement does not show', () => {
     expect(lessonsOf(withText(evictionBetween(), 'lease.otherLease', 'Kiralanan bir tarladır.'))).toEqual([]);
   });
@@ -70,7 +76,10 @@ describe('a party’s name becomes the placeholder of their capacity', () => {
     ["AHMET YILMAZ'ın borcu", "[Kiracı]'nın borcu"],
     ["Anahtar Yılmaz'a verilir.", "Anahtar [Kiracı]'ya verilir."],
     ['Borç ahmet yilmazın borcudur.', 'Borç [Kiracı]’nın borcudur.'],
-    ['Borcu Ahmet Bey öder.', 'Borcu [Kiracı] Bey öder.'],
+    ['Borcu Ahmet Bey öder.', 'Borcu [Kiracı] öder.'],
+    ['Borcu A. Yılmaz öder.', 'Borcu [Kiracı] öder.'],
+    ['Senet yılmazca imzalanır.', 'Senet [Kiracı]’ca imzalanır.'],
+    ['ZORBAZİNŞAAT ADINA ÖDENİR.', '[Kiraya veren] ADINA ÖDENİR.'],
     ['Borcu Ahmet\u00A0Yıl\u200Bmaz öder.', 'Borcu [Kiracı] öder.'],
     ['Zorbaz İnşaat San. ve Tic. A.Ş.’ye ödenir.', '[Kiraya veren]’e ödenir.'],
     ['Zorbaz İnşaat Sanayi ve Ticaret A.Ş. tarafından ödenir.', '[Kiraya veren] tarafından ödenir.'],
@@ -92,12 +101,40 @@ describe('a party’s name becomes the placeholder of their capacity', () => {
     );
   });
 
-  test('a surname that is also a word goes only where it is written as a name', () => {
+  test('a surname goes when a suffix softens its last letter', () => {
+    const draft = evictionBetween(LANDLORD, { name: 'Tayfur Çolak' });
+
+    expect(learned('Depozito çolağa ödenir.', draft)).toBe('Depozito [Kiracı]’ya ödenir.');
+  });
+
+  test('a word that may or may not be the surname goes, and is not filled in', () => {
+    const draft = evictionBetween(LANDLORD, { name: 'Tayfur Doğan' });
+
+    expect(learned('Anahtarı doğan getirir.', draft)).toBe('Anahtarı [Metin] getirir.');
+  });
+
+  test('a surname that is also a word stays where it is that word', () => {
     const draft = evictionBetween({ name: 'Nuri Türk' }, { name: 'Ferit Ay' });
 
     expect(learned("Her ay borcu Ay öder; Türk Borçlar Kanunu uyarınca türk'e verilir.", draft)).toBe(
       "Her ay borcu [Kiracı] öder; Türk Borçlar Kanunu uyarınca [Kiraya veren]'e verilir.",
     );
+  });
+});
+
+describe('the name of someone who is not in the file becomes a blank', () => {
+  test.each([
+    ['Nazife taşınmazda kalır.', '[Ad] taşınmazda kalır.'],
+    ['Tayfur, taşınmazda kalır.', '[Ad], taşınmazda kalır.'],
+    ['Bedel tuncayın hesabına ödenir.', 'Bedel [Ad]’ın hesabına ödenir.'],
+    ['Kiracının kızı sofiya da çıkar.', 'Kiracının kızı [Ad] da çıkar.'],
+    ['Anahtar tayfur beye verilir.', 'Anahtar [Ad] beye verilir.'],
+    ['Borcu kefil cuma demir öder.', 'Borcu kefil [Ad] öder.'],
+    ["Anahtar Demirok'a verilir.", "Anahtar [Ad]'a verilir."],
+    ['Tayfur Özkara kefildir. Özkara senet verir.', '[Ad] kefildir. [Ad 2] senet verir.'],
+    ['Bursa 2. Noterliğine başvurulur.', '[Ad] [Numara]. Noterliğine başvurulur.'],
+  ])('%s', (typed, expected) => {
+    expect(learned(typed)).toBe(expected);
   });
 });
 
@@ -107,9 +144,24 @@ describe('a detail becomes a blank, whoever it belongs to', () => {
       ['[Ad]', ['Mehmet Yılmaz', 'Yıldıray Ay', 'mehmet kocabıyık', 'Kuşadası']],
       [
         '[Adres]',
-        ['Atatürk Cad. 1203/5 Sokak Güneş Sitesi B Blok Kat: 2 Daire: 4 Karşıyaka', 'çınar sokak no 3 urla'],
+        [
+          'Atatürk Cad. 1203/5 Sokak Güneş Sitesi B Blok Kat: 2 Daire: 4 Karşıyaka',
+          'çınar sokak no 3 urla',
+          'fevzi çakmak mah. daire 18 gebze/kocaeli',
+        ],
       ],
-      ['[Numara]', ['98765432150', '987 654 321 50', '2026/123', '35 ABC 123', 'WVWZZZ1JZXW000001']],
+      [
+        '[Numara]',
+        [
+          '98765432150',
+          '987 654 321 50',
+          '2026/123',
+          '35 ABC 123',
+          '34 M 1234',
+          '07-ABC-55',
+          'WVWZZZ1JZXW000001',
+        ],
+      ],
       [
         '[IBAN]',
         ['TR12 0001 0002 0003 0004 0005 06', 'tr120001000200030004000506', 'DE89 3704 0044 0532 0130 00'],
@@ -129,11 +181,31 @@ describe('a detail becomes a blank, whoever it belongs to', () => {
           '45.000',
         ],
       ],
-      ['[Tarih]', ['15.03.2027', '1/3/27', '2027-03-15', '15 MART 2027', 'on beş mart', 'Mart 2027']],
+      [
+        '[Tarih]',
+        [
+          '15.03.2027',
+          '1/3/27',
+          '2027-03-15',
+          '15 MART 2027',
+          'on beş mart',
+          'Mart 2027',
+          'Mayıs 20',
+          '20.06',
+          '30/06',
+          "Mart ayının 15'i",
+          'iki bin yirmi yedi yılı mart ayının on beşi',
+        ],
+      ],
+      ['[Metin]', ['2026 yılı Ekim, Kasım ve Aralık']],
       ['[Oran]', ['%25', '% 1,5', 'yüzde yirmi beş']],
     ].flatMap(([blank, spellings]) => spellings.map((typed) => [typed, blank])),
   )('%s becomes %s', (typed, blank) => {
     expect(learned(`Belgede ${typed} yazılıdır.`)).toBe(`Belgede ${blank} yazılıdır.`);
+  });
+
+  test('a sum in gold loses its figure', () => {
+    expect(learned('Kiracı 10 çeyrek altın verir.')).toBe('Kiracı [Numara] çeyrek altın verir.');
   });
 
   test('two dates get two blanks, and a repeated date gets one', () => {
@@ -160,6 +232,9 @@ describe('what points to nobody stays', () => {
     "6098 sayılı Türk Borçlar Kanunu'nun 344/1. maddesi uygulanır.",
     "2004 sayılı İİK'nın 38. ve 269. maddeleri ile 6325 sayılı Kanun md. 18/A-3 saklıdır.",
     'TBK m. 352/1, TTK 1530 ve 1475 s. Kanun 14 üncü maddesi saklıdır.',
+    '4857 sayılı İş K. 17, 1475 sk 14. md, 193 sayılı GVK 25/7 ve Türk Borçlar Kanunu 315 uygulanır.',
+    'KİRACI, DAİREYİ BOYALI VE TEMİZ TESLİM EDECEK, KOMBİ VE KLİMAYI SÖKMEYECEKTİR.',
+    'İşbu Protokol uyarınca daire 15 gün veya 100 iş günü içinde, Ramazan Bayramı dışında boşaltılır.',
     'Her ayın 5. günü, saat 09.00-18.00 arasında, 30 gün veya 180 gün içinde 1/2 pay için ödenir.',
     'Kombi bakımı Kiracı tarafından Pazartesi günü yaptırılır. Çatı onarılır; KDV ve TÜFE farkı istenmez.',
   ])('%s', (typed) => {

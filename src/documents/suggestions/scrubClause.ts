@@ -4,7 +4,7 @@ import { fitSuffix } from '../../domain/fitSuffix';
 import type { LearnedClause } from '../../domain/suggestions/learnedClause';
 import { fold } from '../../domain/turkishText';
 import type { ShownClause } from '../draft/shownClauses';
-import { slotsIn, writeTokens, type Piece, type Token } from '../notation/tokens';
+import { parseTokens, slotsIn, writeTokens, type Piece, type Token } from '../notation/tokens';
 import { findDetails } from './findDetails';
 import type { KnownSearch } from './knownSearches';
 import { Passage, type Blank } from './Passage';
@@ -63,12 +63,12 @@ export function hasDetails(text: string, known: readonly KnownSearch[]): boolean
 
 /** The clause with a placeholder for each detail. A title cannot hold one, so a title with a detail is dropped. */
 export function scrubClause(
-  { title, tokens, template }: Pick<ShownClause, 'title' | 'tokens' | 'template'>,
+  { title, text, template }: Pick<ShownClause, 'title' | 'text' | 'template'>,
   known: readonly KnownSearch[],
 ): LearnedClause {
   return {
     title: hasDetails(title, known) ? (template?.title ?? '') : title,
     originKey: template?.originKey ?? null,
-    ...withoutDetails(tokens, known),
+    ...withoutDetails(parseTokens(text), known),
   };
 }

@@ -1,56 +1,80 @@
 import { AGREEMENT_SETS } from '../../content/templates/catalogue';
 import { CAPACITIES_BY_TYPE } from '../../domain/capacity';
 import { MONTH_NAMES } from '../../domain/day';
-import { plainLetters } from './Passage';
+import { fold } from '../../domain/turkishText';
+import { wordsIn } from './Passage';
+import { CASE_ENDING } from './shapes';
+import { EVERYDAY_WORDS, FORMAL_WORDS, PERSONAL_NAMES, PLACE_NAMES, WORD_NAMES } from './wordLists';
 
-/** Words that name nobody, and that the bundled clauses may happen not to use. */
-const MORE_WORDS = `
-  pazartesi salı çarşamba perşembe cuma cumartesi pazar bayram bayramı
-  av dr sayın bay bayan bey hanım başvurucu başvuran davacı davalı
-  türkiye cumhuriyet cumhuriyeti merkez yargıtay danıştay anayasa asliye bölge adliye resmi gazete devlet
-  tbk tmk ttk tck hmk iik kmk huak tkhk kvkk kdv ötv mtv tüfe üfe yi tüik tcmb sgk işkur dask uyap uets kep
-  ptt eft fast atm pos sms whatsapp iban tc tckn vkn mersis tl usd eur gbp
-  ltd şti limited anonim şirketi sanayi san ticaret tic inşaat gıda tekstil turizm otomotiv lojistik nakliyat
-  pazarlama gayrimenkul holding bankası belediyesi mahalle cadde sokak`;
+// Every function here takes words in `plainLetters`.
 
-/** Common first names that are no ordinary word, and so are names with or without a capital. */
-export const FIRST_NAMES = `
-  abdullah adem ahmet ali ayhan aynur aysel ayşe ayten bekir berna burak burcu büşra canan cem cemal cengiz derya
-  ebru ece elif emine emre enes ercan erkan ersin esra fadime fatih fatma ferhat filiz furkan gamze gizem
-  gökhan gülşen hacer hakan halil hasan hatice havva hülya hüseyin ibrahim ilker irem ismail kadir kemal kenan kerem
-  kübra leyla mahmut mehmet meltem mert merve meryem muhammed murat musa mustafa necati nermin nihat nuray nurten
-  oğuz orhan osman ömer özge özlem pınar rabia recep salih seda selim selin selma sema serkan serpil sevim sibel sinan
-  songül süleyman şerife şule tolga tuğba volkan yasemin yasin yunus yusuf zehra zeynep`;
+const OPENING_LENGTH = 5;
+const SHORTEST_STEM = 3;
 
-const STEM_LENGTH = 5;
+const NOUN_ENDING = new RegExp(`^(?:l[iu][kg]?|s[iu]z)?(?:l[ae]r)?(?:s?[iu])?${CASE_ENDING}?$`);
+const VERB_ENDING =
+  /...(?:[ae]c[ae][kg]|m[iu]st[iu]r|m[ae]kt[ae]|m[ae]l[iu]d[iu]r|[dt][iu]g[iu]|[ae]bil|m[ae]s[iu])/;
 
-interface Vocabulary {
-  words: Set<string>;
-  stems: Set<string>;
-}
-
-function buildVocabulary(): Vocabulary {
-  const bundled = AGREEMENT_SETS.flatMap(({ clauses }) =>
-    clauses.flatMap(({ title, text }) => [title, text]),
+function buildVocabulary() {
+  const setOf = (text: string) => new Set(wordsIn(fold(text)));
+  const clauses = AGREEMENT_SETS.flatMap((set) => set.clauses.flatMap(({ title, text }) => [title, text]));
+  const bundled = fold(clauses.join(' ').replace(/\{\{[\w.]+/g, '{'));
+  const ordinary = setOf(
+    [bundled, ...Object.values(CAPACITIES_BY_TYPE).flat(), ...MONTH_NAMES, FORMAL_WORDS].join(' '),
   );
-  const spellings = [...bundled, ...Object.values(CAPACITIES_BY_TYPE).flat(), ...MONTH_NAMES, MORE_WORDS]
-    .join(' ')
-    .replace(/\{\{[\w.]+/g, ' ')
-    .split(' ');
-  const words = plainLetters([...new Set(spellings)].join(' ')).match(/[a-z]+/g) ?? [];
-  return { words: new Set(words), stems: new Set(words.map((word) => word.slice(0, STEM_LENGTH))) };
+  return {
+    bundled,
+    ordinary,
+    openings: new Set([...ordinary].map((word) => word.slice(0, OPENING_LENGTH))),
+    everyday: setOf(EVERYDAY_WORDS),
+    names: setOf(PERSONAL_NAMES + PLACE_NAMES),
+    wordNames: setOf(WORD_NAMES),
+  };
 }
 
-let vocabulary: Vocabulary | undefined;
+let built: ReturnType<typeof buildVocabulary> | undefined;
+const vocabulary = () => (built ??= buildVocabulary());
 
-/** Whether agreements use this very word, given in `plainLetters`. */
+/** What is left of a word when the endings of a noun are taken off, in each way that they can be. */
+function stemsOf(word: string): string[] {
+  const stems: string[] = [];
+  for (let length = word.length; length >= SHORTEST_STEM; length -= 1)
+    if (NOUN_ENDING.test(word.slice(length))) stems.push(word.slice(0, length));
+  return stems;
+}
+
+/** Whether agreements use this very word. */
 export function isOrdinary(word: string): boolean {
-  vocabulary ??= buildVocabulary();
-  return word.length === 1 || vocabulary.words.has(word);
+  return word.length === 1 || vocabulary().ordinary.has(word);
 }
 
-/** Whether agreements use this word, or its stem with other suffixes. */
+/** Whether it is an ordinary or an everyday word, with or without the endings of a noun. */
+export function isCommonNoun(word: string): boolean {
+  const isKnown = (stem: string) =>
+    vocabulary().everyday.has(stem) || (stem.length > SHORTEST_STEM && isOrdinary(stem));
+  return isOrdinary(word) || stemsOf(word).some(isKnown);
+}
+
+/** Whether it is a common noun, ends like a verb, or opens like a word that agreements use. */
 export function isFamiliar(word: string): boolean {
-  vocabulary ??= buildVocabulary();
-  return isOrdinary(word) || (word.length > STEM_LENGTH && vocabulary.stems.has(word.slice(0, STEM_LENGTH)));
+  const opensAlike = word.length > OPENING_LENGTH && vocabulary().openings.has(word.slice(0, OPENING_LENGTH));
+  return opensAlike || isCommonNoun(word) || VERB_ENDING.test(word);
+}
+
+/** The common name that a word is, without its suffix. */
+export function listedNameIn(word: string): string | undefined {
+  const { names } = vocabulary();
+  if (isOrdinary(word)) return undefined;
+  if (names.has(word)) return word;
+  return isFamiliar(word) ? undefined : stemsOf(word).find((stem) => names.has(stem));
+}
+
+export function isWordName(word: string): boolean {
+  return vocabulary().wordNames.has(word);
+}
+
+/** Whether a bundled clause has these two words side by side, whatever the second one's suffix. */
+export function standTogether(first: string, second: string): boolean {
+  const opening = second.length > OPENING_LENGTH ? second.slice(0, OPENING_LENGTH) : `${second}\\b`;
+  return new RegExp(` ${first} ${opening}`).test(vocabulary().bundled);
 }

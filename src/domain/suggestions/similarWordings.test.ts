@@ -7,12 +7,12 @@ test('case, accents and punctuation make no difference', () => {
   expect(similar('Kiracı, aidatı öder.', 'KIRACI AIDATI ODER')).toBe(true);
 });
 
-test('two syllables changed in ten are still similar', () => {
-  expect(similar('Kiracı aidatı ödesin', 'Kiracı aidatı getirsin')).toBe(true);
+test('two letters changed in ten are still similar', () => {
+  expect(similar('Kiracı alır', 'Kiracı açar')).toBe(true);
 });
 
-test('three syllables changed in ten are not', () => {
-  expect(similar('Kiracı aidatı ödesin', 'Kiracı aidatı götürür')).toBe(false);
+test('three letters changed in ten are not', () => {
+  expect(similar('Kiracı alır', 'Kiracı öder')).toBe(false);
 });
 
 test('a wording and its negation are similar', () => {
@@ -21,8 +21,8 @@ test('a wording and its negation are similar', () => {
 
 test('a wording that is similar to two others puts all three in one group', () => {
   const [first, last, between, other] = [
-    'Kiracı aidatı getirsin',
-    'Alıcı aidatı ödesin',
+    'Kiracı aidatı ödesinler',
+    'Alt kiracı aidatı ödesin',
     'Kiracı aidatı ödesin',
     'Anahtarlar teslim edilir',
   ].map((text) => ({ letters: lettersOf(text) }));

@@ -127,10 +127,22 @@ test('no personal detail that is planted in an archived agreement reaches a sugg
   );
 });
 
+const SENTENCES = [
+  'kiracı işleyen aidatı yönetime ödeyip makbuzunu kiraya verene verecektir',
+  'teslim günü sayaç değerleri birlikte okunacak ve bir tutanağa yazılacaktır',
+  'kiralanan haftada bir gün önceden haber verilerek yeni kiracı adaylarına gösterilebilir',
+];
+
 test('the index finds the groups that comparing every wording with every other would', async () => {
+  const edit = fc.tuple(fc.nat(), fc.constantFrom('', 'derhal', '$& ayrıca', '$&ları', '$&n'));
   const wording = fc
-    .array(oneOf('ev su kira öder'), { minLength: 2, maxLength: 9 })
-    .map((words) => words.join(' '));
+    .tuple(fc.constantFrom(...SENTENCES), fc.array(edit, { maxLength: 4 }))
+    .map(([sentence, edits]) => {
+      const words = sentence.split(' ');
+      for (const [at, replacement] of edits)
+        words[at % words.length] = words[at % words.length].replace(/.*/, replacement);
+      return words.filter(Boolean).join(' ');
+    });
   const file = fc.record({
     texts: fc.array(wording, { minLength: 10, maxLength: 20 }),
     trashed: fc.boolean(),

@@ -6,9 +6,8 @@ import { findRow } from '../../db/table';
 import { learnClauses } from '../../documents/suggestions/learnClauses';
 import { dayOf, type Day } from '../../domain/day';
 import type { AppCore } from '../appCore';
-import { agreementKind } from '../drafts/agreementKind';
+import { documentIdOf } from '../drafts/documentIdOf';
 import { readDraft } from '../drafts/loadDraft';
-import { documentIdOf } from '../drafts/openDraft';
 
 export async function lessonsOf(reader: Reader, fileId: string, today: Day): Promise<Lesson[]> {
   const file = await findRow(reader, files, fileId);
@@ -16,7 +15,7 @@ export async function lessonsOf(reader: Reader, fileId: string, today: Day): Pro
   const draft = await readDraft(reader, documentIdOf({ fileId, docType: 'agreement' }), today);
   if (!draft) return [];
 
-  const clauses = learnClauses(draft.document, agreementKind.render(draft.source, draft.document));
+  const clauses = learnClauses(draft.document, draft.source);
   return clauses.map((clause) => ({
     clause,
     type: file.type,

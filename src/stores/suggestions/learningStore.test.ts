@@ -79,6 +79,18 @@ test('a search finds a group by any of its wordings, and leads with that one', a
   expect(await suggested(app, 'ODEMEYECEK aidat')).toEqual([[2, DOES_NOT_PAY, PAYS]]);
 });
 
+test('a search finds a clause by its title', async () => {
+  await changeOwnClause(app, await givenArchived(app, [METERS]), { title: 'Abonelikler' });
+
+  expect(await suggested(app, 'abone')).toEqual([[1, METERS]]);
+});
+
+test('a wording with another suffix on most words joins its group', async () => {
+  await givenArchived(app, ['Kiracı aidatı ve faturayı öder.', 'Kiracılar aidatı ve faturaları öder.']);
+
+  expect(await suggestedGroups(app)).toHaveLength(1);
+});
+
 test('a file counts once, however often it is archived', async () => {
   const file = await givenArchived(app, [PAYS]);
   for (const change of [unarchiveFile, archiveFile, unarchiveFile, archiveFile]) {

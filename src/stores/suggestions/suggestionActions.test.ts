@@ -1,12 +1,11 @@
 import { readableText } from '../../../dev/samples/readableText';
 import { givenAgreement, givenArchived, suggestedGroups } from '../../../test/support/archive';
-import { givenFile, givenParty, openTestApp } from '../../../test/support/testApp';
+import { givenDocument, givenFile, givenParty, openTestApp } from '../../../test/support/testApp';
 import { sync, twoPhones } from '../../../test/sync/phones';
 import { parties } from '../../db/parties';
 import { lineBlocks } from '../../documents/layout/clauseBlocks';
 import { createDraftStore } from '../drafts/draftStore';
 import { clauseEdit } from '../drafts/edits';
-import { openDraft } from '../drafts/openDraft';
 import { archiveFile, trashFile } from '../fileActions';
 import { addSuggestion, hideGroupOf, hideWording } from './suggestionActions';
 
@@ -19,7 +18,7 @@ const textsIn = async (app) => (await wordingsIn(app)).map(({ text }) => text);
 const suggestion = async (app, text) => (await wordingsIn(app)).find((wording) => wording.text === text);
 
 async function editorOf(app, { id: fileId }) {
-  const { id } = await openDraft(app, { fileId, docType: 'agreement' });
+  const { id } = await givenDocument(app, { fileId, docType: 'agreement' });
   const { actions, follow } = createDraftStore(app, id).getState();
   follow();
   await actions.refresh();
@@ -132,6 +131,14 @@ describe('hiding', () => {
     await hideWording(app, await suggestion(app, PAYS));
 
     expect(await textsIn(app)).toEqual([DOES_NOT_PAY]);
+  });
+
+  test('a search does not find a group by its hidden wording', async () => {
+    await givenArchived(app, [PAYS, DOES_NOT_PAY]);
+
+    await hideWording(app, await suggestion(app, DOES_NOT_PAY));
+
+    expect(await suggestedGroups(app, 'ödemeyecek')).toEqual([]);
   });
 
   test('a group also hides the wordings that join it later', async () => {
