@@ -99,7 +99,7 @@ const REFERENCES = {
   ],
 } satisfies Record<string, [Applies, Law, string[]][]>;
 
-export type ReferenceTopic = keyof typeof REFERENCES;
+type ReferenceTopic = keyof typeof REFERENCES;
 
 /** `brief` leaves a law's name out, for a document that has given it once. */
 type Naming = 'full' | 'brief';
