@@ -18,7 +18,10 @@ export async function purgeFile(transaction: Transaction, fileId: string): Promi
   await transaction.remove(files, fileId);
 }
 
-/** Trash from another phone or a backup gets its 30 days here too, or a wrong clock on either side would purge it at once. */
+/**
+ * Trash gets 30 days from when it arrives, here or at the server. Otherwise a wrong clock, or a month offline, would
+ * purge a file before the other phone had shown it in its trash.
+ */
 export function noteTrashArrivals(transaction: Transaction, arrived: Change[], now: Date): Promise<void> {
   const fileIds = arrived.filter(({ table }) => table === files.name).map(({ id }) => id);
   return transaction.run(

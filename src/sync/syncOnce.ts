@@ -1,6 +1,7 @@
 import type { Database } from '../db/database';
 import type { LedgerEntry } from '../db/ledger';
 import { countEntries, nextUnsentBatch } from '../db/ledgerBatches';
+import { noteTrashArrivals } from '../db/purge';
 import { changeSyncState, forgetServer, markSent, readSyncState } from '../db/syncState';
 import { clearUnreadable, noteUnreadable, retryUnreadableAfterUpdate } from '../db/unreadableRecords';
 import type { Services } from '../services/services';
@@ -65,6 +66,7 @@ async function push(run: SyncRun, batch: LedgerEntry[], progress: SyncProgress):
   await db.write(async (transaction) => {
     await changeSyncState(transaction, isUpToDate ? { cursor, checkpoint } : { checkpoint });
     await markSent(transaction, sent);
+    await noteTrashArrivals(transaction, batch, services.clock.now());
     await clearUnreadable(transaction, records);
   });
   return isUpToDate;

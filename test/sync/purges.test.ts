@@ -74,6 +74,16 @@ test.each([
   expect(await valuesOf(second, files, 'status')).toEqual(['trashed']);
 });
 
+test("a file trashed during a month offline reaches the other phone's trash before it is purged", async () => {
+  const { first, second, file } = await twoPhones();
+  await trashFile(first, file);
+  const returned = await launchAfterDays(first, 40);
+
+  await sync(returned, returned, second);
+
+  expect(await valuesOf(second, files, 'status')).toEqual(['trashed']);
+});
+
 test("another phone's trash is purged 30 days after it arrived", async () => {
   const { second } = await twoPhonesWithTrash();
 
