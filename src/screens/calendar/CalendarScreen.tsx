@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { formatDayInFull, formatDayNear, type Day } from '../../domain/day';
 import type { TabProps } from '../../navigation/routes';
 import { useToday } from '../../stores/nowStore';
+import { PermissionOffer } from '../notifications/PermissionOffer';
 import { AgendaView } from './AgendaView';
 import { MonthView } from './MonthView';
 import { PickFileSheet } from './PickFileSheet';
@@ -57,6 +58,7 @@ export function CalendarScreen({ navigation, route: { params } }: TabProps<'Cale
   return (
     <>
       <ChosenView header={header} day={day} onSelect={select} onAddSession={setNewSessionDay} />
+      <PermissionOffer />
       {newSessionDay && (
         <PickFileSheet
           title={t('calendar.pickFile.title')}

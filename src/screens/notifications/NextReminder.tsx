@@ -7,7 +7,7 @@ import { LinkButton, type Action } from '../../components/LinkButton';
 import { Text } from '../../components/Text';
 import type { CaseFile } from '../../domain/caseFile';
 import { dayOf, formatDayNear, timeOf } from '../../domain/day';
-import { remindersOfFile } from '../../domain/reminders/remindersOfFile';
+import { nextDeadlineReminder } from '../../domain/reminders/nextDeadlineReminder';
 import { useApp } from '../../stores/appCore';
 import { useNow } from '../../stores/nowStore';
 import { chooseReminders, usePreferences } from '../../stores/preferencesStore';
@@ -49,7 +49,7 @@ function useStatus(file: CaseFile): Status {
   const { reminders: choices } = usePreferences();
   const { pending } = useSchedule();
   const trouble = useTrouble(['deadline']);
-  const next = remindersOfFile({ file, sessions: [] }, choices, now).find(({ kind }) => kind === 'deadline');
+  const next = nextDeadlineReminder(file, choices, now);
 
   if (!next && !choices.deadline) {
     const action = {

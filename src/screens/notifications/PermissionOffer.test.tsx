@@ -1,10 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { launchWithOneFile } from '../../../test/support/launchWithOneFile';
-import { meanwhile, relaunch, tap } from '../../../test/support/screens';
+import { fill, launch, meanwhile, relaunch, tap } from '../../../test/support/screens';
 import { givenFile } from '../../../test/support/testApp';
+import { backupOf } from '../../../test/sync/backups';
+import { CODE } from '../../../test/sync/codes';
+import { servicesOn, twoPhones } from '../../../test/sync/phones';
 
 const OFFER = 'Süreleri hatırlatalım mı?';
 const system = { permission: 'unasked' };
+
+function launchNewPhone(server?) {
+  const services = servicesOn(server);
+  Object.assign(services.notifications.system, system);
+  return launch(services);
+}
 
 test('nothing is asked at launch', async () => {
   const { phone } = await launchWithOneFile({ system });
@@ -13,7 +22,7 @@ test('nothing is asked at launch', async () => {
 });
 
 test('a file with nothing to be reminded of asks nothing', async () => {
-  const { app } = await launchWithOneFile({ system });
+  const app = await launchNewPhone();
   await meanwhile(() => givenFile(app, { kind: 'voluntary', fileNo: '2027/2' }));
 
   await tap('2027/2');
@@ -31,6 +40,31 @@ test.each([
 
   expect(screen.getByText(/haber verebilmek için bildirim izni gerekir/)).toBeOnTheScreen();
   expect(phone.system.permission).toBe('unasked');
+});
+
+test.each([
+  ['sync', /^Şifreli eşitleme/, 'Kurtarma kodum var', 'Bağlan'],
+  ['a backup', /^Yedekle ve geri yükle/, /^Yedekten geri yükle/, 'Geri yükle'],
+])('a new phone is asked as soon as %s brings a deadline', async (_way, row, begin, confirm) => {
+  const { server, first } = await twoPhones();
+  const { services } = await launchNewPhone(server);
+  services.fileExchange.toPick = await backupOf(first);
+  await tap('Ayarlar');
+  await tap(row);
+
+  await tap(begin);
+  await fill('Kurtarma kodu', CODE);
+  await tap(confirm);
+
+  expect(screen.getByText(OFFER)).toBeOnTheScreen();
+});
+
+test('the calendar asks too, since a session can be added there', async () => {
+  await launchWithOneFile({ system });
+
+  await tap('Takvim');
+
+  expect(screen.getByText(OFFER)).toBeOnTheScreen();
 });
 
 test('"Şimdi değil" is remembered after a restart', async () => {

@@ -1,21 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { usePress } from '../../components/usePress';
-import type { Dossier } from '../../domain/dossier';
-import { remindersOfFile } from '../../domain/reminders/remindersOfFile';
+import { planReminders } from '../../domain/reminders/planReminders';
 import { useApp } from '../../stores/appCore';
-import { useNow } from '../../stores/nowStore';
+import { useAgenda } from '../../stores/calendarQueries';
+import { useNow, useToday } from '../../stores/nowStore';
 import { changePreferences, usePreferences } from '../../stores/preferencesStore';
 import { useSchedule } from '../../stores/reminders/scheduleStore';
 import { PermissionSheet } from './PermissionSheet';
 
-/** Asks for permission when it first matters: on the first file that has something to be reminded of. */
-export function PermissionOffer({ dossier }: { dossier: Dossier }) {
+/** Asks for permission when it first matters. It stands on each screen through which a deadline or session can come. */
+export function PermissionOffer() {
   const app = useApp();
-  const now = useNow();
   const focused = useIsFocused();
   const { permission } = useSchedule();
-  const { reminders: choices, permissionPostponed } = usePreferences();
+  const { permissionPostponed } = usePreferences();
   // The sheet must close even on a phone too full to store the answer.
   const [declined, setDeclined] = useState(false);
   const { press: decline } = usePress(() => {
@@ -24,5 +23,16 @@ export function PermissionOffer({ dossier }: { dossier: Dossier }) {
   });
 
   if (!focused || permission !== 'unasked' || permissionPostponed || declined) return null;
-  return remindersOfFile(dossier, choices, now).length > 0 && <PermissionSheet onDecline={decline} />;
+  return <OfferIfAnyReminder onDecline={decline} />;
+}
+
+function OfferIfAnyReminder({ onDecline }: { onDecline(): void }) {
+  const now = useNow();
+  const { reminders: choices } = usePreferences();
+  const days = useAgenda(useToday());
+  if (days.status !== 'ready') return null;
+  const anyReminder = [...days.data.values()].some(
+    (agenda) => planReminders(agenda, choices, now).length > 0,
+  );
+  return anyReminder && <PermissionSheet onDecline={onDecline} />;
 }

@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -13,12 +14,14 @@ import {
   createBackupStore,
   restoreChosenBackup,
   shareBackup,
+  type BackupWork,
   type ChosenBackup,
 } from '../../stores/sync/backupStore';
 import { recoveryCodeInUse } from '../../stores/sync/recoveryCode';
 import { useSyncStatus } from '../../stores/sync/syncStore';
 import { showToast } from '../../stores/toastStore';
 import type { RecoveryCode } from '../../sync/recoveryCode';
+import { PermissionOffer } from '../notifications/PermissionOffer';
 import { EnterCodeSheet } from './EnterCodeSheet';
 import { RecoveryCodeRow } from './RecoveryCodeRow';
 import { RecoveryCodeSheet } from './RecoveryCodeSheet';
@@ -32,13 +35,18 @@ export function BackupScreen() {
   const work = useAppStore(createBackupStore, (state) => state.work);
   // The work holds the database, so any other screen would seem frozen until it ends.
   usePreventRemove(work !== null, () => showToast(app, { message: t('sync.backup.stay') }));
-  if (!work) return <BackupOverview />;
+  return work ? <BackupProgress {...work} /> : <BackupOverview />;
+}
 
-  const title = t(`sync.backup.${work.step}`);
+function BackupProgress({ step, share }: BackupWork) {
+  const { t } = useTranslation();
+  // Years of files take minutes, and a phone that locks itself suspends the work.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const title = t(`sync.backup.${step}`);
   return (
     <Screen title={t('sync.backup.title')}>
       <StatusCard icon="hourglass" tone="violet" title={title} subtitle={t('sync.backup.stay')}>
-        <ProgressBar label={title} fraction={work.share} tone="violet" />
+        <ProgressBar label={title} fraction={share} tone="violet" />
       </StatusCard>
     </Screen>
   );
@@ -91,6 +99,7 @@ function BackupOverview() {
         />
         {backedUpAt && <RecoveryCodeRow subtitle={t('sync.code.forBackup')} />}
       </RowGroup>
+      <PermissionOffer />
       {showingCode && (
         <RecoveryCodeSheet
           next={{ label: t('sync.backup.confirm'), onPress: backUp }}

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useApp } from '../../stores/appCore';
 import { syncNow } from '../../stores/sync/syncRuns';
 import { useSyncStatus } from '../../stores/sync/syncStore';
+import { PermissionOffer } from '../notifications/PermissionOffer';
 import { JoinSheet } from './JoinSheet';
 import { RecoveryCodeRow } from './RecoveryCodeRow';
 import { StatusCard } from './StatusCard';
@@ -54,6 +55,7 @@ function SyncOverview() {
         />
       </RowGroup>
       <TwinFilesSection />
+      <PermissionOffer />
       {sheet === 'join' && <JoinSheet onClose={close} />}
       {sheet === 'turnOff' && <TurnOffSheet onClose={close} />}
     </Screen>

@@ -14,7 +14,7 @@ import { showToast } from '../toastStore';
 import { readRecoveryCode, recoveryCodeInUse, writeRecoveryCode } from './recoveryCode';
 import { createSyncStore, saveSyncStatus } from './syncStore';
 
-interface BackupWork {
+export interface BackupWork {
   step: 'writing' | 'restoring';
   /** From 0 to 1. */
   share: number;
