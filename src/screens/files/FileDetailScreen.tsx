@@ -97,7 +97,7 @@ function FileSections({ dossier }: { dossier: Dossier }) {
       <DocumentsSection fileId={file.id} />
       <SessionsSection dossier={dossier} />
       <FeeSection file={file} />
-      <PermissionOffer dossier={dossier} />
+      <PermissionOffer />
     </>
   );
 }
