@@ -3,6 +3,9 @@ const MB = 1024 * 1024;
 export const MAX_UDF_BYTES = 20 * MB;
 export const MAX_UNPACKED_BYTES = 50 * MB;
 
+/** The official editor's files hold up to three. */
+export const MAX_ENTRIES = 100;
+
 /**
  * A tag, an attribute or a line takes a few bytes in the file and about a hundred in memory, so the byte limit
  * alone would let a small zip fill the phone's memory. A 400-clause agreement has about 10,000 of them.

@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import * as base64 from 'base64-js';
 import { TEXT_AREA } from '../documents/documentBody';
 import type { Picture } from '../documents/documentBody';
 import type { Attributes } from './parseXml';
@@ -16,7 +16,7 @@ function isUsable({ width, height }: Size): boolean {
 function pngSize(data: string): Size {
   const header = PNG_HEADER.exec(data)?.[0];
   if (!header) return UNKNOWN_SIZE;
-  const bytes = new DataView(base64.decode(header).buffer);
+  const bytes = new DataView(base64.toByteArray(header).buffer);
   return { width: bytes.getUint32(16), height: bytes.getUint32(20) };
 }
 

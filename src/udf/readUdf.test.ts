@@ -16,6 +16,7 @@ describe('a file is read', () => {
     ['with zero sizes in its local header', () => zipOf({ 'content.xml': TUTANAK }, { streamFiles: true })],
     ['with a stored entry', () => zipOf({ 'content.xml': TUTANAK }, { compression: 'STORE' })],
     ['with a signature before its content', () => zipOf({ 'sign.sgn': 'imza', 'content.xml': TUTANAK })],
+    ['with a folder and an empty entry', () => zipOf({ 'content.xml': TUTANAK, 'ekler/bos': '' })],
     ['with a byte-order mark', () => udfOf(`\uFEFF${TUTANAK}`)],
     ['with Windows line ends', () => udfOf(TUTANAK.replaceAll('\n', '\r\n'))],
     ['with no CDATA', () => udfOf(TUTANAK.replace('<![CDATA[T', '&#84;').replace(']]>', ''))],
@@ -62,6 +63,36 @@ describe('not a valid UDF', () => {
   });
 });
 
+describe('a damaged file', () => {
+  const storedWith = async (entries, typed, damaged) => {
+    const bytes = Buffer.from(await zipOf(entries, { compression: 'STORE' }));
+    bytes.write(damaged, bytes.indexOf(typed));
+    return bytes;
+  };
+
+  test('is refused when a figure has changed', async () => {
+    const entries = { 'content.xml': contentXml('45.000 TL\n', paragraphXml(0, 10)) };
+    await expectRefusal(storedWith(entries, '45.000', '95.000'), 'invalid');
+  });
+
+  test('is refused when its signature has changed', async () => {
+    await expectRefusal(
+      storedWith({ 'content.xml': TUTANAK, 'sign.sgn': 'imza' }, 'imza', 'imha'),
+      'invalid',
+    );
+  });
+
+  test('never gives other text, whichever byte is wrong', async () => {
+    const whole = await udfOf(TUTANAK);
+    const outcomes = new Set();
+    for (let at = 0; at < whole.length; at += 1) {
+      const damaged = whole.map((byte, index) => (index === at ? byte ^ 1 : byte));
+      outcomes.add(await textOf(damaged).catch(({ reason }) => reason));
+    }
+    expect(outcomes).toEqual(new Set(['Tutanak', 'invalid']));
+  });
+});
+
 describe('too large', () => {
   let bomb;
   beforeAll(async () => {
@@ -81,6 +112,16 @@ describe('too large', () => {
     liar.writeUInt32LE(100, liar.indexOf('PK\x03\x04') + 22);
     liar.writeUInt32LE(100, liar.lastIndexOf('PK\x01\x02') + 24);
     await expectRefusal(liar, 'contentTooLarge');
+  });
+
+  test('a file whose other entry takes it over 50 MB', async () => {
+    const entries = { 'content.xml': TUTANAK, 'sign.sgn': Buffer.alloc(50 * MB) };
+    await expectRefusal(zipOf(entries), 'contentTooLarge');
+  });
+
+  test('over a hundred entries', async () => {
+    const others = Array.from({ length: 100 }, (_, index) => [`ek${index}`, 'ek']);
+    await expectRefusal(zipOf({ 'content.xml': TUTANAK, ...Object.fromEntries(others) }), 'contentTooLarge');
   });
 
   test('runs that point at the same text again and again', async () => {
