@@ -12,8 +12,13 @@ const NOT_TEXT = /[\uFEFF\uFFFC\uFFFE\uFFFF]/g;
 
 const REFUSED = new RegExp([CONTROL, EMOJI_PART, NOT_TEXT].map(({ source }) => source).join('|'), 'g');
 
+/** Nearly every run is like this: some text, in printable Latin letters and everyday marks, with no `>`. */
+const CLEAN_LINE = /^[\t -=?-~\u00A0-\u017F–—‘’“”…₺]+$/;
+
 /** The lines of a paragraph, without anything for which the official editor is reported to refuse a file. */
-export function cleanLines(runs: readonly Run[]): Run[][] {
+export function cleanLines(runs: Run[]): Run[][] {
+  if (runs.every(({ text }) => CLEAN_LINE.test(text))) return [runs];
+
   let afterCarriageReturn = false;
   let lastTwo = '';
   const cleanRuns: Run[] = [];

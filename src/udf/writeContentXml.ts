@@ -1,10 +1,10 @@
 import { BODY_TEXT_SIZE, PAGE } from '../documents/documentBody';
 import type { Block, Cell, DocumentBody, Paragraph, Run, Table } from '../documents/documentBody';
+import { EMPTY_LINE } from '../documents/layout/paragraphs';
 import { paragraphsOf } from '../documents/plainText';
+import { sum } from '../domain/money';
 import { cleanLines } from './cleanLines';
 import { ALIGNMENTS } from './format';
-
-const EMPTY_LINE: Paragraph = { type: 'paragraph', runs: [] };
 
 /** The width that the official editor gives each column of a new table. */
 const EVEN_COLUMN_SPAN = 100;
@@ -35,7 +35,7 @@ function layoutAttributes({
   tabStops,
 }: Paragraph): string {
   let attributes = '';
-  if (align) attributes += ` Alignment="${ALIGNMENTS.indexOf(align)}"`;
+  if (align && align !== 'left') attributes += ` Alignment="${ALIGNMENTS.indexOf(align)}"`;
   if (leftIndent) attributes += ` LeftIndent="${decimal(leftIndent)}"`;
   if (firstLineIndent) attributes += ` FirstLineIndent="${decimal(firstLineIndent)}"`;
   if (hangingIndent) attributes += ` Hanging="${decimal(hangingIndent)}"`;
@@ -79,7 +79,7 @@ function containerXml(name: string, blocks: readonly Block[], pool: Pool): strin
 
 function columnSpans({ columnWidths, rows }: Table): number[] {
   const count = rows.reduce((most, row) => Math.max(most, row.length), columnWidths.length);
-  const meanWidth = columnWidths.reduce((sum, width) => sum + width, 0) / columnWidths.length;
+  const meanWidth = sum(columnWidths) / columnWidths.length;
   return Array.from({ length: count }, (_, column) => {
     const width = columnWidths[column];
     return width ? Math.max(1, Math.round((EVEN_COLUMN_SPAN * width) / meanWidth)) : EVEN_COLUMN_SPAN;
