@@ -11,6 +11,9 @@ test.each([
   ['Urla Belediyesi', '’dan', '’nden'],
   ['15.03.2027', '’da', '’de'],
   ['01.01.2030', '’e kadar', '’a kadar'],
+  ['14:00', '’da', '’te'],
+  ['85.000', '’ı', '’i'],
+  ['2.000.000', '’e', '’a'],
   ['500,00 TL (beş yüz Türk lirası)', '’yi', '’nı'],
 ])('after %s, %s becomes %s', (value, typed, fitted) => {
   expect(fitSuffix(value, typed)).toBe(fitted);

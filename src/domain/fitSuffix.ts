@@ -24,11 +24,13 @@ const SOFT_NAMES = /(?:^| )(?:[kc]emal|celal|[bh]ilal|iclal|ikbal|nihal|zuhal|mi
 
 const HIGH_VOWEL_AFTER: Record<string, string> = { a: 'ı', ı: 'ı', o: 'u', u: 'u', ö: 'ü', ü: 'ü' };
 
-/** How the text ends when it is read aloud: `2027` in `yedi`, and `A.Ş.` in `şe`. */
+/** How the text ends when it is read aloud: `2027` in `yedi`, `85.000` in `bin`, `14:00` in `dört`, and `A.Ş.` in `şe`. */
 function spokenForm(text: string): string {
   return lowerTr(text)
+    .replace(/(\d)\.(?=\d{3}\b)/g, '$1')
     .replace(/[^a-zçğıöşüâîû\d]+/g, ' ')
     .trim()
+    .replace(/(\d) 00$/, '$1')
     .replace(/\d{1,9}$/, (digits) => wordsOf(Number(digits)).join(' '))
     .replace(/(?:^| )[^aeıioöuüâîû ]+$/, '$&e');
 }
