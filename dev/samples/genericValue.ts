@@ -2,7 +2,7 @@ import type { Column, Placeholder } from '../../src/content/templates/template';
 import type { Agreement } from '../../src/documents/agreement/renderAgreement';
 import { monthlyInstalments } from '../../src/domain/monthlyInstalments';
 import { lowerTr } from '../../src/domain/turkishText';
-import { ofKind } from '../../src/domain/value';
+import { ofKind, partyIdsIn } from '../../src/domain/value';
 import type { Shorthand } from './scenario';
 
 const GIVING_SIDE = /^(payer|from)$|Payer$|Bearer$/;
@@ -34,7 +34,7 @@ export function genericValue(
       return firstIn(GIVING_SIDE.test(key) ? 'respondent' : 'applicant');
     case 'iban': {
       const payee = agreement.valueOf(key === 'creditorIban' ? 'creditor' : key.replace(/Iban$/, 'Payee'));
-      return ofKind('party', payee)?.partyIds[0] ?? firstIn('applicant');
+      return partyIdsIn(payee)[0] ?? firstIn('applicant');
     }
     case 'parcel':
       return {};

@@ -11,7 +11,7 @@ import type { Scenario, TypeScenarios } from './scenario';
 import { SCENARIOS } from './values';
 import { sharedValues, SURETY_AND_SPOUSE } from './values/shared';
 
-export interface SampleAgreement {
+interface SampleAgreement {
   /** `precondition-rent-agreement-eviction` */
   name: string;
   agreement: Agreement;

@@ -1,6 +1,6 @@
 import type { Day } from '../domain/day';
 
-export interface Holiday {
+interface Holiday {
   name: string;
   /** A `half` day is off from 13:00. An `unsettled` one is a day on which published calendars disagree. */
   extent: 'whole' | 'half' | 'unsettled';

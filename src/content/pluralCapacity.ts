@@ -1,4 +1,5 @@
 import type { Capacity } from '../domain/capacity';
+import { takesBackVowel } from '../domain/turkishText';
 
 /** Compounds take the plural before their last suffix, and collective nouns take none. */
 const IRREGULAR: Partial<Record<Capacity, string>> = {
@@ -18,6 +19,5 @@ const IRREGULAR: Partial<Record<Capacity, string>> = {
 };
 
 export function pluralCapacity(capacity: Capacity): string {
-  const endsInBackVowel = /[aıou][^eiöü]*$/.test(capacity);
-  return IRREGULAR[capacity] ?? capacity + (endsInBackVowel ? 'lar' : 'ler');
+  return IRREGULAR[capacity] ?? capacity + (takesBackVowel(capacity) ? 'lar' : 'ler');
 }

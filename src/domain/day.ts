@@ -74,14 +74,16 @@ export function formatDayMonth(day: Day): string {
   return `${Number(day.slice(8, 10))} ${MONTH_NAMES[Number(day.slice(5, 7)) - 1]}`;
 }
 
+const weekdayOf = (day: Day) => WEEKDAYS_FROM_SUNDAY[toDate(day).getDay()];
+
 /** `7 Ocak Perşembe` */
 export function formatDayWeekday(day: Day): string {
-  return `${formatDayMonth(day)} ${WEEKDAYS_FROM_SUNDAY[toDate(day).getDay()]}`;
+  return `${formatDayMonth(day)} ${weekdayOf(day)}`;
 }
 
 /** `7 Ocak 2027 Perşembe` */
 export function formatDayInFull(day: Day): string {
-  return `${formatDayMonth(day)} ${day.slice(0, 4)} ${WEEKDAYS_FROM_SUNDAY[toDate(day).getDay()]}`;
+  return `${formatDayMonth(day)} ${day.slice(0, 4)} ${weekdayOf(day)}`;
 }
 
 /** `7 Ocak Perşembe`, with the year when it is not this one. */

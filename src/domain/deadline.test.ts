@@ -43,8 +43,11 @@ describe.each(TIME_ZONES)('in %s', (zone) => {
     );
   });
 
-  test('a voluntary file has only the deadline that the mediator set', () => {
+  test('a voluntary file has no statutory deadline', () => {
     expect(deadlineOf(file({ kind: 'voluntary' }))).toBeNull();
+  });
+
+  test('a voluntary file has the deadline that the mediator set', () => {
     expect(deadlineOf(file({ kind: 'voluntary', manualDeadline: '2027-03-01' }))).toBe('2027-03-01');
   });
 

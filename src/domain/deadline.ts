@@ -1,7 +1,7 @@
 import type { CaseFile, DisputeType } from './caseFile';
 import { plusDays, type Day } from './day';
 
-export interface Period {
+interface Period {
   weeks: number;
   extensionWeeks: number;
 }
@@ -50,8 +50,7 @@ export function statutoryPeriod(matter: Matter): Period {
   return concernsFarmland(matter) && !concernsContractFarming(matter) ? GENERAL : PERIODS[matter.type];
 }
 
-export type DeadlineFacts = Matter &
-  Pick<CaseFile, 'kind' | 'assignmentDate' | 'extended' | 'manualDeadline'>;
+type DeadlineFacts = Matter & Pick<CaseFile, 'kind' | 'assignmentDate' | 'extended' | 'manualDeadline'>;
 
 /** Counted from the assignment, and never moved off a weekend or holiday: the unmoved day is never late. */
 export function deadlineOf(file: DeadlineFacts): Day | null {
@@ -65,7 +64,7 @@ export function runningDeadlineOf(file: DeadlineFacts & Pick<CaseFile, 'status' 
   return file.status === 'active' && file.ending === null ? deadlineOf(file) : null;
 }
 
-export type Urgency = 'red' | 'amber';
+type Urgency = 'red' | 'amber';
 
 export function urgencyOf(daysLeft: number): Urgency | null {
   if (daysLeft <= 7) return 'red';

@@ -1,7 +1,7 @@
 import { fold } from './turkishText';
 import type { Fraction } from './value';
 
-export type ShareProblem = 'empty' | 'notAFraction' | 'zero' | 'overOne';
+type ShareProblem = 'empty' | 'notAFraction' | 'zero' | 'overOne';
 
 /** Reads `3/16` or `tam`. A share is not reduced, since it must match the title deed. */
 export function parseShare(typed: string): { share: Fraction } | { problem: ShareProblem } {

@@ -1,6 +1,6 @@
 import { sum } from './money';
 
-export type IdNumberProblem = 'shape' | 'checkDigit';
+type IdNumberProblem = 'shape' | 'checkDigit';
 
 function isNationalId(digits: number[]): boolean {
   const weighted = digits.slice(0, 9).map((digit, index) => digit * (index % 2 === 0 ? 7 : 9));

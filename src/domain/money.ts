@@ -3,8 +3,8 @@ export type Kurus = number;
 
 export const MAX_KURUS: Kurus = 999_999_999_999;
 
-export type MoneyProblem = 'empty' | 'negative' | 'notANumber' | 'ambiguous' | 'tooLarge';
-export type ParsedMoney = { kurus: Kurus } | { problem: MoneyProblem };
+type MoneyProblem = 'empty' | 'negative' | 'notANumber' | 'ambiguous' | 'tooLarge';
+type ParsedMoney = { kurus: Kurus } | { problem: MoneyProblem };
 
 /** Each spelling captures the lira and then the kuruş. */
 const SPELLINGS = [
@@ -31,10 +31,15 @@ export function parseMoney(typed: string): ParsedMoney {
   return kurus > MAX_KURUS ? { problem: 'tooLarge' } : { kurus };
 }
 
+/** `1250000` gives `1.250.000`. */
+export function groupThousands(digits: string): string {
+  return digits.replace(/\B(?=(\d{3})+$)/g, '.');
+}
+
 /** `1.250,50` */
 export function formatAmount(kurus: Kurus): string {
   const digits = String(Math.abs(kurus)).padStart(3, '0');
-  const lira = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, '.');
+  const lira = groupThousands(digits.slice(0, -2));
   return `${kurus < 0 ? '−' : ''}${lira},${digits.slice(-2)}`;
 }
 

@@ -2,7 +2,7 @@ import type { Row } from './row';
 
 /** The only titles besides "Arabulucu" that a mediator's papers may carry (6325 md. 10). */
 export const MEDIATOR_TITLES = ['Av.', 'Dr.', 'Doç. Dr.', 'Prof. Dr.'] as const;
-export type MediatorTitle = (typeof MEDIATOR_TITLES)[number];
+type MediatorTitle = (typeof MEDIATOR_TITLES)[number];
 
 /** The mediator's own details, printed on documents. */
 export interface Profile extends Row {

@@ -1,3 +1,4 @@
+import { groupThousands } from './money';
 import { fold } from './turkishText';
 
 export type QuantityProblem = 'empty' | 'negative' | 'notANumber' | 'notWhole' | 'tooPrecise' | 'tooLarge';
@@ -47,7 +48,7 @@ export function parsePercent(typed: string): Parsed<{ basisPoints: number }> {
 /** `1.250,5` */
 export function formatQuantity(quantity: number): string {
   const [whole = '', decimals] = String(quantity).split('.');
-  return whole.replace(/\B(?=(\d{3})+$)/g, '.') + (decimals ? `,${decimals}` : '');
+  return groupThousands(whole) + (decimals ? `,${decimals}` : '');
 }
 
 /** `%12,5` */

@@ -1,3 +1,5 @@
+import { groupThousands } from './money';
+
 export interface Selection {
   start: number;
   end: number;
@@ -42,7 +44,7 @@ function findEdit(before: string, after: string, { start, end }: Selection): Edi
 function regroup(beforeCaret: string, afterCaret: string): Retyped {
   const [lira = '', kurus] = withoutDots(beforeCaret + afterCaret).split(',');
   // Zeros that a deleted first digit leaves behind wait, ungrouped, for the digit that replaces it.
-  const grouped = lira.startsWith('0') ? lira : lira.replace(/\B(?=(\d{3})+$)/g, '.');
+  const grouped = lira.startsWith('0') ? lira : groupThousands(lira);
   const text = kurus === undefined ? grouped : `${grouped},${kurus.slice(0, 2)}`;
 
   let caret = 0;

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Instant } from './row';
 
-export const TRASH_DAYS = 30;
+const TRASH_DAYS = 30;
 
 /** A file trashed at or before this moment is due to be purged. */
 export function purgeCutOff(now: Date): Instant {

@@ -22,6 +22,11 @@ export function capitalise(text: string): string {
   return upperTr(text.slice(0, 1)) + text.slice(1);
 }
 
+/** Whether the word's last vowel is a back one, so that its suffixes take `a` and not `e`. */
+export function takesBackVowel(word: string): boolean {
+  return /[aıou][^eiöü]*$/.test(word);
+}
+
 /** One line with single spaces and composed letters, without the U+FFFC that iOS dictation leaves. */
 export function tidyLine(text: string): string {
   return text.normalize('NFC').replaceAll('\uFFFC', '').replace(/\s+/g, ' ').trim();

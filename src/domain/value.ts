@@ -53,8 +53,7 @@ export type SimpleValue =
 /** One row of an item list, by column key. */
 export type Item = Partial<Record<string, SimpleValue>>;
 
-export const SIGNING_METHODS = ['hand', 'electronic', 'none'] as const;
-export type SigningMethod = (typeof SIGNING_METHODS)[number];
+export type SigningMethod = 'hand' | 'electronic' | 'none';
 
 /** What the mediator puts in a placeholder, or confirms before generating. */
 export type Value =
@@ -65,7 +64,7 @@ export type Value =
   /** By the id of a party, a representative or the mediator's profile. */
   | { kind: 'signing'; methods: Partial<Record<string, SigningMethod>> };
 
-export type ValueKind = Value['kind'];
+type ValueKind = Value['kind'];
 
 /** A document's values, by placeholder key. */
 export type Values = Partial<Record<string, Value>>;
@@ -76,6 +75,10 @@ export function ofKind<K extends ValueKind>(kind: K, value: Value | undefined) {
 }
 
 export const dayIn = (value: Value | undefined) => ofKind('date', value)?.day;
+export const textIn = (value: Value | undefined) => ofKind('text', value)?.text;
+export const optionIn = (value: Value | undefined) => ofKind('choice', value)?.option;
+export const partyIdsIn = (value: Value | undefined) => ofKind('party', value)?.partyIds ?? [];
+export const itemsIn = (value: Value | undefined) => ofKind('items', value)?.items ?? [];
 
 export const countValue = (count: number): SimpleValue => ({ kind: 'count', count });
 export const textValue = (text: string): SimpleValue => ({ kind: 'text', text });

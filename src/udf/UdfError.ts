@@ -4,7 +4,7 @@ const MESSAGES = {
   contentTooLarge: 'The file unpacks to over 50 MB',
 };
 
-export type UdfRefusal = keyof typeof MESSAGES;
+type UdfRefusal = keyof typeof MESSAGES;
 
 /** Why `readUdf` refused a file. */
 export class UdfError extends Error {

@@ -1,7 +1,7 @@
 import { titleOpening } from '../../content/documentWords';
 import { DOCUMENT_NAMES } from '../../content/names';
 import { upperTr } from '../../domain/turkishText';
-import { ofKind } from '../../domain/value';
+import { dayIn, optionIn, textIn } from '../../domain/value';
 import type { DocumentBody } from '../documentBody';
 import { numberedClauseBlocks } from '../layout/clauseBlocks';
 import { fieldBlock } from '../layout/fieldBlock';
@@ -33,13 +33,13 @@ export function agreementBody({ dossier, clauses, signers, values, valueOf }: Ag
       partiesBlock(dossier),
       disputeBlock(file, claims),
       fieldBlock([
-        ...startFields(file, ofKind('date', valueOf('processStartDate'))?.day),
-        dayField('Düzenlendiği tarih', ofKind('date', valueOf('agreementDate'))?.day),
+        ...startFields(file, dayIn(valueOf('processStartDate'))),
+        dayField('Düzenlendiği tarih', dayIn(valueOf('agreementDate'))),
         {
           label: 'Düzenlendiği yer',
-          value: ofKind('text', valueOf('agreementPlace'))?.text ?? dottedBlank('Yer'),
+          value: textIn(valueOf('agreementPlace')) ?? dottedBlank('Yer'),
         },
-        { label: 'Sonuç', value: upperTr(ofKind('choice', valueOf('agreementExtent'))?.option ?? '') },
+        { label: 'Sonuç', value: upperTr(optionIn(valueOf('agreementExtent')) ?? '') },
       ]),
       ...clauses.map(numberedClauseBlocks),
       signatureBlocks(signers),

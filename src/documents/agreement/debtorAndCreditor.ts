@@ -1,6 +1,7 @@
-import { partyValue, type Values } from '../../domain/value';
+import { overlap } from '../../domain/overlap';
+import { partyIdsIn, partyValue, type Values } from '../../domain/value';
 import type { ValueOf } from '../values/valueLookup';
-import { partyIdsIn, type Debt } from './debts';
+import type { Debt } from './debts';
 
 /** Where a draft remembers for whom its plan and account were entered. */
 export const PLANNED_FOR = { debtor: 'plannedDebtor', creditor: 'plannedCreditor' };
@@ -14,7 +15,7 @@ export function debtorAndCreditor(debts: readonly Debt[], valueOf: ValueOf): Val
 
   const planned = { debtor: valueOf(PLANNED_FOR.debtor), creditor: valueOf(PLANNED_FOR.creditor) };
   const fits = (partyIds: readonly string[], side: keyof typeof planned) =>
-    !planned[side] || partyIdsIn(planned[side]).some((id) => partyIds.includes(id));
+    !planned[side] || overlap(partyIdsIn(planned[side]), partyIds);
   const [largest] = debts
     .filter(({ payerIds, payeeIds }) => fits(payerIds, 'debtor') && fits(payeeIds, 'creditor'))
     .sort((a, b) => (b.amount?.amount ?? 0) - (a.amount?.amount ?? 0));

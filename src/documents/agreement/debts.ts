@@ -2,7 +2,16 @@ import { findPayment, placeholderOf } from '../../content/templates/catalogue';
 import { impliedKeys, type KeyedPayment } from '../../content/templates/impliedPlaceholders';
 import type { Day } from '../../domain/day';
 import { lowerTr } from '../../domain/turkishText';
-import { ofKind, textValue, type Item, type Money, type Value } from '../../domain/value';
+import {
+  dayIn,
+  itemsIn,
+  ofKind,
+  partyIdsIn,
+  textValue,
+  type Item,
+  type Money,
+  type Value,
+} from '../../domain/value';
 import type { ShownClause } from '../draft/shownClauses';
 import { singleTotalOf } from '../values/totals';
 import type { ValueOf } from '../values/valueLookup';
@@ -30,7 +39,7 @@ export interface Debt {
   covered: boolean;
 }
 
-export const partyIdsIn = (value: Value | undefined) => ofKind('party', value)?.partyIds ?? [];
+export { partyIdsIn };
 export const ibanIn = (value: Value | undefined) => ofKind('iban', value)?.iban || null;
 export const moneyIn = (value: Value | undefined) => singleTotalOf([ofKind('money', value) ?? null]);
 
@@ -62,7 +71,7 @@ function partsOf(inputs: readonly string[], valueOf: ValueOf): Item[] {
   return inputs.flatMap((key) => {
     const amount = ofKind('money', valueOf(key));
     if (amount && inputs.length > 1) return { claim: textValue(lowerTr(placeholderOf(key).label)), amount };
-    return ofKind('items', valueOf(key))?.items ?? [];
+    return itemsIn(valueOf(key));
   });
 }
 
@@ -78,7 +87,7 @@ export function statedDebts(clauses: readonly ShownClause[], valueOf: ValueOf): 
       clauseNumber: clause.number,
       payment,
       name: payment.debt,
-      dueDay: ofKind('date', valueOf(keys.dueDate))?.day ?? null,
+      dueDay: dayIn(valueOf(keys.dueDate)) ?? null,
       coverable: clause.keys.includes(keys.terms),
       covered: false,
     };

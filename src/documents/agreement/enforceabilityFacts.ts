@@ -4,7 +4,7 @@ import { valueKeyOf } from '../../content/templates/freePlaceholders';
 import type { Dossier } from '../../domain/dossier';
 import type { Party } from '../../domain/party';
 import { fold } from '../../domain/turkishText';
-import { ofKind } from '../../domain/value';
+import { textIn } from '../../domain/value';
 import type { ShownClause } from '../draft/shownClauses';
 import type { Signer } from '../signers';
 import type { ValueOf } from '../values/valueLookup';
@@ -26,7 +26,7 @@ function speaksOfLand({ id, rewritten, template, text, keys }: ShownClause, valu
   if (!rewritten && template?.setKey !== 'freeTerms') return false;
   if (keys.some((key) => placeholderOf(key).kind === 'parcel')) return true;
 
-  const typed = keys.flatMap((key) => ofKind('text', valueOf(valueKeyOf(key, id)))?.text ?? []);
+  const typed = keys.flatMap((key) => textIn(valueOf(valueKeyOf(key, id))) ?? []);
   return [text, ...typed].some((words) => LAND_WORDS.test(fold(words)));
 }
 

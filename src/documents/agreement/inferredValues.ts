@@ -6,19 +6,24 @@ import type { CaseFile } from '../../domain/caseFile';
 import { plusDays, toDate } from '../../domain/day';
 import type { Dossier } from '../../domain/dossier';
 import { isDisputant, type Party } from '../../domain/party';
-import { choiceValue, ofKind, partyValue, textValue, type Values } from '../../domain/value';
+import {
+  choiceValue,
+  dayIn,
+  optionIn,
+  partyIdsIn,
+  partyValue,
+  textValue,
+  type Values,
+} from '../../domain/value';
 import type { ValueOf } from '../values/valueLookup';
-import { partyIdsIn } from './debts';
-
-const optionOf = (key: string, given: ValueOf) => ofKind('choice', given(key))?.option;
 
 const idsWith = (parties: readonly Party[], ...capacities: Capacity[]) =>
   parties.filter(({ capacity }) => capacity && capacities.includes(capacity)).map(({ id }) => id);
 
 /** The first and the last day both count. */
 function serviceLength(given: ValueOf): Values {
-  const first = ofKind('date', given('employmentStartDate'))?.day;
-  const last = ofKind('date', given('employmentEndDate'))?.day;
+  const first = dayIn(given('employmentStartDate'));
+  const last = dayIn(given('employmentEndDate'));
   if (!first || !last || last < first) return {};
 
   const { years, months, days } = intervalToDuration({
@@ -48,13 +53,13 @@ function relationship(parties: readonly Party[]): Values {
 }
 
 function familyHome(given: ValueOf): Values {
-  const leaseKind = optionOf('leaseKind', given);
+  const leaseKind = optionIn(given('leaseKind'));
   return leaseKind && leaseKind !== 'konut' ? { isFamilyHome: choiceValue('hayır') } : {};
 }
 
 /** An insurer pays an indemnity, and is paid a recourse claim. */
 function insurersSide(given: ValueOf): Values {
-  switch (optionOf('insuranceDemand', given)) {
+  switch (optionIn(given('insuranceDemand'))) {
     case 'sigorta tazminatı':
       return { insuranceClaimPayer: given('insurer') };
     case 'rücu alacağı':

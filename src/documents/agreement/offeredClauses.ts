@@ -1,18 +1,17 @@
 import { clausesOf, type BundledClause } from '../../content/templates/catalogue';
-import { ofKind } from '../../domain/value';
+import { overlap } from '../../domain/overlap';
+import { optionIn, partyIdsIn } from '../../domain/value';
 import type { SeededDocument } from '../draft/reseed';
 import { isSaid, unmetConditions } from '../draft/shownClauses';
-import { partyIdsIn } from './debts';
 import type { Agreement } from './renderAgreement';
 
 function debtorIs(partyKey: string, { valueOf }: Agreement): boolean {
-  const holders = new Set(partyIdsIn(valueOf(partyKey)));
-  return partyIdsIn(valueOf('debtor')).some((id) => holders.has(id));
+  return overlap(partyIdsIn(valueOf('debtor')), partyIdsIn(valueOf(partyKey)));
 }
 
 /** No acceleration or penalty binds the tenant of a home or a roofed business (TBK 346). */
 function protectedTenantOwes(agreement: Agreement): boolean {
-  const isOtherLease = ofKind('choice', agreement.valueOf('leaseKind'))?.option === 'diğer';
+  const isOtherLease = optionIn(agreement.valueOf('leaseKind')) === 'diğer';
   return agreement.dossier.file.type === 'rent' && !isOtherLease && debtorIs('tenant', agreement);
 }
 

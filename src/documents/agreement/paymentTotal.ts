@@ -4,7 +4,7 @@ import type { ShownClause } from '../draft/shownClauses';
 import { amountsIn, totalsOf } from '../values/totals';
 import type { ValueOf } from '../values/valueLookup';
 
-export interface PaymentTotal {
+interface PaymentTotal {
   /** One for each currency. None while a sum is missing, or while more is deducted than is owed. */
   totals: Money[];
   /** The placeholders that it is worked out from. */

@@ -1,17 +1,23 @@
 import { chosenSubTopics } from '../../content/templates/catalogue';
 import { sharedSubTopics } from '../../content/templates/shared';
 import type { CaseFile } from '../../domain/caseFile';
-import { itemsValue, moneyValue, ofKind, textValue, type Item, type Value } from '../../domain/value';
+import {
+  itemsValue,
+  moneyValue,
+  optionIn,
+  textIn,
+  textValue,
+  type Item,
+  type Value,
+} from '../../domain/value';
 import type { ValueOf } from '../values/valueLookup';
 import { isBetween, type Debt } from './debts';
 
 /** An employee's release must name each claim with its amount (TBK 420), so a list of claims gives a row for each. */
 function claimsBehind({ name, amount, items }: Debt): Item[] {
   const named = items.flatMap((row) => {
-    const claim = ofKind('text', row.item ?? row.claim)?.text;
-    const details = [ofKind('text', row.period)?.text, ofKind('choice', row.basis)?.option]
-      .filter(Boolean)
-      .join(', ');
+    const claim = textIn(row.item ?? row.claim);
+    const details = [textIn(row.period), optionIn(row.basis)].filter(Boolean).join(', ');
     return claim ? { claim: textValue(details ? `${claim} (${details})` : claim), amount: row.amount } : [];
   });
   if (named.length > 0 && named.length === items.length) return named;

@@ -4,13 +4,13 @@ import {
   type EnforceabilityRule,
 } from '../../content/enforceability';
 import type { Dossier } from '../../domain/dossier';
-import { choiceValue, partyValue, textValue, type Value, type Values } from '../../domain/value';
+import { choiceValue, partyIdsIn, partyValue, textValue, type Value, type Values } from '../../domain/value';
 import { renderDraft, type DraftSource, type RenderedDraft } from '../draft/renderDraft';
 import { shownClauses } from '../draft/shownClauses';
 import { signersOf, type Signer } from '../signers';
 import { partiesById, valueLookup } from '../values/valueLookup';
 import { PLANNED_FOR } from './debtorAndCreditor';
-import { partyIdsIn, type Debt } from './debts';
+import type { Debt } from './debts';
 import { enforceabilityFacts, partiesNotBound } from './enforceabilityFacts';
 import { releasedClaims } from './releasedClaims';
 import { settlePayments } from './settlePayments';
@@ -31,12 +31,8 @@ export function renderAgreement(source: DraftSource): Agreement {
   const fromFile = valuesFromFile(source, signers, valueLookup(dossier.parties, [values, known]));
   const lookUpWith = (derived: Values) => valueLookup(dossier.parties, [values, known, derived, fromFile]);
 
-  const facts = enforceabilityFacts(
-    dossier,
-    shownClauses(source.clauses, lookUpWith({})),
-    signers,
-    lookUpWith({}),
-  );
+  const stated = lookUpWith({});
+  const facts = enforceabilityFacts(dossier, shownClauses(source.clauses, stated), signers, stated);
   const enforceability = enforceabilityRuleOf(facts);
   const fromSigners = {
     enforceabilityRule: choiceValue(enforceability),

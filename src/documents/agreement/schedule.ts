@@ -1,8 +1,8 @@
 import type { Day } from '../../domain/day';
-import { ofKind } from '../../domain/value';
+import { dayIn, ofKind, partyIdsIn } from '../../domain/value';
 import type { ShownClause } from '../draft/shownClauses';
 import type { ValueOf } from '../values/valueLookup';
-import { ibanIn, isBetween, moneyIn, partyIdsIn, type Debt } from './debts';
+import { ibanIn, isBetween, moneyIn, type Debt } from './debts';
 
 /** The lump sum or instalment clause, which says when the debtor pays the creditor. */
 export interface Schedule {
@@ -18,7 +18,7 @@ export function scheduleIn(clauses: readonly ShownClause[], valueOf: ValueOf): S
     if (clause.originKey === 'lumpSum.payment') {
       return {
         clause,
-        lastDay: ofKind('date', valueOf('dueDate'))?.day ?? null,
+        lastDay: dayIn(valueOf('dueDate')) ?? null,
         reference: `${where} vadede ve hesaba`,
       };
     }

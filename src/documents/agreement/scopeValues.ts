@@ -3,12 +3,21 @@ import { FULL_AGREEMENT, PARTIAL_AGREEMENT } from '../../content/templates/skele
 import type { SubTopic } from '../../content/templates/template';
 import type { CaseFile } from '../../domain/caseFile';
 import { fold, joinWithAnd } from '../../domain/turkishText';
-import { choiceValue, itemsValue, ofKind, textValue, type Value, type Values } from '../../domain/value';
+import {
+  choiceValue,
+  itemsIn,
+  itemsValue,
+  optionIn,
+  textIn,
+  textValue,
+  type Value,
+  type Values,
+} from '../../domain/value';
 import { parseTokens, slotsIn } from '../notation/tokens';
 import type { ValueOf } from '../values/valueLookup';
 
 export function textsInColumn(list: Value | undefined, column: string): string[] {
-  return ofKind('items', list)?.items.flatMap((row) => ofKind('text', row[column])?.text || []) ?? [];
+  return itemsIn(list).flatMap((row) => textIn(row[column]) || []);
 }
 
 /** Claims in employment are settled one by one, so a usual claim that the table leaves out must not be barred. */
@@ -21,7 +30,7 @@ function listedClaims({ clauses, claims }: SubTopic, given: ValueOf): readonly s
 }
 
 function chosenClaims({ claimByOption, claims }: SubTopic, given: ValueOf): readonly string[] {
-  const option = claimByOption && ofKind('choice', given(claimByOption.key))?.option;
+  const option = claimByOption && optionIn(given(claimByOption.key));
   const claim = option && claimByOption.claims[option];
   return claim ? [claim] : claims;
 }
@@ -35,7 +44,7 @@ function presumedClaims(file: CaseFile, given: ValueOf): string[] {
 /** Every claim of the file starts as settled, but for those that a partial agreement leaves open. */
 export function scopeValues(file: CaseFile, given: ValueOf): Values {
   const presumedExtent = file.ending?.outcome === 'partialAgreement' ? PARTIAL_AGREEMENT : FULL_AGREEMENT;
-  const extent = ofKind('choice', given('agreementExtent'))?.option ?? presumedExtent;
+  const extent = optionIn(given('agreementExtent')) ?? presumedExtent;
 
   const open = extent === PARTIAL_AGREEMENT ? textsInColumn(given('openMatters'), 'claim').map(fold) : [];
   const settled = presumedClaims(file, given).filter((claim) => !open.includes(fold(claim)));

@@ -1,7 +1,7 @@
 import { chosenSubTopics, OWN_SUB_TOPICS, withBases } from '../../content/templates/catalogue';
 import { endingSets, extraTerms, freeTerms, opening } from '../../content/templates/skeleton';
 import type { ClauseSet } from '../../content/templates/template';
-import { ofKind } from '../../domain/value';
+import { textIn } from '../../domain/value';
 import type { DraftSource } from '../draft/renderDraft';
 import { reseed, type Reseeding, type SeededDocument } from '../draft/reseed';
 
@@ -17,7 +17,7 @@ function agreementSets({ dossier: { file }, values }: Source): ClauseSet[] {
   // With none of the type's own sub-topics, the agreement still opens with the type's usual facts.
   const usualBase = own.some((subTopic) => chosen.includes(subTopic)) ? undefined : own[0]?.base;
   const statesNoDuty = chosen.every(({ key }) => ACCESSORY_SUB_TOPICS.includes(key));
-  const needsFreeTerms = statesNoDuty || Boolean(ofKind('text', values.agreedTerms)?.text);
+  const needsFreeTerms = statesNoDuty || Boolean(textIn(values.agreedTerms));
 
   return [
     opening,

@@ -59,11 +59,13 @@ export function settlePayments(
   lookUpWith: (derived: Values) => ValueOf,
   agreedAmount: Kurus | null,
 ): Payments {
-  const stated = statedDebts(clauses, lookUpWith({}));
-  const parties = debtorAndCreditor(stated, lookUpWith({}));
+  const given = lookUpWith({});
+  const stated = statedDebts(clauses, given);
+  const parties = debtorAndCreditor(stated, given);
 
-  const schedule = scheduleIn(clauses, lookUpWith(parties));
-  const debts = schedule ? coverDebts(stated, schedule, lookUpWith(parties)) : stated;
+  const withParties = lookUpWith(parties);
+  const schedule = scheduleIn(clauses, withParties);
+  const debts = schedule ? coverDebts(stated, schedule, withParties) : stated;
 
   const totalDebt = { ...parties, ...totalDebtValues(debts, agreedAmount) };
   const valueOf = lookUpWith(totalDebt);

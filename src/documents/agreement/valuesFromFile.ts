@@ -1,12 +1,19 @@
 import { referencesOn } from '../../content/references';
 import { coversConsumers } from '../../domain/fees/feeInput';
 import type { Party } from '../../domain/party';
-import { choiceValue, dateValue, itemsValue, partyValue, textValue, type Values } from '../../domain/value';
+import {
+  choiceValue,
+  dateValue,
+  itemsValue,
+  partyIdsIn,
+  partyValue,
+  textValue,
+  type Values,
+} from '../../domain/value';
 import type { DraftSource } from '../draft/renderDraft';
 import type { Signer } from '../signers';
 import type { ValueOf } from '../values/valueLookup';
 import { valuesFromDossier } from '../values/valuesFromDossier';
-import { partyIdsIn } from './debts';
 import { partiesNotBound } from './enforceabilityFacts';
 import { feeSplit } from './feeSplit';
 import { inferredValues } from './inferredValues';

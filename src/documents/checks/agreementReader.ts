@@ -8,8 +8,8 @@ import type {
   OptionOf,
 } from '../../content/checks/checkedKeys';
 import { chosenSubTopics } from '../../content/templates/catalogue';
-import { ofKind } from '../../domain/value';
-import { partyIdsIn } from '../agreement/debts';
+import { overlap } from '../../domain/overlap';
+import { dayIn, ofKind, optionIn, partyIdsIn } from '../../domain/value';
 import type { Agreement } from '../agreement/renderAgreement';
 import { clausesUsing } from '../draft/renderDraft';
 
@@ -37,12 +37,11 @@ export function agreementReader(agreement: Agreement) {
     firstClauseOf: (setKey: CheckedSet) => clauses.find(({ template }) => template?.setKey === setKey),
 
     value,
-    day: (key: KeyOfKind<'date'>) => ofKind('date', value(key))?.day,
+    day: (key: KeyOfKind<'date'>) => dayIn(value(key)),
     money: (key: KeyOfKind<'money'>) => ofKind('money', value(key)),
     count: (key: KeyOfKind<'count'>) => ofKind('count', value(key))?.count,
     rows: (key: ListKey) => ofKind('items', value(key))?.items ?? [],
-    choice: <Key extends ChoiceKey>(key: Key) =>
-      ofKind('choice', value(key))?.option as OptionOf<Key> | undefined,
+    choice: <Key extends ChoiceKey>(key: Key) => optionIn(value(key)) as OptionOf<Key> | undefined,
 
     partyIds,
     /** `isAlso('debtor', 'tenant')`: at least one debtor is a tenant. */
@@ -52,8 +51,3 @@ export function agreementReader(agreement: Agreement) {
 }
 
 export type AgreementReader = ReturnType<typeof agreementReader>;
-
-export function overlap(ids: readonly string[], otherIds: readonly string[]): boolean {
-  const others = new Set(otherIds);
-  return ids.some((id) => others.has(id));
-}

@@ -1,15 +1,17 @@
 import { INDEFINITE_DUTY } from '../../content/checks/enforcementTraps';
 import { placeholderOf } from '../../content/templates/catalogue';
 import { isValidIban } from '../../domain/iban';
+import { overlap } from '../../domain/overlap';
 import { capitalise, joinWithAnd } from '../../domain/turkishText';
 import { ofKind } from '../../domain/value';
 import { debtListOf, type Debt } from '../agreement/debts';
 import { paymentTotal } from '../agreement/paymentTotal';
 import type { Agreement } from '../agreement/renderAgreement';
 import { scheduleAsDebt, scheduleIn } from '../agreement/schedule';
+import { isUnfilled } from '../draft/fields';
 import { clausesUsing } from '../draft/renderDraft';
 import { isIdentified } from '../values/describeParcel';
-import { overlap, type AgreementReader } from './agreementReader';
+import type { AgreementReader } from './agreementReader';
 import { note, passed, warning, warningsOr, type Finding } from './finding';
 import { valuesInClause } from './valuesInClause';
 
@@ -35,8 +37,7 @@ function missingParts(debt: Debt, agreement: Agreement): string[] {
 function checkDebt(debt: Debt, agreement: Agreement): Finding[] {
   const clause = agreement.clauses.find(({ id }) => id === debt.clauseId);
   const missing = missingParts(debt, agreement);
-  const mayBeInFreeText =
-    clause?.rewritten && clause.fields.every(({ filled, optional }) => filled || optional);
+  const mayBeInFreeText = clause?.rewritten && !clause.fields.some(isUnfilled);
   if (missing.length > 0 && mayBeInFreeText) return note(trap, clause);
 
   const name = capitalise(debt.name);

@@ -8,10 +8,11 @@ import {
 import { SURETY_FOR_PENALTY, SURETY_FORM, SURETY_SPOUSE } from '../../content/checks/suretyTraps';
 import { fallsUnder18B } from '../../content/references';
 import { conflictsIn } from '../../content/templates/catalogue';
+import { overlap } from '../../domain/overlap';
 import { joinWithAnd } from '../../domain/turkishText';
-import { partyIdsIn } from '../agreement/debts';
+import { partyIdsIn } from '../../domain/value';
 import type { RenderedClause } from '../draft/renderDraft';
-import { overlap, type AgreementReader } from './agreementReader';
+import type { AgreementReader } from './agreementReader';
 import { note, warning, type Finding } from './finding';
 import { valuesInClause } from './valuesInClause';
 

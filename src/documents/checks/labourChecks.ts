@@ -6,8 +6,9 @@ import {
 } from '../../content/checks/labourTraps';
 import { placeholderOf } from '../../content/templates/catalogue';
 import { formatDay, plusMonths } from '../../domain/day';
+import { overlap } from '../../domain/overlap';
 import { amountsIn } from '../values/totals';
-import { overlap, type AgreementReader } from './agreementReader';
+import type { AgreementReader } from './agreementReader';
 import { checkLimits } from './checkLimits';
 import { note, passed, warning, warningsOr, type Finding } from './finding';
 

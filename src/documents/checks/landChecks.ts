@@ -7,7 +7,7 @@ import {
 } from '../../content/checks/landTraps';
 import { addUpToOne } from '../../domain/fraction';
 import { formatQuantity } from '../../domain/quantity';
-import { ofKind } from '../../domain/value';
+import { ofKind, optionIn } from '../../domain/value';
 import { ifFilled, partiesById } from '../values/valueLookup';
 import type { AgreementReader } from './agreementReader';
 import { checkLimits } from './checkLimits';
@@ -34,7 +34,7 @@ function checkNewParcels(read: AgreementReader, smallestM2: number): Finding[] {
   const clause = read.clauseUsing('lots');
   const areas = read
     .rows('lots')
-    .filter(({ origin }) => ofKind('choice', origin)?.option === NEW_PARCEL)
+    .filter(({ origin }) => optionIn(origin) === NEW_PARCEL)
     .map(({ area }) => ofKind('decimal', area)?.decimal);
   if (areas.length === 0) return [];
 

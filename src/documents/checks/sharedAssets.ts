@@ -1,5 +1,5 @@
 import { fold } from '../../domain/turkishText';
-import { ofKind, type Fraction, type Item } from '../../domain/value';
+import { ofKind, textIn, type Fraction, type Item } from '../../domain/value';
 
 interface SharedAsset {
   name: string;
@@ -13,7 +13,7 @@ interface SharedAsset {
 export function sharedAssets(rows: readonly Item[], column?: string): SharedAsset[] {
   const assets = new Map<string, SharedAsset>();
   for (const row of rows) {
-    const name = (column && ofKind('text', row[column])?.text) ?? '';
+    const name = (column && textIn(row[column])) ?? '';
     const asset = assets.get(fold(name)) ?? { name, shares: [] };
     const share = ofKind('share', row.share)?.share;
     if (share) asset.shares.push(share);

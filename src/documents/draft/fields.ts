@@ -14,6 +14,11 @@ export interface Field {
   optional: boolean;
 }
 
+/** The document needs it and lacks it. */
+export function isUnfilled({ filled, optional }: Field): boolean {
+  return !filled && !optional;
+}
+
 function fieldsFor(key: string, optional: boolean, { valueOf, parties, inputs }: Wording): Field[] {
   return (inputs?.[key] ?? [key]).flatMap((input) => {
     const placeholder = placeholderOf(input);

@@ -3,7 +3,7 @@ import type { Dossier } from '../../domain/dossier';
 import type { Values } from '../../domain/value';
 import type { ValueOf } from '../values/valueLookup';
 import { clauseLines, type Line } from './clauseLines';
-import { awaitedFields, clauseFields, distinctFields, fieldsBeside, type Field } from './fields';
+import { awaitedFields, clauseFields, distinctFields, fieldsBeside, isUnfilled, type Field } from './fields';
 import { inOrder, shownClauses, type ClauseRow, type ShownClause } from './shownClauses';
 import { placePieces, type Wording } from './placePieces';
 
@@ -59,7 +59,7 @@ export function renderDraft(rows: readonly ClauseRow[], wording: Wording): Rende
   return {
     clauses,
     fields,
-    unfilled: fields.filter(({ filled, optional }) => !filled && !optional),
+    unfilled: fields.filter(isUnfilled),
     values: Object.fromEntries(
       fields.filter(({ key }) => valueOf(key)).map(({ key }) => [key, valueOf(key)]),
     ),

@@ -1,6 +1,7 @@
 import { clausesOf, findClause, type BundledClause } from '../../content/templates/catalogue';
 import type { CaseDocument } from '../../domain/caseDocument';
 import type { DraftClause } from '../../domain/draft';
+import { isSameData } from '../../domain/isSameData';
 import { derivedId, type Unstamped } from '../../domain/row';
 import { inOrder, type ClauseRow } from './shownClauses';
 
@@ -92,6 +93,9 @@ function seedsOf(setKeys: readonly string[]): BundledClause[] {
  * Edited and own clauses stay, deleted ones stay deleted, and no value is touched.
  */
 export function reseed(document: SeededDocument, rows: readonly ClauseRow[], setKeys: string[]): Reseeding {
+  if (isSameData(document.seededSets, setKeys))
+    return { add: [], removeIds: [], keptIds: [], seededSets: setKeys };
+
   const oldSeeds = seedsOf(document.seededSets);
   const newSeeds = seedsOf(setKeys);
   const bundled = rows.flatMap((row) => {

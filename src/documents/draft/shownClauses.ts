@@ -1,7 +1,7 @@
 import { findClause, type BundledClause } from '../../content/templates/catalogue';
 import type { Condition } from '../../content/templates/template';
 import type { DraftClause } from '../../domain/draft';
-import { ofKind } from '../../domain/value';
+import { optionIn } from '../../domain/value';
 import { parseTokens, slotsIn, type Token } from '../notation/tokens';
 import type { ValueOf } from '../values/valueLookup';
 
@@ -27,11 +27,23 @@ export function inOrder<T extends ClauseRow>(rows: readonly T[]): T[] {
 function holds(condition: Condition, valueOf: ValueOf): boolean {
   const value = valueOf(condition.key);
   if ('filled' in condition) return condition.filled === (value !== undefined);
-  return condition.is.some((option) => option === ofKind('choice', value)?.option);
+  return condition.is.some((option) => option === optionIn(value));
 }
 
 export function unmetConditions(template: BundledClause | undefined, valueOf: ValueOf): Condition[] {
   return template?.when?.filter((condition) => !holds(condition, valueOf)) ?? [];
+}
+
+type ParsedRow = Pick<ShownClause, 'tokens' | 'keys'>;
+
+/** An agreement goes over its rows three times, and a file's letters once for each addressee. A row never changes. */
+const parsedRows = new WeakMap<ClauseRow, ParsedRow>();
+
+function parseRow(row: ClauseRow, template: BundledClause | undefined): ParsedRow {
+  const tokens = parseTokens(row.text);
+  const parsed = { tokens, keys: [...slotsIn(tokens).map(({ key }) => key), ...(template?.asks ?? [])] };
+  parsedRows.set(row, parsed);
+  return parsed;
 }
 
 export function shownClauses(rows: readonly ClauseRow[], valueOf: ValueOf): ShownClause[] {
@@ -39,15 +51,16 @@ export function shownClauses(rows: readonly ClauseRow[], valueOf: ValueOf): Show
   const subjectsSaid = new Set<string>();
 
   for (const row of inOrder(rows)) {
-    const template = findClause(row.originKey);
-    const rewritten = row.text !== template?.text;
+    const { id, position, title, text, originKey, pinned } = row;
+    const template = findClause(originKey);
+    const rewritten = text !== template?.text;
     const repeats = !rewritten && template?.subject !== undefined && subjectsSaid.has(template.subject);
-    if (!row.pinned && (repeats || unmetConditions(template, valueOf).length > 0)) continue;
+    if (!pinned && (repeats || unmetConditions(template, valueOf).length > 0)) continue;
 
     if (template?.subject) subjectsSaid.add(template.subject);
-    const tokens = parseTokens(row.text);
-    const keys = [...slotsIn(tokens).map(({ key }) => key), ...(template?.asks ?? [])];
-    shown.push({ ...row, number: shown.length + 1, template, rewritten, tokens, keys });
+    const { tokens, keys } = parsedRows.get(row) ?? parseRow(row, template);
+    const number = shown.length + 1;
+    shown.push({ id, position, title, text, originKey, pinned, number, template, rewritten, tokens, keys });
   }
   return shown;
 }

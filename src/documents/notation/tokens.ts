@@ -8,7 +8,7 @@ export interface Slot {
 }
 
 /** `{{key|one|many}}` */
-export interface Plural {
+interface Plural {
   type: 'plural';
   key: string;
   one: string;

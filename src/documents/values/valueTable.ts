@@ -1,7 +1,7 @@
 import type { Column, Placeholder } from '../../content/templates/template';
 import { amountInFigures } from '../../domain/amountInWords';
 import { capitalise } from '../../domain/turkishText';
-import { dateValue, moneyValue, textValue, type Item, type Value } from '../../domain/value';
+import { countValue, dateValue, moneyValue, textValue, type Item, type Value } from '../../domain/value';
 import { describeParcel, isIdentified } from './describeParcel';
 import { dottedBlank } from './dottedBlank';
 import { printValue } from './printValue';
@@ -32,7 +32,7 @@ const PARCEL_COLUMNS: Column[] = [
 ];
 
 const numbered = (items: Item[]): Item[] =>
-  items.map((item, index) => ({ number: { kind: 'count', count: index + 1 }, ...item }));
+  items.map((item, index) => ({ number: countValue(index + 1), ...item }));
 
 function listingOf(placeholder: Placeholder, value: Value): Listing | null {
   if (value.kind === 'items' && placeholder.kind === 'items')

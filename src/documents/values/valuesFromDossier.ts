@@ -1,7 +1,7 @@
 import { referencesOn } from '../../content/references';
 import type { Day } from '../../domain/day';
 import type { Dossier } from '../../domain/dossier';
-import { choiceValue, textValue, type Values } from '../../domain/value';
+import { choiceValue, countValue, textValue, type Values } from '../../domain/value';
 import { presumedStart } from '../records/startingMeeting';
 
 /** What the dossier tells any document. */
@@ -16,6 +16,6 @@ export function valuesFromDossier(dossier: Dossier, today: Day): Values {
     suitDocketNo: textValue(file.suitNo),
     mediatorIban: { kind: 'iban', iban: profile.iban, bank: profile.bank, holder: profile.name },
     mediatorStatus: choiceValue(profile.publicServant ? 'publicServant' : 'selfEmployed'),
-    copyCount: { kind: 'count', count: parties.length + 1 },
+    copyCount: countValue(parties.length + 1),
   };
 }
