@@ -89,3 +89,38 @@ test('an empty final result erases nothing', () => {
 test('words that never became final survive a restart', () => {
   expect(phrasesAfter(partial('kiracı'), afterRestart, partial('kiracı'))).toEqual(['kiracı', 'kiracı']);
 });
+
+test('a sum that turns into figures after a pause is not doubled', () => {
+  expect(phrasesAfter(partial('kiracı kırk beş bin'), afterPause, partial('kiracı 45.000 TL öder'))).toEqual([
+    'kiracı 45.000',
+    'TL öder',
+  ]);
+});
+
+test('a pause keeps its place when two words before it become one', () => {
+  expect(
+    phrasesAfter(partial('iş yeri boşaltılır nokta'), afterPause, partial('işyeri boşaltılır nokta anahtar')),
+  ).toEqual(['işyeri boşaltılır nokta', 'anahtar']);
+});
+
+test('a fresh start with a figure does not replace the words before it', () => {
+  expect(phrasesAfter(partial('kiracı evi yarın boşaltır'), partial('15'))).toEqual([
+    'kiracı evi yarın boşaltır',
+    '15',
+  ]);
+});
+
+test('a word that comes only as a final result does not replace the phrase before it', () => {
+  expect(phrasesAfter(partial('kiracı öder'), afterPause, final('nokta'))).toEqual(['kiracı öder', 'nokta']);
+});
+
+test('a line break that the recogniser makes itself doubles nothing', () => {
+  expect(phrasesAfter(partial('ödenir\n'), afterPause, partial('ödenir\nkiracı'))).toEqual([
+    'ödenir\n',
+    'kiracı',
+  ]);
+});
+
+test('a phone number that is regrouped as it grows is not doubled', () => {
+  expect(phrasesAfter(partial('0 532 123 45'), partial('05321234567'))).toEqual(['05321234567']);
+});

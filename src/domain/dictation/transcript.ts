@@ -1,4 +1,6 @@
+import { joinWithSpace } from '../joinWithSpace';
 import { lettersOf, similarity } from '../similarity';
+import { spokenLetters } from './spokenLetters';
 
 /** One result of a recogniser. It may correct the one before it, repeat and extend it, or start afresh. */
 export interface Recognition {
@@ -13,7 +15,7 @@ export interface Transcript {
   /** Its latest result. */
   words: string[];
   isFinal: boolean;
-  /** After how many of `words` the speaker paused. */
+  /** After how many `spokenLetters` the speaker paused. A count of words would slip when two become one. */
   pauses: number[];
 }
 
@@ -30,40 +32,64 @@ const REPEATED_FROM = 0.7;
 const CORRECTED_FROM = 0.4;
 /** Fewer words can be corrected beyond recognition. */
 const FEWEST_STEADY_WORDS = 3;
-const MOST_WORDS_COMPARED = 12;
+const MOST_LETTERS_COMPARED = 80;
+
+/** The number of words whose letters come nearest to this many. */
+function wordCountAt(words: readonly string[], letterCount: number): number {
+  let end = 0;
+  const next = words.findIndex((word, index) => {
+    const { length } = spokenLetters([word]);
+    end += length;
+    return index > 0 && end - length / 2 > letterCount;
+  });
+  return next === -1 ? words.length : next;
+}
+
+/** Figures that are grouped anew, as in a phone number, read aloud differently and are still the same. */
+function regroupsFigures(before: readonly string[], words: readonly string[]): boolean {
+  const written = lettersOf(before.join(''));
+  return /\d/.test(written) && lettersOf(words.join('')).startsWith(written);
+}
 
 /** No event says that a result starts afresh, and some iPhones do it without a final result first. */
 function startsAfresh(last: Transcript, words: string[], isFinal: boolean): boolean {
-  const compared = Math.min(last.words.length, words.length, MOST_WORDS_COMPARED);
-  const openingOf = (all: string[]) => lettersOf(all.slice(0, compared).join(''));
+  const [lastLength, length] = [spokenLetters(last.words).length, spokenLetters(words).length];
+  const compared = Math.min(lastLength, length, MOST_LETTERS_COMPARED);
+  const openingOf = (all: string[]) => spokenLetters(all.slice(0, wordCountAt(all, compared)));
   const likeness = similarity(openingOf(last.words), openingOf(words));
 
   if (last.isFinal) {
     const saysOneWordAgain = words.length === 1 && !isFinal;
-    return likeness < 1 || words.length < last.words.length || saysOneWordAgain;
+    return likeness < 1 || length < lastLength || saysOneWordAgain;
   }
 
-  const isMuchShorter = words.length <= last.words.length / 2;
-  const followsPause = last.pauses.includes(last.words.length);
+  if (regroupsFigures(last.words, words)) return false;
+
+  const isMuchShorter = words.length <= last.words.length / 2 && length < lastLength;
+  const followsPause = phrasesOf(last).unfinished === '';
   if (followsPause && !isFinal) return likeness < REPEATED_FROM || isMuchShorter;
 
-  const turnedIntoFigures = /\d/.test(openingOf(words));
-  if (turnedIntoFigures || last.words.length < FEWEST_STEADY_WORDS) return false;
+  if (last.words.length < FEWEST_STEADY_WORDS && !(followsPause && isMuchShorter)) return false;
   return likeness < (isMuchShorter ? REPEATED_FROM : CORRECTED_FROM);
 }
 
 export function phrasesOf({ closed, words, pauses }: Transcript): Phrases {
-  const between = (from: number | undefined, to?: number) => words.slice(from, to).join(' ');
-  return {
-    finished: [...closed, ...pauses.map((pause, index) => between(pauses[index - 1], pause))],
-    unfinished: between(pauses.at(-1)),
-  };
+  const finished = [...closed];
+  let rest = words;
+  let letterCount = 0;
+  for (const pause of pauses) {
+    const phrase = rest.slice(0, wordCountAt(rest, pause - letterCount));
+    if (phrase.length > 0) finished.push(phrase.reduce(joinWithSpace));
+    rest = rest.slice(phrase.length);
+    letterCount += spokenLetters(phrase).length;
+  }
+  return { finished, unfinished: rest.reduce(joinWithSpace, '') };
 }
 
 export function afterPause(transcript: Transcript): Transcript {
   const { words, pauses } = transcript;
-  return words.length > (pauses.at(-1) ?? 0)
-    ? { ...transcript, pauses: [...pauses, words.length] }
+  return phrasesOf(transcript).unfinished
+    ? { ...transcript, pauses: [...pauses, spokenLetters(words).length] }
     : transcript;
 }
 
@@ -73,11 +99,11 @@ export function afterRestart(transcript: Transcript): Transcript {
 }
 
 export function afterResult(transcript: Transcript, { text, isFinal }: Recognition): Transcript {
-  const words = text.split(' ').filter(Boolean);
+  const words = text.split(/ |(?<=\n)/).filter(Boolean);
   // An empty final result ends the phrase, and must not erase it.
   if (words.length === 0) return isFinal ? afterPause({ ...transcript, isFinal }) : transcript;
 
   const { closed, pauses } = startsAfresh(transcript, words, isFinal) ? afterRestart(transcript) : transcript;
-  const heard = { closed, words, isFinal, pauses: pauses.filter((pause) => pause <= words.length) };
+  const heard = { closed, words, isFinal, pauses };
   return isFinal ? afterPause(heard) : heard;
 }

@@ -37,3 +37,11 @@ test('a field of one line gets no line break', () => {
 test('a name gets a capital on each word', () => {
   expect(written(['ışık sanayi ve ticaret'], { capitalisesWords: true })).toBe('Işık Sanayi ve Ticaret');
 });
+
+test('noktalı virgül is one mark', () => {
+  expect(written(['ödenir noktalı virgül'])).toBe('Ödenir;');
+});
+
+test('a sentence can end in a year', () => {
+  expect(written(['son gün 15 Mart 2027 nokta', 'kiracı öder'])).toBe('Son gün 15 Mart 2027. Kiracı öder');
+});

@@ -18,10 +18,15 @@ export interface DictatedText {
   after: string;
 }
 
-const SPOKEN_MARKS: Record<string, string> = { nokta: '.', virgül: ',', 'yeni satır': '\n' };
-const CLOSING_MARK = /(?:^| )(nokta|virgül|yeni satır)$/;
-/** After a figure, a full stop makes an ordinal: `344. madde`. */
-const SENTENCE_END = /(?:^|\n|[!?]|\D\.)\s*$/;
+const SPOKEN_MARKS: Record<string, string> = {
+  nokta: '.',
+  virgül: ',',
+  'noktalı virgül': ';',
+  'yeni satır': '\n',
+};
+const CLOSING_MARK = /(?:^| )(nokta|virgül|noktalı virgül|yeni satır)$/;
+/** After a figure other than a year, a full stop makes an ordinal: `344. madde`. */
+const SENTENCE_END = /(?:^|\n|[!?]|(?:\D|20\d\d)\.)\s*$/;
 
 /** Only at the end of a phrase, since "bu nokta önemlidir" means the word. */
 function withMarks(phrase: string): string {
