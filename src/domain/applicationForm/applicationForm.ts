@@ -33,7 +33,10 @@ export interface FormParty extends Pick<
   flagged: boolean;
 }
 
-export interface FormLawyer extends Pick<Representative, 'name' | 'bar' | 'barNo' | 'phones' | 'email'> {
+export interface FormLawyer extends Pick<
+  Representative,
+  'name' | 'bar' | 'barNo' | 'address' | 'phones' | 'email'
+> {
   /** Whom the lawyer acts for, as places in `parties`. */
   partyIndexes: number[];
 }

@@ -13,8 +13,8 @@ const FIELDS = {
     'Detsis No',
     'Vergi/Mersis/Detsis No',
   ],
-  personName: ['Adı Soyadı', 'Ad Soyad', 'Adı ve Soyadı'],
-  companyName: ['Kurum Adı', 'Unvanı', 'Şirket Unvanı', 'Firma Adı'],
+  personName: ['Adı Soyadı', 'Ad Soyad', 'Adı ve Soyadı', 'Adı Soyadı / Unvanı'],
+  companyName: ['Kurum Adı', 'Unvanı', 'Şirket Unvanı', 'Ticaret Unvanı', 'Firma Adı'],
   address: ['Adres', 'Adresi', 'Adres ve Cep'],
   phone: ['Cep Tel', 'Tel', 'Telefon', 'Telefon Numarası', 'Cep Telefonu', 'İletişim', 'GSM'],
   email: ['E-Posta', 'E-Posta Adresi'],
@@ -30,7 +30,13 @@ const FIELDS = {
 };
 
 const HEADINGS = {
-  applicant: ['Başvuru Sahibi Bilgileri', 'Başvurucu Bilgileri'],
+  applicant: [
+    'Başvuru Sahibi Bilgileri',
+    'Başvuru Sahibinin Bilgileri',
+    'Başvurucu Bilgileri',
+    'Başvurucunun Bilgileri',
+    'Başvuran Bilgileri',
+  ],
   respondent: ['Karşı Taraf Bilgileri', 'Diğer Taraf Bilgileri'],
   person: ['Kişi İçin', 'Gerçek Kişi İçin'],
   company: ['Kurum İçin', 'Şirket İçin', 'Tüzel Kişi İçin'],

@@ -51,7 +51,15 @@ test('a form with a heading for each party is read whole', () => {
       },
     ],
     lawyers: [
-      { name: 'ÇAĞRI GÜNEŞLİ', bar: '', barNo: '', phones: ['05000000012'], email: '', partyIndexes: [0] },
+      {
+        name: 'ÇAĞRI GÜNEŞLİ',
+        bar: '',
+        barNo: '',
+        address: '',
+        phones: ['05000000012'],
+        email: '',
+        partyIndexes: [0],
+      },
     ],
     unreadLines: [],
   });
@@ -99,6 +107,9 @@ describe.each([
     ['with control characters', (text) => text.replaceAll('\n', '\0\n')],
     ['with decomposed letters', (text) => text.normalize('NFD')],
     ['with a title above it', (text) => `Konu: Yeni görevlendirme\nArabulucu Portal\n\n${text}`],
+    ['with two fields on a line', (text) => text.replace(/\n(?=BAŞVURU TARİHİ|Adres\t)/g, '\t')],
+    ['with wrapped phones', (text) => text.replaceAll(' (TEL', '\n(TEL').replace('Cep Tel', 'Cep\nTel')],
+    ['as a table with no colons', (text) => text.replace(/^([^\t\n]+\t+):/gm, '$1')],
     ['with each colon on a new line', (text) => text.replaceAll('\t:', '\n:')],
   ])('%s', (_title, change) => {
     expect(read(change(form))).toEqual(read(form));

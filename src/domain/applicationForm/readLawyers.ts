@@ -7,15 +7,21 @@ import { takeContacts, trimSeparators } from './takeContacts';
 export type NamedLawyer = Omit<FormLawyer, 'partyIndexes'>;
 
 /** An e-mail address can begin with `av.` too. */
-const BEFORE_A_TITLE = /(?: ve)?[ ,;/-](?=av\.(?!\S{0,64}@)|avukat )/i;
-const NOBODY = /^(?:av|avukat|yok)?$/i;
+const BEFORE_A_TITLE = /(?: ve| &)?[ ,;/-](?=av\.(?!\S{0,64}@)|avukat )/i;
+const FURTHER_TITLE = /\b(?:arb|stj|dr)\. ?(?=av\.)/gi;
+const NOBODY = /^(?:av|avukat|(?:vekili? )?(?:yok|yoktur|bilinmiyor|bulunmamaktadir)\.?)?$/;
 
 export function readLawyers(value: string): NamedLawyer[] {
-  return value.split(BEFORE_A_TITLE).flatMap((text) => {
-    const { rest, phones, emails } = takeContacts(text);
-    const name = trimSeparators(withoutLawyerTitle(rest));
-    return NOBODY.test(name) ? [] : { name, bar: '', barNo: '', phones, email: emails[0] ?? '' };
-  });
+  return value
+    .replace(FURTHER_TITLE, '')
+    .split(BEFORE_A_TITLE)
+    .flatMap((text) => {
+      const { rest, phones, emails } = takeContacts(text);
+      const name = trimSeparators(withoutLawyerTitle(rest));
+      return NOBODY.test(fold(name))
+        ? []
+        : { name, bar: '', barNo: '', address: '', phones, email: emails[0] ?? '' };
+    });
 }
 
 /** `İzmir Barosu - 12345` gives the bar `İzmir` and the number `12345`. */
@@ -40,6 +46,7 @@ export function mergeLawyers(parties: readonly { role: FormRole; lawyers: NamedL
       if (known) {
         known.bar ||= lawyer.bar;
         known.barNo ||= lawyer.barNo;
+        known.address ||= lawyer.address;
         known.email ||= lawyer.email;
         for (const phone of lawyer.phones) known.phones.push(phone);
         known.partyIndexes.push(partyIndex);

@@ -24,6 +24,27 @@ function readLine(text: string): Line {
     : { text, headings: [], value: text };
 }
 
+/** A phone or an e-mail address belongs to the name that stands before it. */
+function opensField(cell: string): boolean {
+  const field = cell.includes(':') ? readLine(cell).field : undefined;
+  return field !== undefined && field !== 'phone' && field !== 'email';
+}
+
+/** A row of a table can hold two fields, or a label and its value with no colon between them. */
+function fieldsIn(row: string): string[] {
+  const spaced = row.trim().replace(/\s{2,}/g, '\t');
+  const cells = spaced.replaceAll('\t:', ' :').split('\t');
+  const lacksColon = cells.length > 1 && !readLine(spaced).field && readLabel(cells[0] ?? '')?.field;
+  if (lacksColon) cells[0] += ' :';
+
+  const firstField = cells.findIndex((cell) => cell.includes(':'));
+  const fields = [''];
+  cells.forEach((cell, index) =>
+    fields.push(index > firstField && opensField(cell) ? cell : `${fields.pop()} ${cell}`),
+  );
+  return fields;
+}
+
 /** The lines that are not blank. */
 export function readLines(text: string): Line[] {
   return (
@@ -33,11 +54,14 @@ export function readLines(text: string): Line[] {
       // What lower-casing without Turkish rules makes of `İ`.
       .replaceAll('i\u0307', 'i')
       .split(/[\n\r\v\f\u2028\u2029]/)
+      .flatMap(fieldsIn)
       .map(tidyLine)
       .filter(Boolean)
       .join('\n')
       // Text copied from a table has the label on one line and its colon on the next.
       .replaceAll('\n:', ' :')
+      // A phone that has wrapped would otherwise be the party's, though it follows a lawyer's name.
+      .replace(/\n(?=\(tel)|(?<= cep)\n(?=tel)/gi, ' ')
       .split('\n')
       .map(readLine)
   );

@@ -33,6 +33,15 @@ describe('where a party begins', () => {
     expect(namesAndNumbers('TC Kimlik No: 1', `2. ${HEADING}:`, 'Adı Soyadı: B')).toEqual(['1', 'B']);
   });
 
+  test.each(['KARŞI TARAF', 'B) KARŞI TARAF BİLGİLERİ', 'Karşı Tarafın Bilgileri:', 'DİĞER TARAF BİLGLERİ'])(
+    'the retyped heading %s still starts the other side',
+    (heading) => {
+      const { parties } = read('BAŞVURUCU BİLGİLERİ', 'Adı Soyadı: A', 'Adres: X', heading, 'Adı Soyadı: B');
+
+      expect(parties.map(({ role }) => role)).toEqual(['applicant', 'respondent']);
+    },
+  );
+
   test('there is no limit on parties', () => {
     expect(read(...Array(700).fill(`${HEADING}\tAdı Soyadı: A`)).parties).toHaveLength(700);
   });
@@ -48,6 +57,21 @@ describe('who the party is', () => {
     ['Adı Soyadı: ASLI AŞ', 'person'],
   ])('%j is a %s', (lines, entityType) => {
     expect(read(lines).parties[0].entityType).toBe(entityType);
+  });
+
+  test.each([
+    ['CAN ÖRNEK (T.C. 10000000078)', 'CAN ÖRNEK', '10000000078'],
+    ['CAN ÖRNEK 10000000078', 'CAN ÖRNEK', '10000000078'],
+    ['KURGU A.Ş. (VKN: 5320000004)', 'KURGU A.Ş.', '5320000004'],
+    ['KURGU A.Ş. - Vergi No:3320000004', 'KURGU A.Ş.', '3320000004'],
+  ])('%s is a name and its number, which is no phone', (value, name, idNumber) => {
+    expect(read(`Adı Soyadı: ${value}`).parties[0]).toMatchObject({ name, idNumber, phones: [] });
+  });
+
+  test("a company's name goes on over a wrapped line", () => {
+    expect(read('Adı Soyadı: KURGU SANAYİ VE', 'TİCARET LTD. ŞTİ. (TEL: 000)').parties[0].name).toBe(
+      'KURGU SANAYİ VE TİCARET LTD. ŞTİ.',
+    );
   });
 
   test('a tax number keeps its leading zeros', () => {
@@ -86,6 +110,7 @@ describe('the address', () => {
 
   test.each([
     ['ÖLÜ', '', 'ÖLÜ'],
+    ['ADRESİ BİLİNMİYOR (VEFAT ETMİŞ)', '', 'ADRESİ BİLİNMİYOR; VEFAT ETMİŞ'],
     ['(ÖLÜ) ÇINAR SK. NO:5 - TC YOK', 'ÇINAR SK. NO:5', 'ÖLÜ; TC YOK'],
     ['ÇINAR KÖYÜ (TAPU KAYDINDA ALİ OĞLU) MERKEZ', 'ÇINAR KÖYÜ MERKEZ', 'TAPU KAYDINDA ALİ OĞLU'],
     ['ÖLÜDENİZ MAH. TAPU SK. GÖLÜ APT.', 'ÖLÜDENİZ MAH. TAPU SK. GÖLÜ APT.', ''],
@@ -103,6 +128,8 @@ describe('the address', () => {
     ['Adres:', 'ÇINAR SK.'],
     ['Adres: ÇINAR SK.', 'Baba Adı: ALİ'],
     ['Adres: ÇINAR SK.', 'Sayfa 1/2'],
+    ['Adres: ÇINAR SK.', 'Bu belge güvenli elektronik imza ile imzalanmıştır.'],
+    ['Adres: ÇINAR SK.', 'Vergi Dairesi / No: Konak / 4560000013'],
     ['Adres: ÇINAR SK. 05000000001', 'akşam aranmalı'],
     ['Adres: ÇINAR SK.', 'Adres: İŞ YERİ'],
   ])('%s does not take the line %s', (address, next) => {
@@ -129,7 +156,7 @@ describe('a contact line', () => {
 });
 
 describe('lawyers', () => {
-  test.each(['Av.', 'Av. (TEL: 000)', 'YOK', '-'])('%s is no lawyer', (value) => {
+  test.each(['Av.', 'Av. (TEL: 000)', 'YOK', 'Yoktur.', 'BİLİNMİYOR', '-'])('%s is no lawyer', (value) => {
     expect(named(`Vekili: ${value}`).lawyers).toEqual([]);
   });
 
@@ -140,6 +167,23 @@ describe('lawyers', () => {
       { name: 'ECE AVCI', phones: [], email: 'av.ece@example.com' },
       { name: 'ALİ KURGU', phones: ['05000000002'], email: '' },
     ]);
+  });
+
+  test('a further title is no part of a name', () => {
+    const { lawyers } = named('Vekili: Arb. Av. ECE AVCI & Stj. Av. ALİ KURGU');
+
+    expect(lawyers.map(({ name }) => name)).toEqual(['ECE AVCI', 'ALİ KURGU']);
+  });
+
+  test("a second address, and the phone under it, are the lawyer's", () => {
+    expect(named('Adres: EV', 'Vekili: Av. ECE AVCI', 'Adres: BÜRO', 'Tel: 05000000002')).toMatchObject({
+      parties: [{ address: 'EV', phones: [] }],
+      lawyers: [{ address: 'BÜRO', phones: ['05000000002'] }],
+    });
+  });
+
+  test("an address that may be the party's or the lawyer's is shown for checking", () => {
+    expect(named('Vekili: Av. ECE AVCI', 'Adres: ÇINAR SK.').unreadLines).toEqual(['Adres: ÇINAR SK.']);
   });
 
   test('namesakes with different bar numbers are two people', () => {

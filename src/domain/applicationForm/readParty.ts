@@ -7,6 +7,7 @@ import type { Line } from './readLines';
 import type { PartySection } from './splitIntoSections';
 import { readContactField, takeContacts } from './takeContacts';
 import type { Contacts } from './takeContacts';
+import { takeIdNumbers } from './takeIdNumbers';
 import { takeRemarks } from './takeRemarks';
 
 /** What one party's lines have said so far. */
@@ -15,21 +16,34 @@ interface Facts {
   address: string;
   idNumber: string;
   isCompany: boolean;
-  contacts: Contacts[];
+  phones: Set<string>;
+  emails: Set<string>;
   remarks: string[][];
   /** A party has one number. A company's second, such as MERSİS after tax, goes into the note. */
   furtherNumbers: string[];
   lawyers: NamedLawyer[][];
 }
 
+function addContacts(facts: Facts, { phones, emails }: Contacts): void {
+  for (const phone of phones) facts.phones.add(phone);
+  for (const email of emails) facts.emails.add(email);
+}
+
+function addIdNumber(facts: Facts, digits: string, asWritten: string): void {
+  facts.idNumber ||= digits;
+  if (facts.idNumber !== digits) facts.furtherNumbers.push(asWritten);
+}
+
 // Each of these returns whether it understood the whole line.
 
 function readNameOrAddress(facts: Facts, key: 'name' | 'address', value: string): boolean {
   if (facts[key] !== '') return false;
-  const contacts = takeContacts(value);
+  const numbers = takeIdNumbers(value);
+  for (const digits of numbers.idNumbers) addIdNumber(facts, digits, digits);
+  const contacts = takeContacts(numbers.rest);
   const { rest, remarks } = takeRemarks(contacts.rest);
   facts[key] = rest;
-  facts.contacts.push(contacts);
+  addContacts(facts, contacts);
   facts.remarks.push(remarks);
   return true;
 }
@@ -41,18 +55,14 @@ function readIdentity(facts: Facts, { field, value, text }: Line): boolean {
   if (/\D/.test(digits)) return false;
   if (!/[1-9]/.test(digits)) return true;
 
-  if (facts.idNumber === '') {
-    facts.idNumber = digits;
-    facts.isCompany ||= field === 'companyNo';
-  } else {
-    facts.furtherNumbers.push(text);
-  }
+  facts.isCompany ||= facts.idNumber === '' && field === 'companyNo';
+  addIdNumber(facts, digits, text);
   return true;
 }
 
 function readContact(facts: Facts, value: string): boolean {
   const contacts = readContactField(value);
-  facts.contacts.push(contacts);
+  addContacts(facts, contacts);
   return contacts.rest === '';
 }
 
@@ -68,6 +78,31 @@ function readBarLine(facts: Facts, value: string): boolean {
   if (!lawyer || secondLawyer || !registry) return false;
   Object.assign(lawyer, registry);
   return true;
+}
+
+function readLawyersContact(lawyer: NamedLawyer, { field, value }: Line): boolean {
+  const isAddress = field === 'address' && lawyer.address === '';
+  const { rest, phones, emails } = field === 'address' ? takeContacts(value) : readContactField(value);
+  for (const phone of phones) lawyer.phones.push(phone);
+  lawyer.email ||= emails[0] ?? '';
+  if (isAddress) lawyer.address = rest;
+  return isAddress || rest === '';
+}
+
+/**
+ * Under a lawyer's name, an address or a phone can be either's. It is the lawyer's where the party has its own
+ * already. Otherwise it is the party's, and is shown as unread for the mediator to check.
+ */
+function readLine(facts: Facts, line: Line): boolean {
+  const lawyer = facts.lawyers.at(-1)?.at(-1);
+  const { field } = line;
+  if (!lawyer || (field !== 'address' && field !== 'phone' && field !== 'email'))
+    return readField(facts, line);
+
+  const partyHas = { address: facts.address, phone: facts.phones.size, email: facts.emails.size };
+  if (lawyer.address || partyHas[field]) return readLawyersContact(lawyer, line);
+  readField(facts, line);
+  return false;
 }
 
 function readField(facts: Facts, line: Line): boolean {
@@ -106,26 +141,27 @@ export function readParty({ role, isCompany, lines }: PartySection): PartyReadin
     address: '',
     idNumber: '',
     isCompany,
-    contacts: [],
+    phones: new Set(),
+    emails: new Set(),
     remarks: [],
     furtherNumbers: [],
     lawyers: [],
   };
   const filled = lines.filter(({ value }) => !isBlank(value));
-  const unread = filled.filter((line) => !readField(facts, line));
+  const unread = filled.filter((line) => !readLine(facts, line));
 
   const { name, address, idNumber } = facts;
   if (!name && !address && !idNumber) return { lawyers: [], unread: filled };
 
   const remarks = facts.remarks.flat();
-  const [email = '', ...furtherEmails] = new Set(facts.contacts.flatMap(({ emails }) => emails));
+  const [email = '', ...furtherEmails] = facts.emails;
   const party: FormParty = {
     role,
     entityType: proposeEntityType(name, idNumber, facts.isCompany),
     name,
     idNumber,
     address,
-    phones: [...new Set(facts.contacts.flatMap(({ phones }) => phones))],
+    phones: [...facts.phones],
     email,
     note: [...new Set([...remarks, ...facts.furtherNumbers, ...furtherEmails])].join('; '),
     flagged: remarks.length > 0,

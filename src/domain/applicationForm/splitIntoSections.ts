@@ -35,6 +35,7 @@ const APPLICATION_FIELDS = new Set<Field | undefined>([
   'subject',
 ]);
 
+const RETYPED_RESPONDENT_HEADING = /^(?:\w{1,3} ?[.)-] ?)?(?:karsi|diger) taraf\w*(?:[ -]\S+){0,2} ?:?$/;
 const DECLARATION = /^baskaca bir usul/;
 const SIGNATURE_CAPTION = /^(?:basvurucu|basvuran|basvuru sahibi)(?: vekili)?$/;
 const FOOTER = /ayr[ıiİ]nt[ıiİ]l[ıiİ] b[ıiİ]lg[ıiİ] [ıiİ][çc][ıiİ]n/i;
@@ -52,6 +53,11 @@ function opensTail({ field, text }: Line, part: Part): boolean {
 function isFooter(line: Line, next: Line | undefined): boolean {
   const footerGoesOn = next !== undefined && next.field !== 'address' && FOOTER.test(next.text);
   return FOOTER.test(line.text) || (line.field === 'address' && footerGoesOn);
+}
+
+/** Were a heading such as `B) KARŞI TARAF` passed over, the respondents under it would become applicants. */
+function isRetypedHeading({ field, headings, text }: Line, part: Part): boolean {
+  return part === 'parties' && !field && headings.length === 0 && RETYPED_RESPONDENT_HEADING.test(fold(text));
 }
 
 function enter(heading: Heading, parties: PartySection[]): Part {
@@ -81,6 +87,9 @@ export function splitIntoSections(lines: readonly Line[]): Sections {
       openField = isBlank(line.value) ? undefined : line;
     } else if (part === 'tail') {
       return;
+    } else if (isRetypedHeading(line, part)) {
+      enter('respondent', sections.parties);
+      sections.unread.push(line);
     } else if (isFooter(line, lines[index + 1]) || (line.field && part !== 'parties')) {
       sections.unread.push(line);
     } else if (line.field) {

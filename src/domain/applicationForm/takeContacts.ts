@@ -11,7 +11,7 @@ export interface Contacts {
 const EMAIL = /(?:e-?(?:posta|mail) ?: ?)?([^\s@:,;/()<>]{1,64}@[^\s@:,;/()<>]{0,100}[^\s@:,;/()<>.-])/gi;
 /** `Cep Tel : 0500…`, `GSM.0500…` and `(TEL: 0500…)`, whose closing bracket may be missing. */
 const LABELLED_PHONES =
-  /\(?(?<=^|[ ,;(-])(?:cep ?tel(?:efonu)?|cep|tel(?:efon)?|gsm)(?: no)?(?=[ .:\d])[ .:]{0,4}([\d +(),;/.–-]*)/gi;
+  /\(?(?<=^|[ ,;(-])(?:(?:cep|ev|[iİ]ş) ?tel(?:efonu)?|cep|tel(?:efon)?|gsm)(?: no)?(?=[ .:\d])[ .:]{0,4}([\d +(),;/.–-]*)/gi;
 const PHONE_CHARACTERS_AT_THE_END = /[\d +(),;/.–-]{10,80}$/;
 const PHONE_OPENING = /^\(?(?:0|\+\d|5\d\d|[2-4]\d{9})/;
 const WHOLE_PHONE = /^(?:0\d{10}|(?:\+|00)\d{8,15})$/;

@@ -1,13 +1,14 @@
 import { trimSeparators } from './takeContacts';
 
 /** `Ölü Deniz` is a place. */
-const DECEASED = 'ölü(?! den[iİ]z)';
+const DECEASED = 'ölü(?! den[iİ]z)|vefat(?: et[^ ()]+)?|müteveffa';
+const UNKNOWN = '(?:adres[iİ]? )?(?:b[iİ]l[iİ]nm[iİ]yor|meçhul(?! asker))';
 const NO_NATIONAL_ID = String.raw`t\.?c\.? ?(?:k[iİ]ml[iİ]k )?(?:no )?yok`;
 /** Runs to the end, or to its closing bracket. `Tapu Sokak` and `Tapu Müdürlüğü` are addresses. */
 const LAND_REGISTRY = '(?:tapuda|tapu kay|tapu mal[iİ]k|tapu s[iİ]c[iİ]l[iİ]|takb[iİ]s)[^()]*';
 
 const REMARK = new RegExp(
-  String.raw`(?:^|[ ,;/(-])\(?(${DECEASED}|${NO_NATIONAL_ID}|${LAND_REGISTRY})(?:\)|$|(?=[ ,;/.(-]))`,
+  String.raw`(?:^|[ ,;/(-])\(?(${DECEASED}|${UNKNOWN}|${NO_NATIONAL_ID}|${LAND_REGISTRY})(?:\)|$|(?=[ ,;/.(-]))`,
   'gi',
 );
 
