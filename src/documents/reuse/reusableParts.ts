@@ -12,10 +12,8 @@ import { withFreeTerms } from '../suggestions/withFreeTerms';
 
 type ReusableClause = LearnedClause & Pick<ClauseRow, 'position' | 'pinned'>;
 
-/** What of a file's wording can serve another applicant. */
+/** What of a file's wording can serve another applicant. The subject cannot, since it tells the first one's story. */
 export interface ReusableParts {
-  /** Null where it tells of this file's people, sums or dates. */
-  subject: string | null;
   /** All of them or null, since a final record covers only the claims that it names. */
   claims: string[] | null;
   clauses: ReusableClause[];
@@ -65,11 +63,10 @@ function reusableClause(row: ClauseRow, values: Values, known: readonly KnownSea
 /** `source` is the file's agreement, with no clauses if it was never begun. */
 export function reusableParts(source: DraftSource): ReusableParts {
   const { dossier, clauses, values } = source;
-  const { subject, claims } = dossier.file;
+  const { claims } = dossier.file;
   const known = knownDetails(renderAgreement(source), values).map(knownSearch);
 
   return {
-    subject: hasDetails(subject, known) ? null : subject,
     claims: claims.some((claim) => hasDetails(claim, known)) ? null : claims,
     clauses: clauses.map((row) => reusableClause(row, values, known)),
     choices: choicesBetween(clauses, values),

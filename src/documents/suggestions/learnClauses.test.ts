@@ -208,6 +208,12 @@ describe('a detail becomes a blank, whoever it belongs to', () => {
     expect(learned('Kiracı 10 çeyrek altın verir.')).toBe('Kiracı [Numara] çeyrek altın verir.');
   });
 
+  test('a worker’s length of service and days of leave lose their figures', () => {
+    expect(learned('7 yıl 3 aylık kıdem ve 14 gün yıllık izin 30 gün içinde ödenir.')).toBe(
+      '[Numara] yıl [Numara 2] aylık kıdem ve [Numara 3] gün yıllık izin 30 gün içinde ödenir.',
+    );
+  });
+
   test('two dates get two blanks, and a repeated date gets one', () => {
     expect(learned('01.02.2027 ile 01.03.2027 arasında, ilki 01.02.2027 günü ödenir.')).toBe(
       '[Tarih] ile [Tarih 2] arasında, ilki [Tarih] günü ödenir.',
@@ -235,6 +241,7 @@ describe('what points to nobody stays', () => {
     '4857 sayılı İş K. 17, 1475 sk 14. md, 193 sayılı GVK 25/7 ve Türk Borçlar Kanunu 315 uygulanır.',
     'KİRACI, DAİREYİ BOYALI VE TEMİZ TESLİM EDECEK, KOMBİ VE KLİMAYI SÖKMEYECEKTİR.',
     'İşbu Protokol uyarınca daire 15 gün veya 100 iş günü içinde, Ramazan Bayramı dışında boşaltılır.',
+    'Ancak, 6100 sayılı Hukuk Muhakemeleri Kanunu ile Avukatlık Asgari Ücret Tarifesi saklıdır.',
     'Her ayın 5. günü, saat 09.00-18.00 arasında, 30 gün veya 180 gün içinde 1/2 pay için ödenir.',
     'Kombi bakımı Kiracı tarafından Pazartesi günü yaptırılır. Çatı onarılır; KDV ve TÜFE farkı istenmez.',
   ])('%s', (typed) => {

@@ -22,6 +22,9 @@ const NUMBER_WORD =
 const AND = '(?:, | ve | ile | ila | veya )';
 const PERIOD = raw`(?:(?:is |takvim )?gun|hafta|ay|yil|saat)${WORD_END}`;
 
+/** A period of these is one worker's own, unlike a period to pay in. */
+const EARNED = '(?:kidem|hizmet|calisma|fazla|(?:yillik )?(?:ucretli )?izi?n)';
+
 const MONTH = anyOf(...MONTH_NAMES.map(plainLetters));
 const DAY = anyOf(raw`\d{1,2}[ .-]{0,2}`, raw`(?:${NUMBER_WORD} ?){1,2}`);
 const YEAR = anyOf(raw`(?:19|20)\d\d(?!\d)`, `iki ?bin(?: ?${NUMBER_WORD}){0,2}`);
@@ -96,6 +99,7 @@ export const SHAPES: [FreeKind, RegExp][] = [
       raw`\b(?:19|20)\d\d ?[/-] ?\d+`,
       raw`\b\d+(?= (?:ada|parsel|pafta|numarali|no'?lu)\b)`,
       raw`\b\d+(?:,\d+)?(?= (?:gram|gr|ceyrek|cumhuriyet|adet|kg|ton|donum|dekar)\b)`,
+      raw`\b\d+(?= yas(?:inda|\b)| (?:(?:yil|ay) \d+ ){0,2}(?:yil|ay|gun|saat)(?:l[iu]k)? ${EARNED})`,
       raw`\b\d\d?(?=\.? ?(?:asliye|noterli|sulh (?:huk|ceza)|icra (?:dai|mud|huk)|(?:is|aile|tuketici) mahk))`,
     ),
   ],

@@ -9,7 +9,7 @@ const SENTENCE_END = /(?:[.!?:]\s|\n|(?:^|\s)\w\))[\s“"(•–-]*$/;
 
 const INTRODUCES_NAME =
   /\b(?:(?:oglu|kizi|esi|annesi|babasi|kardesi|ablasi|abisi|agabeyi|yegeni|torunu|cocugu|arkadasi|komsu(?:su)?|kefili?|tanik|kapici|emlakci|gorevlisi|muduru|yetkilisi|ortagi|sayin|avukat) |(?:av|dr|sn|arb)(?:\. ?| ))$/;
-const NAMED_THING = `(?:${STREET}|sokak|cadde|sitesi|apartmani|konutlari|isimli|adli|ltd|a\\.s)`;
+const NAMED_THING = `(?:${STREET}|sokak|cadde|sitesi|apartmani|konutlari|isimli|adli(?= (?!yargi|tip|sicil|tatil))|ltd|a\\.s)`;
 const FOLLOWS_NAME = new RegExp(
   `^/[a-z]|^ (?:${NAMED_THING}|${HONORIFIC}|koyu|ilcesi|subesi|bankasi|ailesi|marka|tarafindan|adina)${WORD_END}`,
 );

@@ -1,6 +1,6 @@
 /** Common names that are no everyday word, and so are names with or without a capital. */
 export const PERSONAL_NAMES = `
-  abdullah abdurrahman adem adnan ahmet ali alper alperen arda arif arzu asiye asuman atilla aycan ayfer aygül ayhan
+  abdullah abdurrahman adem adnan ahmet ali alper alperen arif arzu asiye asuman atilla aycan ayfer aygül ayhan
   aykut ayla aylin aynur aysel aysun ayşe ayşegül ayten azra bahadır bahattin banu batuhan bedriye bekir belgin berat
   berk berkay berna betül beyza bilal birgül birol buket burak burcu burhan buse bülent büşra cafer cahit canan caner
   cansu celal cem cemal cemil cemile cengiz cenk ceren cevdet ceyda cihan coşkun cüneyt çiğdem davut derya didem dilara
@@ -27,7 +27,7 @@ export const PERSONAL_NAMES = `
 
 /** Common names that are words too, and so are names only where they are written or introduced as one. */
 export const WORD_NAMES = `
-  acar akın altın ateş aydın barış başak bayram bulut can cuma çelik çiçek demir deniz devrim doğan doğru duran emin gül
+  acar akın altın arda ateş aydın barış başak bayram bulut can cuma çelik çiçek demir deniz devrim doğan doğru duran emin gül
   güneş güven ışık kara koç kurt metin nur savaş şen taş temel toprak türk umut yağmur yaşar yeter yiğit yüksel`;
 
 /** The provinces, but for those that are also words. */
@@ -62,4 +62,7 @@ export const EVERYDAY_WORDS = `
   evcil hayvan kedi köpek gürültü koku rutubet nem küf çöp moloz sigara misafir emlakçı kapıcı
   araba otomobil motosiklet kamyon kamyonet traktör lastik motor şanzıman kaporta kasko yakıt kargo kurye
   temiz temizlik sağlam kırık bozuk arızalı eski beyaz net brüt nakit elden peşinat kapora sosyal medya yorum özür
-  adres bey bina akıntı müdür müdürlüğü şube bayi nitekim dolayısıyla keza bilahare bununla özetle`;
+  adres bey bina akıntı müdür müdürlüğü şube bayi nitekim dolayısıyla keza bilahare bununla özetle
+  ancak sadece yahut yoksa dahi rağmen tüm kısmen derhal şahsen suretiyle re dair ekli liste rapor dosya dilekçe yazı
+  daire büro makam kamu kurum idare yargı hakim savcı hakem tahkim uzman eksper sicil sistem üye yetki usul hükmü fıkra
+  muhakeme asgari azami maktu cebri istinaf delil süreç gönüllü haklı haksız`;

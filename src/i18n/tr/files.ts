@@ -110,10 +110,7 @@ export const files = {
     carried: 'Yeni dosyaya alınacaklar',
     clauses: 'Anlaşma taslağının maddeleri',
     clausesHint: 'Adlar, tutarlar ve tarihler boşaltılarak alınır',
-    leftOut: {
-      subject: 'Uyuşmazlık konusu, ilk dosyaya özgü bilgi içerdiği için alınmadı.',
-      claims: 'Talepler, ilk dosyaya özgü bilgi içerdiği için alınmadı.',
-    },
+    claimsLeftOut: 'Talepler, ilk dosyaya özgü bilgi içerdiği için alınmadı.',
   },
   renumber: {
     title: 'Bu numara kullanımda',

@@ -53,9 +53,14 @@ test('the assignment date is asked, not presumed', async () => {
   expect(screen.getByText('Görevlendirme tarihini seçin.')).toBeOnTheScreen();
 });
 
-test('a subject that names the first applicant is left out, and the screen says so', async () => {
-  await beginSimilarFile({ subject: 'elif kurgusalın kıdem tazminatı' });
+test('the subject is left out, since it can tell of the first applicant without a name', async () => {
+  await beginSimilarFile({ subject: 'Hamile olduğu için işten çıkarıldı' });
 
   expect(screen.getByLabelText('Uyuşmazlık konusu')).toHaveDisplayValue('');
-  expect(screen.getByText(/^Uyuşmazlık konusu, ilk dosyaya özgü/)).toBeOnTheScreen();
+});
+
+test('claims that name the first applicant are left out, and the screen says so', async () => {
+  await beginSimilarFile({ claims: ['elif kurgusalın kıdem tazminatı'] });
+
+  expect(screen.getByText(/^Talepler, ilk dosyaya özgü/)).toBeOnTheScreen();
 });

@@ -35,14 +35,13 @@ interface SimilarFileProps {
 }
 
 /** On a screen that is already filled in, a presumed assignment date would pass unread. */
-function typedFileOf({ kind, type, subTopics, bureau, subject, claims }: FilePattern): TypedFile {
+function typedFileOf({ kind, type, subTopics, bureau, claims }: FilePattern): TypedFile {
   return {
     ...blankTypedFile(null),
     kind,
     type,
     subTopics,
     bureau,
-    subject: subject ?? '',
     claims: claims?.join('\n') ?? '',
   };
 }
@@ -91,11 +90,8 @@ function SimilarFile({ formId, pattern, unsaved }: SimilarFileProps) {
           </RowGroup>
         </>
       )}
-      {(['subject', 'claims'] as const).map(
-        (name) =>
-          pattern[name] === null && (
-            <Notice key={name} tone="blue" icon="eye-off" text={t(`files.similar.leftOut.${name}`)} />
-          ),
+      {pattern.claims === null && (
+        <Notice tone="blue" icon="eye-off" text={t('files.similar.claimsLeftOut')} />
       )}
       <AllFileFields form={form} />
     </EditorScreen>

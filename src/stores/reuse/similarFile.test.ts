@@ -148,8 +148,8 @@ test('terms that were typed freely come along without their sum', async () => {
   expect(printed(await openSimilar())).toContain('İşveren yol parası olarak ……………… (Tutar) öder.');
 });
 
-test('a subject and claims that fit any applicant are kept', async () => {
-  const file = { subject: 'Kıdem ve ihbar tazminatı', claims: ['Kıdem tazminatı', 'İhbar tazminatı'] };
+test('claims that fit any applicant are kept', async () => {
+  const file = { claims: ['Kıdem tazminatı', 'İhbar tazminatı'] };
   await givenFirstFile({ file });
 
   expect(await pattern()).toMatchObject(file);
