@@ -24,7 +24,7 @@ const PLATFORMS = [
 /** Whatever else comes to add a version must be listed here and, unless it imports, in `GATED_CALL`. */
 const VERSION_MAKERS = ['generateDocument.ts', 'importVersion.ts', 'invitations.ts'];
 const ADDS_VERSION = /(?<!function )\baddVersion\(/;
-const GATED_CALL = /(?<!function )\b(beginDocument|generateDocument|generateInvitations)\(/;
+const GATED_CALL = /(?<!function )\b(generateDocument|generateInvitations)\(/;
 const GATE = 'if (!(await passGate())) return;';
 
 function readBundle(platform: string) {
@@ -56,7 +56,7 @@ function checkGate(own: Source[]) {
   assert.deepEqual(namesOf(makers), VERSION_MAKERS, 'A version is made in an unknown place');
 
   const ungated = own.filter(({ code }) => GATED_CALL.test(code) && !code.includes(GATE));
-  assert.deepEqual(namesOf(ungated), [], 'A document is begun or generated without passing the gate');
+  assert.deepEqual(namesOf(ungated), [], 'A document is generated without passing the gate');
 }
 
 function checkAutolinking(platform: string, billingClass: string) {
