@@ -2,8 +2,7 @@ import { valueKeyOf } from '../../content/templates/freePlaceholders';
 import type { Dossier } from '../../domain/dossier';
 import { representativesOf } from '../../domain/party';
 import type { FillSource, LearnedClause } from '../../domain/suggestions/learnedClause';
-import { textValue, type Value } from '../../domain/value';
-import { partyIdsIn } from '../agreement/debts';
+import { partyIdsIn, textValue, type Value } from '../../domain/value';
 import type { ValueOf } from '../values/valueLookup';
 
 /** Where the new file has two tenants or two lawyers, the mediator chooses. */

@@ -3,8 +3,7 @@ import type { FreeKind } from '../../content/templates/freePlaceholders';
 import { representativesOf, type Party, type Representative } from '../../domain/party';
 import type { FillSource } from '../../domain/suggestions/learnedClause';
 import { fold } from '../../domain/turkishText';
-import type { Value, Values } from '../../domain/value';
-import { partyIdsIn } from '../agreement/debts';
+import { partyIdsIn, type Value, type Values } from '../../domain/value';
 import type { Agreement } from '../agreement/renderAgreement';
 import type { Blank } from './Passage';
 
