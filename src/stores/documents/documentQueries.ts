@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { documents, listDocuments, type ListedDocument } from '../../db/documents';
 import { documentVersions, listVersions } from '../../db/documentVersions';
 import { DOSSIER_TABLES } from '../../db/dossier';
@@ -6,14 +6,14 @@ import { files } from '../../db/files';
 import { FILE_TABLES } from '../../db/fileTables';
 import type { Reader } from '../../db/sql';
 import { findRow } from '../../db/table';
-import { readVersionBytes, versionParts } from '../../db/versionParts';
+import { versionParts } from '../../db/versionParts';
 import type { DocumentBody } from '../../documents/documentBody';
 import type { CaseDocument } from '../../domain/caseDocument';
 import type { LabelledVersion } from '../../domain/labelVersions';
-import { readUdf } from '../../udf/readUdf';
 import { useApp } from '../appCore';
 import { loadDraft } from '../drafts/loadDraft';
 import { useLiveQuery, type Loadable } from '../useLiveQuery';
+import { readVersionBody } from './versionBody';
 
 export type { ListedDocument };
 
@@ -49,10 +49,8 @@ export function useVersionedDocument(documentId: string): Loadable<VersionedDocu
 
 /** A version never changes, so it is read again only while sync is still bringing its parts. */
 export function useVersionBody(versionId: string): Loadable<DocumentBody> {
-  const query = useMemo(() => {
-    let body: DocumentBody | undefined;
-    return async (reader: Reader) => (body ??= await readUdf(await readVersionBytes(reader, versionId)));
-  }, [versionId]);
+  const app = useApp();
+  const query = useCallback(() => readVersionBody(app, versionId), [app, versionId]);
   return useLiveQuery(BODY_TABLES, query);
 }
 

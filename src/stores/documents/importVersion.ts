@@ -8,6 +8,7 @@ import { Refusal } from '../describeFailure';
 import { showToast } from '../toastStore';
 import { addVersion } from './addVersion';
 import { pickUdf } from './pickUdf';
+import { keepVersionBody } from './versionBody';
 
 /** A version that sync has brought only in part matches nothing, so that an import can take its place. */
 function holds({ db }: AppCore, version: DocumentVersion, bytes: Uint8Array): Promise<boolean> {
@@ -20,8 +21,9 @@ function holds({ db }: AppCore, version: DocumentVersion, bytes: Uint8Array): Pr
 /** Lets the mediator choose a UDF, which becomes the document's current version. */
 export async function importVersion(app: AppCore, document: CaseDocument): Promise<void> {
   const { db, services } = app;
-  const bytes = (await pickUdf(app))?.bytes;
-  if (!bytes) return;
+  const picked = await pickUdf(app);
+  if (!picked) return;
+  const { bytes, body } = picked;
 
   // The file that was shared lies beside the edited one, under almost the same name.
   const [current] = await listVersions(db, document.id);
@@ -32,6 +34,7 @@ export async function importVersion(app: AppCore, document: CaseDocument): Promi
   const { id, number } = await db.write((transaction) =>
     addVersion(transaction, services, { document, source: 'imported', bytes }),
   );
+  keepVersionBody(app, id, body);
   services.haptics.success();
   showToast(app, {
     message: i18n.t('documents.import.done', { label: number }),

@@ -6,11 +6,11 @@ import { RowGoneError } from '../../db/transaction';
 import { readVersionBytes } from '../../db/versionParts';
 import type { LabelledVersion } from '../../domain/labelVersions';
 import { writePdf } from '../../pdf/writePdf';
-import { readUdf } from '../../udf/readUdf';
 import { sharedFileName } from '../../udf/sharedFileName';
 import type { AppCore } from '../appCore';
 import { shareFile } from '../exchangeActions';
 import { withoutLocking } from '../lock/lockStore';
+import { readVersionBody } from './versionBody';
 
 async function nameOf({ db }: AppCore, version: LabelledVersion, extension: 'udf' | 'pdf'): Promise<string> {
   const file = await findRow(db, files, version.fileId);
@@ -27,7 +27,7 @@ async function nameOf({ db }: AppCore, version: LabelledVersion, extension: 'udf
 
 async function pdfOf(app: AppCore, version: LabelledVersion): Promise<{ name: string; pdf: Uint8Array }> {
   const name = await nameOf(app, version, 'pdf');
-  const body = await readUdf(await readVersionBytes(app.db, version.id));
+  const body = await readVersionBody(app, version.id);
   return { name, pdf: await writePdf(body, app.services.printer.printHtml) };
 }
 

@@ -1,5 +1,6 @@
 import { INDEFINITE_DUTY } from '../../content/checks/enforcementTraps';
 import type { Finding } from '../../documents/checks/finding';
+import { isUnfilled } from '../../documents/draft/fields';
 import type { RenderedClause } from '../../documents/draft/renderDraft';
 import { isSameData } from '../../domain/isSameData';
 import type { Draft } from './loadDraft';
@@ -21,7 +22,7 @@ export interface ShownDraft extends Draft {
 
 /** While a clause has blanks, their highlight says well enough that its duty is not definite yet. */
 function findingsBeside({ id, fields }: RenderedClause, findings: readonly Finding[]): Finding[] {
-  const isFilledIn = fields.every(({ filled, optional }) => filled || optional);
+  const isFilledIn = !fields.some(isUnfilled);
   return findings.filter(
     (finding) => finding.clauseId === id && (isFilledIn || finding.id !== INDEFINITE_DUTY.id),
   );
