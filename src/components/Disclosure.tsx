@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { Text } from './Text';
+import { RowWords } from './RowWords';
 import { Touchable } from './Touchable';
 
 interface DisclosureProps {
@@ -27,14 +27,7 @@ export function Disclosure({ title, subtitle, needsAttention = false, children }
         onPress={() => setOpen(!open)}
         style={[layout.row, styles.handle]}
       >
-        <View style={layout.fill}>
-          <Text variant="rowTitle">{title}</Text>
-          {subtitle ? (
-            <Text variant="caption" ink="secondary">
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+        <RowWords title={title} subtitle={subtitle} />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} ink="secondary" />
       </Touchable>
       {open && children}

@@ -5,7 +5,7 @@ import { space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { layout } from './layout';
-import { Text } from './Text';
+import { RowWords } from './RowWords';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -22,14 +22,7 @@ export function ListRow({ title, subtitle, icon, tone, onPress, trailing }: List
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={layout.fill}>
-        <Text variant="rowTitle">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" ink="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords title={title} subtitle={subtitle} />
     </>
   );
   return (

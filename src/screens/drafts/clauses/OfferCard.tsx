@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../components/layout';
 import { Pill } from '../../../components/Pill';
-import { Text } from '../../../components/Text';
+import { RowWords } from '../../../components/RowWords';
 import { Touchable } from '../../../components/Touchable';
 import type { BundledClause } from '../../../content/templates/catalogue';
 import type { LibraryEntry } from '../../../documents/agreement/searchLibrary';
@@ -33,14 +33,7 @@ export const OfferCard = memo(function OfferCard({
   return (
     <Card style={styles.card}>
       <View style={[layout.row, styles.heading]}>
-        <View style={layout.fill}>
-          <Text variant="rowTitle">{clause.title}</Text>
-          {source ? (
-            <Text variant="caption" ink="secondary">
-              {source}
-            </Text>
-          ) : null}
-        </View>
+        <RowWords title={clause.title} subtitle={source} />
         {isPresent ? (
           <Pill tone="green" icon="checkmark" label={t('drafts.adding.present')} />
         ) : (

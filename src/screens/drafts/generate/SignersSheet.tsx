@@ -6,9 +6,9 @@ import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { optionsOf } from '../../../components/options';
 import { Pill } from '../../../components/Pill';
+import { RowWords } from '../../../components/RowWords';
 import { Segmented } from '../../../components/Segmented';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Signer } from '../../../documents/signers';
 import type { SigningMethod } from '../../../domain/value';
@@ -70,14 +70,7 @@ interface SignerRowProps {
 function SignerRow({ signer: { kind, name, role, method }, onJoin, onChange }: SignerRowProps) {
   const { t } = useTranslation();
   const signs = method !== 'none';
-  const person = (
-    <View style={layout.fill}>
-      <Text variant="rowTitle">{name}</Text>
-      <Text variant="caption" ink="secondary">
-        {role}
-      </Text>
-    </View>
-  );
+  const person = <RowWords title={name} subtitle={role} />;
   return (
     <View style={layout.row}>
       {kind === 'mediator' ? (
