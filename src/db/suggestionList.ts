@@ -54,16 +54,18 @@ async function rankedWordings(
   const rows = await reader.all<Omit<RankedWording, 'suggestion'> & Suggestion & { clause: string }>(
     `WITH used AS (SELECT wordingKey, markedAt FROM suggestionMarks WHERE kind = 'used'),
      shown AS (
-       SELECT groupId, wordingKey, ${sql} AS matches, count(*) AS fileCount, max(archivedAt) AS archivedAt, clause
-       FROM wordings JOIN learnedClauses ON wordingId = wordings.id
-       WHERE groupId IN (SELECT value FROM json_each(?)) AND ${NOT_HIDDEN}
-       GROUP BY groupId, wordings.id),
+       SELECT groupId, wordingKey, ${sql} AS matches,
+         (SELECT count(*) FROM learnedClauses WHERE wordingId = id) AS fileCount,
+         (SELECT rowid FROM learnedClauses WHERE wordingId = id ORDER BY archivedAt DESC) AS latestId
+       FROM wordings WHERE groupId IN (SELECT value FROM json_each(?)) AND ${NOT_HIDDEN}),
      ranked AS (
-       SELECT *, count(*) OVER (PARTITION BY groupId) AS wordingCount, row_number() OVER (
+       SELECT shown.*, row_number() OVER (
          PARTITION BY groupId ORDER BY matches DESC, clause ->> 'text' IN (SELECT value FROM json_each(?)) DESC,
            fileCount DESC, max(archivedAt, coalesce(markedAt, '')) DESC, wordingKey) AS place
-       FROM shown LEFT JOIN used USING (wordingKey))
-     SELECT groupId, wordingCount, wordingKey, fileCount, clause FROM ranked WHERE place <= ? ORDER BY place`,
+       FROM shown JOIN learnedClauses ON learnedClauses.rowid = latestId LEFT JOIN used USING (wordingKey))
+     SELECT groupId, wordingKey, fileCount, clause,
+       (SELECT count(*) FROM shown WHERE shown.groupId = ranked.groupId) AS wordingCount
+     FROM ranked JOIN learnedClauses ON learnedClauses.rowid = latestId WHERE place <= ? ORDER BY place`,
     [...params, JSON.stringify(groupIds), JSON.stringify(draftTexts), limitEach],
   );
   return rows.map(({ groupId, wordingCount, wordingKey, fileCount, clause }) => ({

@@ -33,17 +33,33 @@ function storeChunks(transaction: Transaction, id: number, { type, letters }: Ne
   );
 }
 
-/** The few wordings worth comparing: those of a like length, a third of whose chunks these letters have in place. */
-function candidatesFor(reader: Reader, { type, letters }: NewWording): Promise<StoredWording[]> {
+/** For each chunk that these letters have about where a wording of a like length has it, that wording's id. */
+async function sharedChunks(reader: Reader, { type, letters }: NewWording): Promise<number[]> {
   const [shortest, longest] = [letters.length * SIMILAR_FROM, letters.length / SIMILAR_FROM];
   const mostEdits = Math.ceil(longest * (1 - SIMILAR_FROM));
-  return reader.all<StoredWording>(
-    `SELECT id, groupId, letters FROM wordings WHERE id IN (
-       SELECT wordingId FROM json_each(?) CROSS JOIN wordingChunks AS stored
-       WHERE stored.type = ? AND chunk = value ->> 0 AND place BETWEEN (value ->> 1) - ? AND (value ->> 1) + ?
-         AND letterCount BETWEEN ? AND ?
-       GROUP BY wordingId HAVING 3 * count(*) >= letterCount / ${CHUNK_LENGTH})`,
+  const [found] = await reader.all<{ ids: string }>(
+    `SELECT json_group_array(wordingId) AS ids FROM json_each(?) CROSS JOIN wordingChunks AS stored
+     WHERE stored.type = ? AND chunk = value ->> 0 AND place BETWEEN (value ->> 1) - ? AND (value ->> 1) + ?
+       AND letterCount BETWEEN ? AND ?`,
     [JSON.stringify(chunksOf(letters)), type, mostEdits, mostEdits, Math.floor(shortest), Math.ceil(longest)],
+  );
+  return JSON.parse(found?.ids ?? '[]') as number[];
+}
+
+/** The few older wordings worth comparing: those whose shared chunks make up a third of this one. */
+async function candidatesFor(reader: Reader, newId: number, wording: NewWording): Promise<StoredWording[]> {
+  const enough = Math.ceil(wording.letters.length / CHUNK_LENGTH / 3);
+  // Counted here, since `GROUP BY` would sort the thousands of rows that a common phrase brings.
+  const counts = new Uint32Array(newId);
+  const ids: number[] = [];
+  for (const id of await sharedChunks(reader, wording)) {
+    const count = (counts[id] ?? 0) + 1;
+    counts[id] = count;
+    if (count === enough) ids.push(id);
+  }
+  return reader.all(
+    'SELECT id, groupId, letters FROM wordings WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
   );
 }
 
@@ -55,7 +71,7 @@ export async function addWording(transaction: Transaction, wording: NewWording):
   )) as [{ id: number }];
 
   const groupIds = [id];
-  for (const { groupId, letters } of await candidatesFor(transaction, wording)) {
+  for (const { groupId, letters } of await candidatesFor(transaction, id, wording)) {
     if (!groupIds.includes(groupId) && areSimilar(letters, wording.letters)) groupIds.push(groupId);
   }
   await transaction.run(
