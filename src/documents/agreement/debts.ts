@@ -39,7 +39,6 @@ export interface Debt {
   covered: boolean;
 }
 
-export { partyIdsIn };
 export const ibanIn = (value: Value | undefined) => ofKind('iban', value)?.iban || null;
 export const moneyIn = (value: Value | undefined) => singleTotalOf([ofKind('money', value) ?? null]);
 
