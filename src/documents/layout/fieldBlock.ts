@@ -15,12 +15,14 @@ const COLON_WIDTH = 6.3;
 
 function fieldLine({ label, value, minor }: HeaderField): Paragraph[] {
   if (!value) return [];
+
+  const rest = `\t: ${tidyLine(value)}`;
   return [
     {
       type: 'paragraph',
       tabStops: [COLON_POSITION],
       hangingIndent: COLON_POSITION + COLON_WIDTH,
-      runs: [{ text: label, bold: !minor }, { text: `\t: ${tidyLine(value)}` }],
+      runs: minor ? [{ text: label + rest }] : [{ text: label, bold: true }, { text: rest }],
     },
   ];
 }
