@@ -33,9 +33,13 @@ describe.each(SEEDS)('three phones, seed %i', (seed) => {
     expect(latest.map(({ id }) => finalRow(id))).toEqual(latest.map(({ row }) => row));
   });
 
-  test('keep nothing of a purged file that nobody restored or edited later', () => {
-    const purgedLast = latestOfEachRow(writes).flatMap(({ id, event }) => (event === 'purged' ? id : []));
-    const purged = writes.filter(({ fileId }) => purgedLast.includes(fileId) && !was('restored', fileId));
+  test('keep nothing of a purged file that nobody restored, or edited after a purge', () => {
+    const usedSince = (purge) =>
+      writes.some(({ id, row, updatedAt }) => id === purge.id && row && updatedAt >= purge.updatedAt);
+    const inUse = writes.filter((write) => write.event === 'purged' && usedSince(write)).map(({ id }) => id);
+    const purged = writes.filter(
+      ({ fileId }) => was('purged', fileId) && !was('restored', fileId) && !inUse.includes(fileId),
+    );
 
     expect(purged.filter(({ id }) => finalRow(id))).toEqual([]);
   });
