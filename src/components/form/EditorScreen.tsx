@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { layout } from '../layout';
 import type { Action } from '../LinkButton';
 import { Screen } from '../Screen';
 import { ResumedNotice } from './ResumedNotice';
@@ -16,10 +18,19 @@ interface EditorScreenProps {
   removal?: Action;
   /** Stays in view above the keyboard, as suggestions for what is being typed must. */
   aboveSave?: ReactNode;
+  besideSave?: ReactNode;
   children: ReactNode;
 }
 
-export function EditorScreen({ title, subtitle, form, removal, aboveSave, children }: EditorScreenProps) {
+export function EditorScreen({
+  title,
+  subtitle,
+  form,
+  removal,
+  aboveSave,
+  besideSave,
+  children,
+}: EditorScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -38,7 +49,10 @@ export function EditorScreen({ title, subtitle, form, removal, aboveSave, childr
       footer={
         <>
           {aboveSave}
-          <Button label={t('common.save')} onPress={form.submit} />
+          <View style={layout.row}>
+            {besideSave}
+            <Button label={t('common.save')} onPress={form.submit} style={layout.fill} />
+          </View>
         </>
       }
     >

@@ -7,6 +7,8 @@ export const parties = {
   neededForDocuments: 'Tutanak ve anlaşma için gerekli',
   showAll: 'Tüm tarafları göster ({{total}})',
   new: 'Yeni taraf',
+  saveAndAdd: 'Kaydet ve yeni',
+  added: '{{number}}. taraf eklendi.',
   edit: 'Tarafı düzenle',
   remove: 'Tarafı sil',
   removed: 'Taraf silindi.',

@@ -3,24 +3,20 @@ import { Card } from '../../components/Card';
 import { Bound } from '../../components/form/Bound';
 import { TextField } from '../../components/form/TextField';
 import { SwitchRow } from '../../components/SwitchRow';
-import type { DisputeType } from '../../domain/caseFile';
 import { ContactFields } from './ContactFields';
-import { IdentityFields } from './IdentityFields';
-import type { PartyForm, TypedRepresentative } from './partyForm';
+import { IdentityFields, type IdentityFieldsProps } from './IdentityFields';
+import type { TypedRepresentative } from './partyForm';
 import { RepresentativeFields } from './RepresentativeFields';
 
-interface AllPartyFieldsProps {
-  form: PartyForm;
-  /** Null while an imported file's type is still to be chosen. */
-  type: DisputeType | null;
+interface AllPartyFieldsProps extends IdentityFieldsProps {
   inFile: TypedRepresentative[];
 }
 
-export function AllPartyFields({ form, type, inFile }: AllPartyFieldsProps) {
+export function AllPartyFields({ form, type, autoFocus, inFile }: AllPartyFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
-      <IdentityFields form={form} type={type} />
+      <IdentityFields form={form} type={type} autoFocus={autoFocus} />
       <Card>
         <ContactFields form={form} />
       </Card>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -9,7 +10,8 @@ import { optionsOf } from '../../components/options';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { ROLE_NAMES } from '../../content/names';
-import { CAPACITIES_BY_TYPE, SIGNER_CAPACITIES } from '../../domain/capacity';
+import { proposeEntityType } from '../../domain/applicationForm/proposeEntityType';
+import { CAPACITIES_BY_TYPE, counterpartOf, SIGNER_CAPACITIES } from '../../domain/capacity';
 import type { DisputeType } from '../../domain/caseFile';
 import { ENTITY_TYPES, PARTY_ROLES, type EntityType, type PartyRole } from '../../domain/party';
 import { CapacityField } from './CapacityField';
@@ -17,25 +19,46 @@ import { usuallyWithholds, type PartyForm } from './partyForm';
 
 const ROLE_OPTIONS = optionsOf(PARTY_ROLES, (role) => ROLE_NAMES[role]);
 
-export function IdentityFields({ form, type }: { form: PartyForm; type: DisputeType | null }) {
+export interface IdentityFieldsProps {
+  form: PartyForm;
+  /** Null while an imported file's type is still to be chosen. */
+  type: DisputeType | null;
+  autoFocus?: boolean;
+}
+
+export function IdentityFields({ form, type, autoFocus }: IdentityFieldsProps) {
   const { t } = useTranslation();
   const [role, entityType, capacity] = useWatch({
     control: form.control,
     name: ['role', 'entityType', 'capacity'],
   });
   const capacities = role === 'signer' ? SIGNER_CAPACITIES : type && CAPACITIES_BY_TYPE[type];
+  const proposedType = useRef<EntityType | null>('person');
 
   function chooseRole(chosen: PartyRole) {
     if (chosen === role) return;
     form.setValue('role', chosen);
+    const fitsBothSides = capacity && type && counterpartOf(capacity, type) === capacity;
     // The capacity was proposed for the other side, and clauses would give this party that side's duties.
-    form.setValue('capacity', null);
+    if (chosen === 'signer' || !fitsBothSides) form.setValue('capacity', null);
+  }
+
+  function setEntityType(next: EntityType) {
+    if (next === form.getValues('entityType')) return;
+    form.setValue('entityType', next);
+    form.setValue('withholdingAgent', usuallyWithholds(next));
   }
 
   function chooseEntityType(chosen: EntityType) {
-    if (chosen === entityType) return;
-    form.setValue('entityType', chosen);
-    form.setValue('withholdingAgent', usuallyWithholds(chosen));
+    proposedType.current = null;
+    setEntityType(chosen);
+  }
+
+  /** A company left as a person would sign for itself and withhold no tax. A type set by other means stays. */
+  function proposeTypeFor(name: string) {
+    if (form.getValues('entityType') !== proposedType.current) return;
+    proposedType.current = proposeEntityType(name, '', false);
+    setEntityType(proposedType.current);
   }
 
   return (
@@ -65,9 +88,14 @@ export function IdentityFields({ form, type }: { form: PartyForm; type: DisputeT
           <TextField
             {...field}
             dictation
+            autoFocus={autoFocus}
             label={t(`parties.name.${entityType}`)}
             autoCapitalize="words"
             autoCorrect={false}
+            onChange={(name) => {
+              proposeTypeFor(name);
+              field.onChange(name);
+            }}
           />
         )}
       </Bound>

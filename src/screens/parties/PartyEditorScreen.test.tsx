@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fill, launch, tap, typeInto } from '../../../test/support/screens';
+import { fill, launch, select, tap, typeInto } from '../../../test/support/screens';
 import { givenFile, givenParty, openTestApp } from '../../../test/support/testApp';
 import { readDossier } from '../../db/dossier';
 
@@ -74,6 +74,80 @@ test('undoing a deletion brings back the party with its lawyer', async () => {
   await tap('Kemal Misal');
   await tap('Tarafı sil');
   await tap('Geri al');
+
+  expect(screen.getByText('Başvurucu · Kiraya veren · Av. Deniz Emsal')).toBeOnTheScreen();
+});
+
+test('parties are added one after another without going back to the file', async () => {
+  const stored = await openFileWithLandlord();
+  await beginParty('Zeynep Numune');
+  await fill('Adres', 'Örnek Mah. 1');
+  await tap('Kaydet ve yeni');
+  await fill('Adı soyadı', 'Ali Numune');
+  await tap('Kaydet');
+
+  expect((await stored()).parties.slice(1)).toMatchObject([
+    { name: 'Zeynep Numune', capacity: 'kiracı', address: 'Örnek Mah. 1' },
+    { name: 'Ali Numune', capacity: 'kiracı', address: '' },
+  ]);
+});
+
+test('"Kaydet" returns to the file though "Kaydet ve yeni" was refused before it', async () => {
+  await openFileWithLandlord();
+  await tap('Taraf ekle');
+  await tap('Kaydet ve yeni');
+  await fill('Adı soyadı', 'Zeynep Numune');
+  await tap('Kaydet');
+
+  expect(screen.getByRole('heading', { name: 'Taraflar' })).toBeOnTheScreen();
+});
+
+test('a trade name makes the party a company that withholds tax', async () => {
+  const stored = await openFileWithLandlord();
+  await tap('Taraf ekle');
+  await typeInto('Adı soyadı', 'Misal Gıda Ltd. Şti.');
+  await tap('Kaydet');
+
+  expect((await stored()).parties[1]).toMatchObject({ entityType: 'company', withholdingAgent: true });
+});
+
+test('a name that only began like a trade name stays a person’s', async () => {
+  const stored = await openFileWithLandlord();
+  await tap('Taraf ekle');
+  await typeInto('Adı soyadı', 'A. S');
+  await typeInto('Unvanı', 'A. Selim Misal');
+  await tap('Kaydet');
+
+  expect((await stored()).parties[1]).toMatchObject({ entityType: 'person', withholdingAgent: false });
+});
+
+test('a kind of person that the mediator chose stays, whatever the name', async () => {
+  const stored = await openFileWithLandlord();
+  await tap('Taraf ekle');
+  await tap('Gerçek kişi');
+  await typeInto('Adı soyadı', 'Ali Holding');
+  await tap('Kaydet');
+
+  expect((await stored()).parties[1].entityType).toBe('person');
+});
+
+async function changeTypeTo(type) {
+  await tap('Dosyayı düzenle');
+  await select('Uyuşmazlık türü', type);
+  await tap('Kaydet');
+}
+
+test('a landlord is no longer called one once the file is a labour file', async () => {
+  await openFileWithLandlord();
+  await changeTypeTo('İşçi–işveren');
+
+  expect(screen.getByText('Başvurucu · Av. Deniz Emsal')).toBeOnTheScreen();
+});
+
+test('a capacity comes back with the type that it belongs to', async () => {
+  await openFileWithLandlord();
+  await changeTypeTo('İşçi–işveren');
+  await changeTypeTo('Kira ve kat mülkiyeti');
 
   expect(screen.getByText('Başvurucu · Kiraya veren · Av. Deniz Emsal')).toBeOnTheScreen();
 });

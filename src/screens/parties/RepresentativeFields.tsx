@@ -35,8 +35,14 @@ export function RepresentativeFields({ form, inFile }: { form: PartyForm; inFile
   return (
     <>
       <SectionHeader title={t('parties.representatives.title')} />
-      {fields.map(({ key }, index) => (
-        <RepresentativeCard key={key} form={form} index={index} onRemove={() => remove(index)} />
+      {fields.map(({ key, name }, index) => (
+        <RepresentativeCard
+          key={key}
+          form={form}
+          index={index}
+          isBlank={name === ''}
+          onRemove={() => remove(index)}
+        />
       ))}
       <RowGroup>
         {actingForOthers.map((representative) => (
@@ -61,7 +67,14 @@ export function RepresentativeFields({ form, inFile }: { form: PartyForm; inFile
   );
 }
 
-function RepresentativeCard({ form, index, onRemove }: { form: PartyForm; index: number; onRemove(): void }) {
+interface RepresentativeCardProps {
+  form: PartyForm;
+  index: number;
+  isBlank: boolean;
+  onRemove(): void;
+}
+
+function RepresentativeCard({ form, index, isBlank, onRemove }: RepresentativeCardProps) {
   const { t } = useTranslation();
   const path = `representatives.${index}` as const;
   const kind = useWatch({ control: form.control, name: `${path}.kind` });
@@ -77,6 +90,7 @@ function RepresentativeCard({ form, index, onRemove }: { form: PartyForm; index:
           <TextField
             {...field}
             dictation
+            autoFocus={isBlank}
             label={t('parties.representatives.name')}
             autoCapitalize="words"
             autoCorrect={false}
