@@ -3,6 +3,13 @@ export const documents = {
   title: 'Belgeler',
   createFirst: 'İlk belgeyi hazırlayın',
   createFirstHint: 'Dosyadaki bilgiler kendiliğinden yazılır',
+  next: 'Sırada: {{name}}',
+  toFile: 'Dosyaya dön',
+  outdated: {
+    short: 'Güncel değil',
+    text: 'Dosya veya taslak bu sürümden sonra değişti.',
+    renew: 'Taslağa git',
+  },
   draft: 'Taslak',
   letterCount: '{{count}} mektup',
   editDraft: 'Taslağı düzenle',
@@ -32,13 +39,13 @@ export const documents = {
   pdf: {
     short: 'PDF',
     title: 'PDF ve yazdırma',
-    hint: 'A4 boyutunda ve sayfa numaralı hazırlanır. UDF’deki e-imza PDF’e geçmez.',
+    hint: 'A4 boyutunda ve sayfa numaralı hazırlanır. UDF’deki e-imza PDF’ye geçmez.',
     share: 'PDF olarak paylaş',
     print: 'Yazdır',
   },
   import: {
     start: 'Düzenlenmiş sürümü al',
-    done: 'Sürüm {{label}} olarak alındı',
+    done: 'Sürüm {{label}} olarak alındı.',
     unchanged:
       'Bu dosya Sürüm {{label}} ile birebir aynı; yeni sürüm eklenmedi. Düzenleyip kaydettiğiniz dosyayı seçin.',
   },

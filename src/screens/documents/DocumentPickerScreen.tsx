@@ -1,13 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { KIND_NAMES } from '../../content/names';
-import { documentSteps, type DocumentStep } from '../../documents/records/documentSteps';
+import type { DocumentStep } from '../../documents/records/documentSteps';
 import type { DocumentType } from '../../domain/caseDocument';
-import type { CaseFile, Outcome } from '../../domain/caseFile';
+import type { CaseFile } from '../../domain/caseFile';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useFileDocuments, type ListedDocument } from '../../stores/documents/documentQueries';
 import { documentIdOf } from '../../stores/drafts/documentIdOf';
@@ -15,9 +14,8 @@ import { useHasOutdatedLetters } from '../../stores/records/invitationQueries';
 import { useDossier } from '../../stores/useDossier';
 import { together } from '../../stores/useLiveQuery';
 import { DocumentStepRow } from '../records/DocumentStepRow';
-import { OutcomeSheet } from '../records/OutcomeSheet';
-import { useOpenDraft } from '../records/useOpenDraft';
-import { useSubscriptionGate } from '../subscription/useSubscriptionGate';
+import { useBeginDocument } from '../records/useBeginDocument';
+import { stepsOf } from './stepsOf';
 
 export function DocumentPickerScreen({ route: { params } }: ScreenProps<'DocumentPicker'>) {
   const { t } = useTranslation();
@@ -37,18 +35,9 @@ interface DocumentPickerProps {
 function DocumentPicker({ file, documents }: DocumentPickerProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const passGate = useSubscriptionGate();
-  const openDraft = useOpenDraft();
+  const { begin, outcomeSheet } = useBeginDocument(file, documents);
   const hasOutdatedLetters = useHasOutdatedLetters(file.id);
-  const [askingOutcome, setAskingOutcome] = useState(false);
   const fileId = file.id;
-  const generated = documents.filter(({ currentVersion }) => currentVersion).map(({ docType }) => docType);
-  const draftOf = (docType: DocumentType) => documents.find((document) => document.docType === docType);
-
-  /** The one way in which a new document is begun. */
-  async function begin(docType: DocumentType, outcome?: Outcome) {
-    if (await passGate()) await openDraft({ fileId, docType, outcome });
-  }
 
   function openGenerated(docType: DocumentType) {
     if (docType === 'invitationLetter') navigation.navigate('InvitationLetters', { fileId });
@@ -56,19 +45,18 @@ function DocumentPicker({ file, documents }: DocumentPickerProps) {
   }
 
   function choose({ docType, mark }: DocumentStep) {
-    if (mark === 'done') return openGenerated(docType);
-    return docType === 'finalRecord' ? setAskingOutcome(true) : begin(docType);
+    return mark === 'done' ? openGenerated(docType) : begin(docType);
   }
 
   return (
     <Screen title={t('files.detail.newDocument')} subtitle={`${file.fileNo} · ${KIND_NAMES[file.kind]}`}>
       <RowGroup>
-        {documentSteps(file, generated).map((step) => (
+        {stepsOf(file, documents).map((step) => (
           <DocumentStepRow
             key={step.docType}
             step={step}
             result={file.ending}
-            hasDraft={draftOf(step.docType) !== undefined}
+            hasDraft={documents.some(({ docType }) => docType === step.docType)}
             outdated={step.docType === 'invitationLetter' && hasOutdatedLetters}
             onPress={() => choose(step)}
           />
@@ -80,18 +68,11 @@ function DocumentPicker({ file, documents }: DocumentPickerProps) {
             icon="swap-horizontal"
             tone="neutral"
             title={t('records.picker.otherOutcome')}
-            onPress={() => setAskingOutcome(true)}
+            onPress={() => begin('finalRecord')}
           />
         </RowGroup>
       )}
-      {askingOutcome && (
-        <OutcomeSheet
-          file={file}
-          initial={draftOf('finalRecord')?.outcome ?? null}
-          onChoose={(outcome) => begin('finalRecord', outcome)}
-          onClose={() => setAskingOutcome(false)}
-        />
-      )}
+      {outcomeSheet}
     </Screen>
   );
 }

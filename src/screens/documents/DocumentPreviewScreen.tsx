@@ -1,15 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { LinkButton } from '../../components/LinkButton';
 import { Loaded } from '../../components/Loaded';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { DOCUMENT_NAMES } from '../../content/names';
 import type { CaseDocument } from '../../domain/caseDocument';
 import { isTwin, type LabelledVersion } from '../../domain/labelVersions';
@@ -19,6 +20,7 @@ import {
   useVersionedDocument,
   type VersionedDocument,
 } from '../../stores/documents/documentQueries';
+import { useIsOutdated } from '../../stores/documents/outdatedVersion';
 import { documentIdOf } from '../../stores/drafts/documentIdOf';
 import { space } from '../../theme/tokens';
 import { Paper, PAPER_SURROUND } from './paper/Paper';
@@ -63,7 +65,15 @@ function Preview({ document, fileNo, versions, current }: VersionedDocument & { 
   const editDraft = useEditDraft(document);
   const [shownId, setShownId] = useState(current.id);
   const shown = versions.find(({ id }) => id === shownId) ?? current;
+  const navigation = useStackNavigation();
+  // A letter has no draft of its own, and the list of letters says which are outdated.
+  const outdated = useIsOutdated(current, { wanted: useIsFocused() && !document.addressee });
 
+  const toFile = {
+    icon: 'folder-open-outline',
+    label: t('documents.toFile'),
+    onPress: () => navigation.popTo('FileDetail', { fileId: document.fileId }),
+  } as const;
   const chooser = <VersionChooser versions={versions} shown={shown} onChoose={setShownId} />;
   const chooserFitsHeader = width / fontScale >= NARROWEST_SHARED_HEADER;
 
@@ -76,13 +86,8 @@ function Preview({ document, fileNo, versions, current }: VersionedDocument & { 
       scrolls={false}
     >
       <View style={[layout.spread, styles.toolbar]}>
-        {chooserFitsHeader ? (
-          <Text variant="caption" ink="secondary">
-            {t(`documents.version.source.${shown.source}`)}
-          </Text>
-        ) : (
-          chooser
-        )}
+        {chooserFitsHeader ? <LinkButton {...toFile} /> : <IconButton {...toFile} />}
+        {!chooserFitsHeader && chooser}
         <LinkButton icon="create-outline" label={t('documents.editDraft')} onPress={editDraft} />
       </View>
       <View style={styles.body}>
@@ -94,6 +99,12 @@ function Preview({ document, fileNo, versions, current }: VersionedDocument & { 
           />
         ) : (
           isTwin(shown) && <Notice text={t('documents.version.twins')} />
+        )}
+        {outdated && shown.id === current.id && (
+          <Notice
+            text={t('documents.outdated.text')}
+            action={{ label: t('documents.outdated.renew'), onPress: editDraft }}
+          />
         )}
         <VersionPaper key={shown.id} versionId={shown.id} />
       </View>
@@ -124,6 +135,6 @@ function NotGenerated({ document }: { document: CaseDocument }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: PAPER_SURROUND },
+  toolbar: { paddingHorizontal: PAPER_SURROUND, paddingVertical: space.xs },
   body: { flex: 1, gap: space.sm, paddingHorizontal: PAPER_SURROUND, paddingBottom: space.md },
 });

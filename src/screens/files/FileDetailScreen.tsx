@@ -94,7 +94,7 @@ function FileSections({ dossier }: { dossier: Dossier }) {
       )}
       <QuickActions fileId={file.id} />
       <PartiesSection dossier={dossier} />
-      <DocumentsSection fileId={file.id} />
+      <DocumentsSection file={file} />
       <SessionsSection dossier={dossier} />
       <FeeSection file={file} />
       <PermissionOffer />
