@@ -7,7 +7,7 @@ export const CONSUMER_ACCELERATION = {
     'Taksitle satışta, tüketici kredisinde ve konut finansmanında kalan borç, ancak art arda en az iki taksit ' +
     'ödenmez ve en az otuz gün süreli uyarı yapılırsa muaccel olur. Taksitle satışta iki taksit bedelin onda ' +
     'birini bulmalıdır; dörtte birini bulan tek taksit de yeter.',
-  tooFewMissed: 'Muacceliyet için ikiden az taksitin ödenmemesi yeterli sayılmış.',
+  tooFewMissed: 'Muacceliyet için ikiden az taksidin ödenmemesi yeterli sayılmış.',
   warningTooShort: 'Muacceliyet uyarısının süresi otuz günden kısa.',
   passed: 'En az iki taksit ve otuz günlük uyarı öngörülmüş',
 };

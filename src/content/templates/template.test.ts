@@ -199,3 +199,11 @@ describe('structure', () => {
     expect(oneSided).toEqual([]);
   });
 });
+
+test('a likely answer is a sum for a sum, and a party’s address for a text', () => {
+  const pairs = [...PLACEHOLDERS.values()].flatMap(({ kind, oftenFrom }) =>
+    oftenFrom ? `${kind} from ${placeholderOf(oftenFrom).kind}` : [],
+  );
+
+  expect(new Set(pairs)).toEqual(new Set(['money from money', 'text from party']));
+});

@@ -7,6 +7,8 @@ export interface Column {
   kind: SimpleValue['kind'];
   /** A choice's options, or a text's pick list, to which the mediator can add. */
   options?: readonly string[];
+  /** For a share that is often all that an owner holds: the column that names the owner. */
+  heldBy?: string;
   optional?: true;
 }
 
@@ -17,6 +19,8 @@ interface PlaceholderBase {
   hint?: string;
   /** Another placeholder, whose value this one has until the mediator sets it. */
   defaultFrom?: string;
+  /** Another placeholder whose value, or a party's address, is often the answer. It is offered, never assumed. */
+  oftenFrom?: string;
   /** The app works it out from the file and the draft, and the mediator is never asked for it. */
   computed?: true;
 }

@@ -29,7 +29,7 @@ test('lawful acceleration is said to be so', () => {
 test.each([
   [
     { missedCount: 1 },
-    'paymentDefault.acceleration: Muacceliyet için ikiden az taksitin ödenmemesi yeterli sayılmış.',
+    'paymentDefault.acceleration: Muacceliyet için ikiden az taksidin ödenmemesi yeterli sayılmış.',
   ],
   [{ warningDays: 29 }, 'paymentDefault.acceleration: Muacceliyet uyarısının süresi otuz günden kısa.'],
   [{ warningDays: 0 }, 'paymentDefault.acceleration: Muacceliyet uyarısının süresi otuz günden kısa.'],

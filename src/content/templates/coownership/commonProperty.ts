@@ -57,7 +57,7 @@ export const commonProperty: ClauseSet = {
       label: 'Satış bedelindeki paylar',
       columns: [
         { key: 'party', label: 'Malik', kind: 'party' },
-        { key: 'share', label: 'Net bedeldeki payı', kind: 'share' },
+        { key: 'share', label: 'Net bedeldeki payı', kind: 'share', heldBy: 'party' },
         { key: 'iban', label: 'Hesabı', kind: 'iban' },
       ],
     },

@@ -20,7 +20,7 @@ export const shareBuyout: SubTopic = {
         { key: 'asset', label: 'Taşınmaz', kind: 'text' },
         { key: 'from', label: 'Devreden', kind: 'party' },
         { key: 'to', label: 'Devralan', kind: 'party' },
-        { key: 'share', label: 'Devredilen pay', kind: 'share' },
+        { key: 'share', label: 'Devredilen pay', kind: 'share', heldBy: 'from' },
         { key: 'resultingShare', label: 'Devralanın son payı', kind: 'share' },
       ],
     },

@@ -32,7 +32,7 @@ export const employment: ClauseSet = {
       label: 'İşveren',
       capacities: ['işveren', 'asıl işveren', 'alt işveren', 'devreden işveren', 'devralan işveren'],
     },
-    workplace: { kind: 'text', label: 'İşyerinin adresi' },
+    workplace: { kind: 'text', label: 'İşyerinin adresi', oftenFrom: 'employer' },
     jobTitle: { kind: 'text', label: 'İşçinin görevi', hint: 'Örnek: depo sorumlusu' },
     employmentStartDate: { kind: 'date', label: 'İşe giriş tarihi' },
     employmentEndDate: {

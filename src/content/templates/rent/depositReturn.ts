@@ -11,7 +11,7 @@ export const depositReturn: SubTopic = {
   conflicts: [],
   placeholders: {
     depositPaid: { kind: 'money', label: 'Verilen depozito' },
-    depositValue: { kind: 'money', label: 'Depozitonun bugünkü değeri' },
+    depositValue: { kind: 'money', label: 'Depozitonun bugünkü değeri', oftenFrom: 'depositPaid' },
     depositRefund: {
       kind: 'money',
       label: 'İade edilecek depozito',

@@ -12,7 +12,7 @@ export const eviction: SubTopic = {
     evictionDate: { kind: 'date', label: 'Tahliye tarihi' },
     keyRecipient: { kind: 'party', label: 'Anahtarları teslim alacak taraf', defaultFrom: 'landlord' },
     tenantSpouse: { kind: 'party', label: 'Kiracının eşi', capacities: ['kiracının eşi'] },
-    interimRent: { kind: 'money', label: 'Tahliyeye kadar aylık bedel' },
+    interimRent: { kind: 'money', label: 'Tahliyeye kadar aylık bedel', oftenFrom: 'currentRent' },
     movingContribution: { kind: 'money', label: 'Taşınma katkısı' },
     isFamilyHome: { kind: 'choice', label: 'Kiralanan aile konutu mu?', options: ['evet', 'hayır'] },
   },

@@ -9,6 +9,7 @@ export const lease: ClauseSet = {
     premisesAddress: {
       kind: 'text',
       label: 'Kiralananın adresi',
+      oftenFrom: 'tenant',
       hint: 'İcra memurunun bulabileceği açıklıkta, kapı ve daire numarasıyla yazın.',
     },
     leaseKind: { kind: 'choice', label: 'Kiralananın türü', options: ['konut', 'çatılı işyeri', 'diğer'] },

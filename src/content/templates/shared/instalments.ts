@@ -17,7 +17,7 @@ export const instalments: SubTopic = {
       title: 'Taksitler',
       text:
         '{{debtor|Borçlu|Borçlular}} {{debtor}}, {{outstandingAmount}} tutarındaki borcu ' +
-        '{{creditor|alacaklıya|alacaklılara}} aşağıdaki taksitlerle, her taksiti en geç karşısında yazılı vade ' +
+        '{{creditor|alacaklıya|alacaklılara}} aşağıdaki taksitlerle, her taksidi en geç karşısında yazılı vade ' +
         'gününde ödemeyi kabul ve taahhüt eder:\n{{plan}}',
       note: 'Peşinat varsa planın ilk satırına yazın.',
     },

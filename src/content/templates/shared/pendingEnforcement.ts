@@ -98,7 +98,7 @@ export const pendingEnforcement: SubTopic = {
         'kabul ve taahhüt eder.',
       note:
         'Bu anlaşma icra dairesinde yapılan taksit sözleşmesi değildir: haciz ve satış isteme sürelerinin ' +
-        'duracağına veya aksayan taksitin tazyik hapsi doğuracağına güvenmeyin (İİK 78, 106, 111, 340).',
+        'duracağına veya aksayan taksidin tazyik hapsi doğuracağına güvenmeyin (İİK 78, 106, 111, 340).',
     },
     {
       key: 'attachments',

@@ -16,7 +16,7 @@ export const security: SubTopic = {
       options: ['kefalet', 'ipotek', 'rehin', 'teminat mektubu', 'senet', 'nakit'],
     },
     securityGiver: { kind: 'party', label: 'Teminatı veren', capacities: ['kefil', 'teminat veren'] },
-    securityAmount: { kind: 'money', label: 'Teminat tutarı' },
+    securityAmount: { kind: 'money', label: 'Teminat tutarı', oftenFrom: 'outstandingAmount' },
     securityDate: { kind: 'date', label: 'Teminatın verileceği son gün' },
     suretySpouseConsent: {
       kind: 'choice',

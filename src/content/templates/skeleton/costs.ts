@@ -20,7 +20,7 @@ export const costs: ClauseSet = {
     mediatorFee: {
       kind: 'money',
       label: 'Arabuluculuk ücreti',
-      hint: 'Dosyaya kaydettiğiniz ücret hesabından dolar. Tutarlar veya taraflar sonradan değiştiyse hesabı yenileyin.',
+      hint: 'Tarifeye göre hesaplayın veya kararlaştırılan ücreti yazın. Tutarlar veya taraflar değişirse hesabı yenileyin.',
     },
     feeVatBasis: {
       kind: 'choice',

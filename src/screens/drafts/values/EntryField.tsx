@@ -56,17 +56,18 @@ export function EntryField(props: EntryProps) {
 export function BareEntry({ placeholder, ...props }: EntryProps & { placeholder?: string }) {
   const { column, entry, alone } = props;
   const { field } = useEntryText(props);
+  const input = NUMBER_INPUTS[column.kind];
   return column.kind === 'money' ? (
     <MoneyField {...field} placeholder={placeholder} suffix={CURRENCY_NAMES[entry.currency].sign} />
   ) : (
-    <TextField {...field} placeholder={placeholder} {...NUMBER_INPUTS[column.kind]} large={alone} />
+    <TextField {...field} {...input} placeholder={placeholder ?? input?.placeholder} large={alone} />
   );
 }
 
 function TextEntry(props: EntryProps) {
   const { column, alone, multiline } = props;
   const { field } = useEntryText(props);
-  const picks = (column.options ?? []).map((text) => ({ label: text, value: { text } }));
+  const picks = column.options?.map((text) => ({ label: text, value: { text } })) ?? props.picks ?? [];
   return (
     <>
       <TextField
@@ -120,7 +121,7 @@ function PartyEntry({ column, entry, form, alone, onChange }: EntryProps) {
 }
 
 function MoneyEntry(props: EntryProps) {
-  const { entry, alone, onChange } = props;
+  const { entry, alone, picks = [], onChange } = props;
   const { field, value } = useEntryText(props);
   const money = ofKind('money', value);
   return (
@@ -131,6 +132,7 @@ function MoneyEntry(props: EntryProps) {
         suffix={CURRENCY_NAMES[entry.currency].sign}
         hint={money && amountInWords(money)}
       />
+      <QuickPicks {...props} picks={picks} />
       <CurrencyButton value={entry.currency} onChange={(currency) => onChange({ currency })} />
     </>
   );

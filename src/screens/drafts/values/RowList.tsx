@@ -5,12 +5,13 @@ import { Hairline } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { LinkButton } from '../../../components/LinkButton';
 import { Notice } from '../../../components/Notice';
+import { ofKind } from '../../../domain/value';
 import { space } from '../../../theme/tokens';
 import { FoldedRow } from './FoldedRow';
-import type { TypedRow } from './itemsFormat';
+import { rowFrom, type TypedRow } from './itemsFormat';
 import { OpenRow } from './OpenRow';
 import type { ListProps } from './RowCells';
-import { withEqualShares, withRowPerParty } from './rowShortcuts';
+import { withEqualShares, withFirstFigure, withRowPerParty, withSharesHeld } from './rowShortcuts';
 
 const withRowAt = (rows: TypedRow[], index: number, row: TypedRow) => [
   ...rows.slice(0, index),
@@ -20,7 +21,7 @@ const withRowAt = (rows: TypedRow[], index: number, row: TypedRow) => [
 
 /** Rows of which one at a time is open, so that a long list stays short. */
 export function RowList({ rows, ...list }: ListProps & { rows: TypedRow[] }) {
-  const { columns, change, form } = list;
+  const { columns, figure, change, form } = list;
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState(rows.length === 1 ? 0 : null);
   const [removed, setRemoved] = useState<{ row: TypedRow; index: number } | null>(null);
@@ -45,8 +46,14 @@ export function RowList({ rows, ...list }: ListProps & { rows: TypedRow[] }) {
   const insert = (index: number, row: TypedRow) =>
     rearrange((current) => withRowAt(current, index, { ...row }), index);
 
-  const perParty = withRowPerParty(rows, columns, form.draft.source.dossier.parties);
-  const equalShares = list.figure && withEqualShares(rows, columns);
+  const { source, rendered } = form.draft;
+  const owners = ofKind('items', rendered.valueOf('owners'))?.items.map(rowFrom) ?? [];
+  const shortcuts = [
+    { name: 'rowPerParty', icon: 'people', result: withRowPerParty(rows, columns, source.dossier.parties) },
+    { name: 'sharesHeld', icon: 'pie-chart', result: withSharesHeld(rows, columns, owners) },
+    { name: 'equalShares', icon: 'pie-chart', result: figure && withEqualShares(rows, columns) },
+    { name: 'firstFigure', icon: 'copy', result: figure && withFirstFigure(rows, figure) },
+  ] as const;
   return (
     <>
       {rows.map((row, index) => (
@@ -76,19 +83,16 @@ export function RowList({ rows, ...list }: ListProps & { rows: TypedRow[] }) {
       )}
       <View style={[layout.wrap, styles.links]}>
         <LinkButton icon="add" label={t('drafts.list.add')} onPress={() => insert(rows.length, {})} />
-        {perParty && (
-          <LinkButton
-            icon="people"
-            label={t('drafts.list.rowPerParty')}
-            onPress={() => rearrange(() => perParty)}
-          />
-        )}
-        {equalShares && (
-          <LinkButton
-            icon="pie-chart"
-            label={t('drafts.list.equalShares')}
-            onPress={() => rearrange(() => equalShares)}
-          />
+        {shortcuts.map(
+          ({ name, icon, result }) =>
+            result && (
+              <LinkButton
+                key={name}
+                icon={icon}
+                label={t(`drafts.list.${name}`)}
+                onPress={() => rearrange(() => result)}
+              />
+            ),
         )}
       </View>
     </>

@@ -1,6 +1,7 @@
 import { EntryField } from './EntryField';
 import type { EntryProps } from './useEntryText';
 import { InputCard } from './InputCard';
+import { likelyPicks } from './picks';
 import { useValueForm, type InputProps } from './useValueForm';
 import { simpleFormat } from './valueFormat';
 
@@ -14,6 +15,7 @@ export function SimpleInput({ column, ...props }: InputProps & Pick<EntryProps, 
         column={column}
         entry={typed}
         form={form}
+        picks={likelyPicks(props.question.key, form.draft)}
         onChange={(fields) => change((entry) => ({ ...entry, ...fields }))}
         onSubmit={props.onSubmit}
       />

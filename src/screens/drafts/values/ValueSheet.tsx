@@ -21,6 +21,7 @@ import { ItemsInput } from './ItemsInput';
 import { ParcelInput } from './ParcelInput';
 import { PlanInput } from './PlanInput';
 import { SimpleInput } from './SimpleInput';
+import { SourceButton } from './SourceButton';
 import type { FillingActions, Question } from './useFilling';
 import type { InputHandle, InputProps } from './useValueForm';
 
@@ -81,6 +82,11 @@ export const ValueSheet = memo(function ValueSheet({ question, actions, filling 
     filling.stop();
   }
 
+  async function resume() {
+    await actions.refresh();
+    if (walk) await filling.walk(walk.passed);
+  }
+
   const [clause] = clausesUsing(key, draft.rendered);
   const position = (walk?.passed.length ?? 0) + 1;
   const goesOn = walk !== undefined && walk.ahead.length > 0;
@@ -113,6 +119,7 @@ export const ValueSheet = memo(function ValueSheet({ question, actions, filling 
     >
       {unanswered === question && <Notice text={t('drafts.value.fillOrSkip')} />}
       <ValueInput key={key} ref={input} question={question} actions={actions} onSubmit={submit} />
+      <SourceButton question={question} onReturn={resume} />
       {automatic && (
         <LinkButton
           icon="refresh"

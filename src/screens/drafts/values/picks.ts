@@ -1,4 +1,6 @@
 import type { Option } from '../../../components/options';
+import { placeholderOf } from '../../../content/templates/catalogue';
+import { amountInFigures } from '../../../domain/amountInWords';
 import { formatDay } from '../../../domain/day';
 import { ofKind } from '../../../domain/value';
 import { i18n } from '../../../i18n';
@@ -33,4 +35,20 @@ export function accountPicks({ source, rendered }: Draft): QuickPick[] {
       : [];
   });
   return latestDistinct(typed);
+}
+
+/** The sum or the addresses that the placeholder's `oftenFrom` points to. */
+export function likelyPicks(key: string, { source, rendered }: Draft): QuickPick[] {
+  const { oftenFrom } = placeholderOf(key);
+  if (!oftenFrom) return [];
+
+  const value = rendered.valueOf(oftenFrom);
+  if (value?.kind === 'money')
+    return [
+      { label: `${amountInFigures(value)} · ${placeholderOf(oftenFrom).label}`, value: entryFrom(value) },
+    ];
+
+  const partyIds = ofKind('party', value)?.partyIds ?? [];
+  const withAddress = source.dossier.parties.filter(({ id, address }) => address && partyIds.includes(id));
+  return latestDistinct(withAddress.map(({ address }) => ({ label: address, value: { text: address } })));
 }

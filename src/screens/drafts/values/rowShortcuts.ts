@@ -1,12 +1,13 @@
 import type { Column } from '../../../content/templates/template';
 import { isDisputant, type Party } from '../../../domain/party';
+import { fold } from '../../../domain/turkishText';
 import { partyValue } from '../../../domain/value';
 import { entryFrom } from './entry';
 import type { TypedRow } from './itemsFormat';
 
 // Each gives the new rows, or null where it has nothing to offer.
 
-/** A sum, a share or an account is one party's own, so it is never copied to another's row. */
+/** A sum, a share or an account is one party's own, so a new row does not start with another's. */
 const PERSONAL_KINDS: readonly Column['kind'][] = ['money', 'share', 'iban'];
 
 const partyIdsIn = (row: TypedRow, { key }: Column) => row[key]?.partyIds ?? [];
@@ -31,8 +32,10 @@ export function withRowPerParty(
   if (!target) return null;
 
   const copied = columns.filter((column) => column !== target && !PERSONAL_KINDS.includes(column.kind));
+  // Once all the others sell to one owner, the last seller must not be offered a sale to each of them.
+  const compared = openColumn ? copied : copied.filter(({ kind }) => kind !== 'party');
   const named = new Set(
-    rowsLikeLast(rows, copied).flatMap((row) => partyColumns.flatMap((column) => partyIdsIn(row, column))),
+    rowsLikeLast(rows, compared).flatMap((row) => partyColumns.flatMap((column) => partyIdsIn(row, column))),
   );
   const common = Object.fromEntries(copied.map(({ key }) => [key, last[key]]));
   const [first, ...others] = parties
@@ -56,4 +59,37 @@ export function withEqualShares(rows: readonly TypedRow[], columns: readonly Col
 
   const share = entryFrom({ kind: 'share', share: { numerator: 1, denominator: sharing.length } });
   return rows.map((row) => (sharing.includes(row) ? { ...row, [column.key]: share } : row));
+}
+
+/** What the owner holds of the row's asset, or of the only asset, where the list of owners leaves no doubt. */
+function shareHeld(row: TypedRow, heldBy: string, owners: readonly TypedRow[]) {
+  const assetOf = ({ asset }: TypedRow) => fold(asset?.text ?? '');
+  const hasOneAsset = new Set(owners.map(assetOf)).size === 1;
+  const [holding, ...others] = owners.filter(
+    (owner) =>
+      String(owner.party?.partyIds) === String(row[heldBy]?.partyIds) &&
+      (hasOneAsset || assetOf(owner) === assetOf(row)),
+  );
+  return others.length === 0 ? holding?.share : undefined;
+}
+
+/** Gives each row with no share the one that its owner holds in `owners`. */
+export function withSharesHeld(
+  rows: readonly TypedRow[],
+  columns: readonly Column[],
+  owners: readonly TypedRow[],
+): TypedRow[] | null {
+  const { key, heldBy } = columns.find((column) => column.heldBy) ?? {};
+  if (!key || !heldBy) return null;
+
+  const shares = rows.map((row) => (row[key]?.text ? undefined : shareHeld(row, heldBy, owners)));
+  if (!shares.some(Boolean)) return null;
+  return rows.map((row, index) => ({ ...row, [key]: shares[index] ?? row[key] }));
+}
+
+/** Repeats the first row's figure in all the others, if two or more wait and none has one yet. */
+export function withFirstFigure(rows: readonly TypedRow[], { key }: Column): TypedRow[] | null {
+  const [first, ...others] = rows;
+  if (!first?.[key]?.text || others.length < 2 || others.some((row) => row[key]?.text)) return null;
+  return rows.map((row) => ({ ...row, [key]: first[key] }));
 }

@@ -1,5 +1,6 @@
 import type { Column } from '../../../content/templates/template';
 import { readEntry, type Entry } from './entry';
+import type { QuickPick } from './picks';
 import { useLateError } from './useLateError';
 import type { ValueForm } from './useValueForm';
 
@@ -10,6 +11,8 @@ export interface EntryProps {
   onChange(fields: Partial<Entry>): void;
   /** It is all that its sheet asks for, so the sheet's title is its label. */
   alone?: boolean;
+  /** Ready answers for a column with no options of its own. */
+  picks?: QuickPick[];
   multiline?: boolean;
   onSubmit?: () => void;
 }
