@@ -1,6 +1,7 @@
 import { disputeName, REPRESENTATIVE_RELATIONS } from '../../content/documentWords';
 import { ROLE_NAMES } from '../../content/names';
 import type { CaseFile } from '../../domain/caseFile';
+import { spacedPhone } from '../../domain/contacts/dialling';
 import { formatDay, type Day } from '../../domain/day';
 import type { Dossier } from '../../domain/dossier';
 import { PARTY_ROLES, titledName, type Party, type Representative } from '../../domain/party';
@@ -35,7 +36,7 @@ function contactFields({
 }: Pick<Party, 'address' | 'phones' | 'email'>): HeaderField[] {
   return [
     { label: 'Adres', value: address, minor: true },
-    { label: 'Telefon', value: phones.join(', '), minor: true },
+    { label: 'Telefon', value: phones.map(spacedPhone).join(', '), minor: true },
     { label: 'E-posta', value: email, minor: true },
   ];
 }

@@ -7,7 +7,8 @@ import { layout } from '../../components/layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { KIND_NAMES, OUTCOME_NAMES, TYPE_NAMES } from '../../content/names';
+import { KIND_NAMES, TYPE_NAMES } from '../../content/names';
+import { resultName } from '../../content/records/result';
 import { dayOf, daysBetween, formatDay, formatDayWeekday } from '../../domain/day';
 import { runningDeadlineOf, urgencyOf } from '../../domain/deadline';
 import { useStackNavigation } from '../../navigation/routes';
@@ -63,7 +64,7 @@ export function FileCard({ file, parties, nextSession }: ListedFile) {
 function StatusBadge({ file }: Pick<ListedFile, 'file'>) {
   const today = useToday();
   const deadline = runningDeadlineOf(file);
-  if (file.ending) return <Pill tone="neutral" label={OUTCOME_NAMES[file.ending.outcome]} />;
+  if (file.ending) return <Pill tone="neutral" label={resultName(file.ending)} />;
   if (!deadline) return null;
   const daysLeft = daysBetween(today, deadline);
   return urgencyOf(daysLeft) && <DeadlineBadge daysLeft={daysLeft} />;

@@ -38,5 +38,5 @@ export function QuickActions({ fileId }: { fileId: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', gap: space.xs },
+  action: { flex: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: 2 },
 });

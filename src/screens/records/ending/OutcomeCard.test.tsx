@@ -91,3 +91,10 @@ test.each([
 
   expect((await stored()).status).toBe(status);
 });
+
+test('the list of files calls an objection one until a court has ruled on it', async () => {
+  await openEndedFile('lackOfAuthority');
+  await tap('Geri');
+
+  expect(screen.getByText('Yetki itirazı')).toBeOnTheScreen();
+});
