@@ -5,6 +5,7 @@ import { layout } from './layout';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 interface SegmentedProps<T> {
   label: string;
@@ -15,8 +16,13 @@ interface SegmentedProps<T> {
 
 export function Segmented<T>({ label, options, value, onChange }: SegmentedProps<T>) {
   const theme = useTheme();
+  const cramped = useIsCramped();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: theme.input }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, cramped && styles.wrapping, { backgroundColor: theme.input }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -28,7 +34,9 @@ export function Segmented<T>({ label, options, value, onChange }: SegmentedProps
             style={[
               layout.centred,
               styles.segment,
-              chosen && { backgroundColor: theme.card, boxShadow: shadows.card },
+              // A single word that gave way would break in two.
+              option.label.includes(' ') && layout.shrink,
+              chosen && { backgroundColor: theme.chosenSegment, boxShadow: shadows.card },
             ]}
           >
             <Text variant="label" ink={chosen ? 'brand' : 'secondary'} style={layout.centredText}>
@@ -43,6 +51,6 @@ export function Segmented<T>({ label, options, value, onChange }: SegmentedProps
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.control, padding: 3 },
-  // Equal widths would break a long word in two on a small phone.
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_SIZE, borderRadius: radii.tile, padding: space.xs },
+  wrapping: { flexWrap: 'wrap' },
+  segment: { flexGrow: 1, minHeight: TOUCH_SIZE, borderRadius: radii.tile, padding: space.xs },
 });

@@ -27,8 +27,16 @@ test.each(Object.entries(palettes))(
       ...[theme.brandFill, theme.dangerFill, theme.toast].map((fill) => [theme.onBrand, fill]),
       ...theme.gradient.map((fill) => [theme.onBrandSecondary, fill]),
       [theme.onAccent, theme.accent],
+      [theme.brand, theme.chosenSegment],
     ];
 
     expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
+  },
+);
+
+test.each(Object.entries(palettes))(
+  'the chosen segment is lighter than its track in the %s theme',
+  (_name, theme) => {
+    expect(luminance(theme.chosenSegment)).toBeGreaterThan(luminance(theme.input));
   },
 );

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { fill, launch, pickTime, relaunch, tap, toggle } from '../../../test/support/screens';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fill, launch, pickTime, relaunch, settle, tap, toggle } from '../../../test/support/screens';
 
 async function openSettings() {
   const app = await launch();
@@ -19,6 +19,15 @@ test('at first every toggle is on but that for the day before', async () => {
   await openSettings();
 
   expect(togglesOn()).toEqual(['Süre hatırlatmaları', 'Sabah özeti', 'Haftalık özet']);
+});
+
+test('a tap on a toggle’s words flips its switch', async () => {
+  await openSettings();
+
+  fireEvent.press(screen.getByText('Haftalık özet'));
+  await settle();
+
+  expect(togglesOn()).toEqual(['Süre hatırlatmaları', 'Sabah özeti']);
 });
 
 test('the toggles, the briefing time and the theme survive a restart', async () => {
