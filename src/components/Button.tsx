@@ -4,8 +4,9 @@ import { radii, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Text } from './Text';
+import { MAX_BAR_TEXT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 type Variant = 'primary' | 'tinted' | 'danger' | 'accent';
 
@@ -39,20 +40,27 @@ export function Button({
 }: ButtonProps) {
   const theme = useTheme();
   const { backgroundColor, ink } = looks(theme)[variant];
+  const cramped = useIsCramped();
+  const ornament = (name?: IconName) => name && !cramped && <Icon name={name} ink={ink} />;
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[layout.row, styles.button, { backgroundColor }, style]}
+      style={[layout.row, styles.button, cramped && styles.tight, { backgroundColor }, style]}
     >
       {(busy) => (
         <>
-          {busy ? <ActivityIndicator color={inkColor(theme, ink)} /> : icon && <Icon name={icon} ink={ink} />}
-          <Text variant="strong" ink={ink} style={[layout.shrink, layout.centredText]}>
+          {busy ? <ActivityIndicator color={inkColor(theme, ink)} /> : ornament(icon)}
+          <Text
+            variant="strong"
+            ink={ink}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            style={[layout.shrink, layout.centredText]}
+          >
             {label}
           </Text>
-          {trailingIcon && <Icon name={trailingIcon} ink={ink} />}
+          {ornament(trailingIcon)}
         </>
       )}
     </Touchable>
@@ -67,4 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  tight: { paddingHorizontal: space.md },
 });

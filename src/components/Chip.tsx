@@ -4,7 +4,7 @@ import { radii, space, TOUCH_SIZE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { Text } from './Text';
+import { MAX_BAR_TEXT_SCALE, MAX_TEXT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -36,7 +36,12 @@ export function Chip({ label, spokenLabel = label, selected, onPress, role = 'ch
     <Touchable role={role} aria-label={spokenLabel} {...state} onPress={onPress} style={styles.target}>
       <View style={[layout.row, styles.chip, { backgroundColor }]}>
         {selected && !isTab && <Icon name="checkmark" ink={ink} size={14} />}
-        <Text variant="label" ink={ink} style={layout.shrink}>
+        <Text
+          variant="label"
+          ink={ink}
+          maxFontSizeMultiplier={isTab ? MAX_BAR_TEXT_SCALE : MAX_TEXT_SCALE}
+          style={layout.shrink}
+        >
           {label}
         </Text>
       </View>

@@ -6,7 +6,7 @@ import { radii, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { layout } from './layout';
 import { ScreenStatusBar } from './ScreenStatusBar';
-import { Text } from './Text';
+import { MAX_BAR_TEXT_SCALE, Text } from './Text';
 
 export interface GradientHeaderProps {
   title: string;
@@ -41,12 +41,12 @@ export function GradientHeader({
       <ScreenStatusBar onGradient />
       {toolbar && <View style={layout.row}>{toolbar}</View>}
       <View style={layout.spread}>
-        <View style={layout.shrink}>
-          <Text variant="display" ink="onBrand" role="heading" maxFontSizeMultiplier={1.3}>
+        <View style={styles.words}>
+          <Text variant="display" ink="onBrand" role="heading">
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" ink="onBrandSecondary">
+            <Text variant="caption" ink="onBrandSecondary" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
               {subtitle}
             </Text>
           ) : null}
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
   },
+  words: { flexGrow: 1, flexBasis: '48%' },
   overlapped: { paddingBottom: space.lg + OVERLAP, marginBottom: -space.lg - OVERLAP },
 });

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
 import { layout } from './layout';
+import { RowTile } from './RowTile';
 import { RowWords } from './RowWords';
 import { Touchable } from './Touchable';
 
@@ -14,19 +14,19 @@ export interface ListRowProps {
   icon?: IconName;
   tone?: Tone;
   onPress?: () => unknown;
-  /** A pill or a control of its own, in place of the chevron. */
+  /** A pill or a control of its own, in place of the chevron. A wide one drops below the words. */
   trailing?: ReactNode;
 }
 
 export function ListRow({ title, subtitle, icon, tone, onPress, trailing }: ListRowProps) {
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && <RowTile icon={icon} tone={tone} />}
       <RowWords title={title} subtitle={subtitle} />
     </>
   );
   return (
-    <View style={layout.row}>
+    <View style={layout.wrap}>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.main}>
           {content}
@@ -35,18 +35,20 @@ export function ListRow({ title, subtitle, icon, tone, onPress, trailing }: List
       ) : (
         <View style={styles.main}>{content}</View>
       )}
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '60%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: 52,
     paddingVertical: space.md,
   },
+  trailing: { paddingVertical: space.sm },
 });

@@ -8,9 +8,9 @@ import { createToastStore } from '../stores/toastStore';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { BackButton } from './BackButton';
+import { BarTitle } from './BarTitle';
 import { layout } from './layout';
 import { ScreenStatusBar } from './ScreenStatusBar';
-import { Text } from './Text';
 
 interface ScreenProps {
   title: string;
@@ -47,16 +47,7 @@ export function Screen({ title, subtitle, actions, footer, scrolls = true, child
       <ScreenStatusBar />
       <View style={[layout.row, styles.header, bar, { paddingTop: insets.top + space.md }]}>
         <BackButton />
-        <View style={layout.fill}>
-          <Text variant="heading" role="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" ink="secondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+        <BarTitle title={title} subtitle={subtitle} numberOfLines={2} />
         {actions}
       </View>
       {scrolls ? (

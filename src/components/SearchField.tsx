@@ -5,7 +5,7 @@ import { radii, space, TOUCH_SIZE, typography } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { MAX_TEXT_SCALE } from './Text';
+import { MAX_BAR_TEXT_SCALE } from './Text';
 import { Touchable } from './Touchable';
 
 interface SearchFieldProps {
@@ -31,7 +31,7 @@ export function SearchField({ label, value, onChange, onGradient }: SearchFieldP
         value={value}
         onChangeText={onChange}
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

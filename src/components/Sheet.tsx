@@ -7,12 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../stores/appCore';
 import { radii, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { BarTitle } from './BarTitle';
 import { ErrorBoundary } from './ErrorBoundary';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Notice } from './Notice';
 import { createSheetStore } from './sheetStore';
-import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 interface SheetProps {
@@ -93,16 +93,7 @@ function SheetPanel({ title, subtitle, badge, footer, scrolls = true, onClose, c
     >
       <View style={[styles.handle, { backgroundColor: theme.hairline }]} />
       <View style={[layout.row, styles.inset]}>
-        <View style={layout.fill}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" ink="secondary">
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+        <BarTitle title={title} subtitle={subtitle} />
         {badge}
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>

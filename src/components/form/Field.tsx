@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { ErrorText } from '../ErrorText';
@@ -53,11 +53,15 @@ function FieldMessage({ error, warning, hint }: Omit<FieldProps, 'label'>) {
   ) : null;
 }
 
-/** Fields side by side, or one under the other where the screen is narrow. */
+/** Wide enough for a date and its icon at the usual text size. */
+const CELL_WIDTH = 140;
+
+/** Fields side by side, or one under the other where the screen is narrow or the text large. */
 export function FieldRow({ children }: { children: ReactNode }) {
+  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: CELL_WIDTH * useWindowDimensions().fontScale };
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
     </View>
   );
 }
@@ -77,7 +81,6 @@ export function useInputBox({ error, focused }: { error?: string; focused?: bool
 const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  cell: { flexGrow: 1, flexBasis: 140 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import { Pill } from '../../components/Pill';
+import { RowTile } from '../../components/RowTile';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { MAX_BAR_TEXT_SCALE, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { timeOf } from '../../domain/day';
 import type { LabelledVersion } from '../../domain/labelVersions';
@@ -45,7 +45,7 @@ export function VersionChooser({ versions, shown, onChoose }: VersionChooserProp
         style={styles.target}
       >
         <View style={[layout.row, styles.pill, { backgroundColor: theme.tones.neutral.background }]}>
-          <Text variant="small" ink="neutral" maxFontSizeMultiplier={1.3}>
+          <Text variant="small" ink="neutral" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
             {t('documents.version.name', { label: shown.label })}
           </Text>
           <Icon name="chevron-down" ink="neutral" size={13} />
@@ -85,7 +85,7 @@ function VersionRow({ version, isCurrent, isShown, onPress }: VersionRowProps) {
   const { t } = useTranslation();
   return (
     <Touchable role="radio" aria-checked={isShown} onPress={onPress} style={[layout.row, styles.row]}>
-      <IconTile {...SOURCE_LOOKS[version.source]} />
+      <RowTile {...SOURCE_LOOKS[version.source]} />
       <View style={layout.fill}>
         <View style={layout.wrap}>
           <Text variant="rowTitle">{t('documents.version.name', { label: version.label })}</Text>

@@ -25,8 +25,8 @@ export function AmountsCard({ title, subtitle, lines }: AmountsCardProps) {
         <Fragment key={line.label}>
           {line.isTotal && <Hairline />}
           <View accessible>
-            <View style={[layout.row, styles.line]}>
-              <Text variant={line.isTotal ? 'rowTitle' : 'body'} style={layout.fill}>
+            <View style={[layout.wrap, styles.line]}>
+              <Text variant={line.isTotal ? 'rowTitle' : 'body'} style={styles.label}>
                 {line.label}
               </Text>
               <Text variant={line.isTotal ? 'rowTitle' : 'body'} selectable style={styles.amount}>
@@ -51,6 +51,7 @@ function Detail({ text }: { text?: string }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
-  line: { alignItems: 'flex-start' },
+  line: { alignItems: 'flex-start', justifyContent: 'flex-end' },
+  label: { flexGrow: 1, flexBasis: '45%' },
   amount: { fontVariant: ['tabular-nums'] },
 });

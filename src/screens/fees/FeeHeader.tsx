@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { DateTimePrompt } from '../../components/form/DateTimePrompt';
 import { GradientHeader } from '../../components/GradientHeader';
 import { layout } from '../../components/layout';
-import { Text } from '../../components/Text';
+import { MAX_BAR_TEXT_SCALE, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsCramped } from '../../components/useIsCramped';
 import { dayOf, toDate } from '../../domain/day';
 import { kindMatters } from '../../domain/fees/feeCase';
 import { formatLira, type Kurus } from '../../domain/money';
@@ -99,7 +100,7 @@ function TariffButton({ form: { tariff, endDay, edit } }: { form: FeeForm }) {
         style={[layout.centred, styles.target]}
       >
         <View style={[styles.pill, { backgroundColor }]}>
-          <Text variant="label" ink="onBrand">
+          <Text variant="label" ink="onBrand" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
             {tariff ? t('fees.tariff', { year: tariff.year }) : t('fees.noTariff')}
           </Text>
         </View>
@@ -120,18 +121,19 @@ function TariffButton({ form: { tariff, endDay, edit } }: { form: FeeForm }) {
 /** Keeps the result in view when the header has scrolled away. */
 export function PinnedTotal({ form }: { form: FeeForm }) {
   const { t } = useTranslation();
+  const label = t(useIsCramped() ? 'fees.breakdown.sum' : 'fees.total');
   return (
     <View accessible style={[layout.row, styles.pinned]}>
       <Text
         variant="caption"
         ink="onBrandSecondary"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         style={layout.fill}
       >
-        {form.obstacle ?? t('fees.total')}
+        {form.obstacle ?? label}
       </Text>
-      <Text variant="heading" ink="onBrand" maxFontSizeMultiplier={1.3}>
+      <Text variant="heading" ink="onBrand" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
         {form.calculated && formatLira(form.calculated.figures.total)}
       </Text>
     </View>

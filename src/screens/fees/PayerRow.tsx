@@ -8,6 +8,7 @@ import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsCramped } from '../../components/useIsCramped';
 import type { Kurus } from '../../domain/money';
 import { formatPercent } from '../../domain/quantity';
 import { fonts, space, TOUCH_SIZE } from '../../theme/tokens';
@@ -93,31 +94,47 @@ interface PayerProps {
 
 function Payer({ name, net, leading, onOpen, children }: PayerProps) {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const amount = liraOrDash(net);
+  const words = (
+    <Touchable
+      aria-label={t('fees.shares.receiptOf', { name })}
+      aria-valuetext={`${t('fees.shares.pays')} ${amount}`}
+      onPress={onOpen}
+      style={[styles.payer, !cramped && styles.sharingLine]}
+    >
+      <Text variant="rowTitle">
+        {name}
+        {'\u00A0'}
+        <Icon name="chevron-forward" ink="secondary" size={12} />
+      </Text>
+      <View style={[layout.wrap, styles.beside]}>
+        <Text variant="caption" ink="secondary">
+          {t('fees.shares.pays')}
+        </Text>
+        <Text variant="caption" style={styles.amount}>
+          {amount}
+        </Text>
+      </View>
+    </Touchable>
+  );
+
+  if (cramped) {
+    return (
+      <View style={layout.stack}>
+        {words}
+        <View style={layout.spread}>
+          {leading}
+          {children}
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
       {leading}
       <View style={[layout.fill, layout.spread, styles.beside]}>
-        <Touchable
-          aria-label={t('fees.shares.receiptOf', { name })}
-          aria-valuetext={`${t('fees.shares.pays')} ${amount}`}
-          onPress={onOpen}
-          style={styles.payer}
-        >
-          <Text variant="rowTitle">
-            {name}
-            {'\u00A0'}
-            <Icon name="chevron-forward" ink="secondary" size={12} />
-          </Text>
-          <View style={[layout.wrap, styles.beside]}>
-            <Text variant="caption" ink="secondary">
-              {t('fees.shares.pays')}
-            </Text>
-            <Text variant="caption" style={styles.amount}>
-              {amount}
-            </Text>
-          </View>
-        </Touchable>
+        {words}
         {children}
       </View>
     </View>
@@ -128,6 +145,7 @@ const styles = StyleSheet.create({
   frame: { paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   beside: { columnGap: space.xs },
-  payer: { flexGrow: 1, flexBasis: 116, minHeight: TOUCH_SIZE + space.xs, justifyContent: 'center' },
+  sharingLine: { flexGrow: 1, flexBasis: 116 },
+  payer: { minHeight: TOUCH_SIZE + space.xs, justifyContent: 'center' },
   amount: { fontFamily: fonts.bold },
 });

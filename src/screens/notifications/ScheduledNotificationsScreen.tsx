@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { RowTile } from '../../components/RowTile';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
@@ -72,7 +72,7 @@ export function ScheduledNotificationsScreen() {
 function NotificationCard({ id, channel, at, title, body }: PhoneNotification) {
   return (
     <Card accessible style={styles.card}>
-      {id === RENEWAL_ID ? <IconTile icon="refresh" /> : <IconTile {...TOGGLE_LOOKS[channel]} />}
+      {id === RENEWAL_ID ? <RowTile icon="refresh" /> : <RowTile {...TOGGLE_LOOKS[channel]} />}
       <View style={layout.fill}>
         <View style={[layout.row, styles.head]}>
           <Text variant="rowTitle" style={layout.fill}>

@@ -14,12 +14,15 @@ import type { Room } from './room';
 /** The gap that the screen leaves on each side of the paper. */
 export const PAPER_SURROUND = space.lg;
 const MARGIN = space.lg;
+/** Counted at the usual text size. On a shorter line, the labels of a document's header break in two. */
+const SHORTEST_LINE = 210;
 
 function useRoom({ sideMargins }: DocumentBody): Room {
   const window = useWindowDimensions();
   const { left = PAGE.margin, right = PAGE.margin } = sideMargins ?? {};
   const width = window.width - 2 * (PAPER_SURROUND + MARGIN);
-  const bodySize = typography.caption.fontSize * Math.min(window.fontScale, MAX_TEXT_SCALE);
+  const bodySize =
+    typography.caption.fontSize * Math.min(window.fontScale, MAX_TEXT_SCALE, width / SHORTEST_LINE);
   return { width, scale: { text: bodySize / BODY_TEXT_SIZE, across: width / (PAGE.width - left - right) } };
 }
 

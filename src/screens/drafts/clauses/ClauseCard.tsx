@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCramped } from '../../../components/useIsCramped';
 import { usePress } from '../../../components/usePress';
 import { useApp } from '../../../stores/appCore';
 import { titleOf } from '../../../stores/drafts/edits';
@@ -63,6 +64,7 @@ function Heading({ clause, actions }: ClauseCardProps) {
   const theme = useTheme();
   const { haptics } = useApp().services;
   const drag = useReorderableDrag();
+  const cramped = useIsCramped();
   const title = titleOf(clause);
 
   function pickUp() {
@@ -93,15 +95,18 @@ function Heading({ clause, actions }: ClauseCardProps) {
       >
         <Icon name="ellipsis-horizontal" ink="secondary" />
       </Touchable>
-      <Touchable
-        aria-label={t('drafts.clause.drag', { title })}
-        onPress={() => actions.openMenu(clause.id)}
-        onLongPress={pickUp}
-        delayLongPress={HOLD_TO_DRAG_MS}
-        style={[layout.centred, styles.tool]}
-      >
-        <Icon name="reorder-three" ink="secondary" size={22} />
-      </Touchable>
+      {/* A large title needs the handle's room, and the menu moves a clause too. */}
+      {!cramped && (
+        <Touchable
+          aria-label={t('drafts.clause.drag', { title })}
+          onPress={() => actions.openMenu(clause.id)}
+          onLongPress={pickUp}
+          delayLongPress={HOLD_TO_DRAG_MS}
+          style={[layout.centred, styles.tool]}
+        >
+          <Icon name="reorder-three" ink="secondary" size={22} />
+        </Touchable>
+      )}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { RowWords } from '../../../components/RowWords';
 import { Segmented } from '../../../components/Segmented';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
+import { useIsCramped } from '../../../components/useIsCramped';
 import type { Signer } from '../../../documents/signers';
 import type { SigningMethod } from '../../../domain/value';
 import type { DraftActions } from '../../../stores/drafts/draftStore';
@@ -28,6 +29,7 @@ export interface SignersProps {
 
 export function SignersSheet({ draft, signers, actions, onClose }: SignersProps & { onClose(): void }) {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const signing = signers.filter(({ method }) => method !== 'none');
   const commonWay = WAYS_TO_SIGN.find((way) => signing.every(({ method }) => method === way));
   const setMethod = (some: readonly Signer[], method: SigningMethod = 'hand') =>
@@ -35,7 +37,7 @@ export function SignersSheet({ draft, signers, actions, onClose }: SignersProps 
 
   const footer = (
     <>
-      <SigningEffect draft={draft} />
+      {!cramped && <SigningEffect draft={draft} />}
       <Button label={t('common.done')} onPress={onClose} />
     </>
   );
@@ -57,6 +59,7 @@ export function SignersSheet({ draft, signers, actions, onClose }: SignersProps 
           />
         ))}
       </RowGroup>
+      {cramped && <SigningEffect draft={draft} />}
     </Sheet>
   );
 }
@@ -72,7 +75,7 @@ function SignerRow({ signer: { kind, name, role, method }, onJoin, onChange }: S
   const signs = method !== 'none';
   const person = <RowWords title={name} subtitle={role} />;
   return (
-    <View style={layout.row}>
+    <View style={layout.wrap}>
       {kind === 'mediator' ? (
         <View style={[layout.row, styles.person]}>
           <Icon name="checkbox" ink="secondary" size={24} />
@@ -103,6 +106,6 @@ function SignerRow({ signer: { kind, name, role, method }, onJoin, onChange }: S
 }
 
 const styles = StyleSheet.create({
-  person: { flex: 1, gap: space.md, paddingVertical: space.md },
+  person: { flexGrow: 1, flexBasis: '55%', gap: space.md, paddingVertical: space.md },
   method: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });
