@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dayOf, formatDay, toDate, type Day } from '../../domain/day';
 import { useToday } from '../../stores/nowStore';
-import { IconButton } from '../IconButton';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Touchable } from '../Touchable';
 import { DateTimePrompt } from './DateTimePrompt';
@@ -22,19 +23,21 @@ export function DateField({ value, onChange, onClear, ...field }: DateFieldProps
   const today = useToday();
   const [picking, setPicking] = useState(false);
   const text = value ? formatDay(value) : undefined;
+  const clear = value ? onClear : undefined;
   return (
     <Field {...field}>
-      <View style={layout.row}>
-        <Touchable
-          aria-label={field.label}
-          aria-valuetext={text}
-          onPress={() => setPicking(true)}
-          style={layout.fill}
-        >
-          <PickerBox text={text} icon="calendar-outline" error={field.error} />
+      <View>
+        <Touchable aria-label={field.label} aria-valuetext={text} onPress={() => setPicking(true)}>
+          <PickerBox text={text} icon={clear ? undefined : 'calendar-outline'} error={field.error} />
         </Touchable>
-        {onClear && value !== null && (
-          <IconButton icon="close" label={t('common.clearField', { label: field.label })} onPress={onClear} />
+        {clear && (
+          <Touchable
+            aria-label={t('common.clearField', { label: field.label })}
+            onPress={clear}
+            style={[layout.centred, styles.clear]}
+          >
+            <Icon name="close-circle" ink="secondary" size={18} />
+          </Touchable>
         )}
       </View>
       {picking && (
@@ -49,3 +52,8 @@ export function DateField({ value, onChange, onClear, ...field }: DateFieldProps
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // Beside the box, it would leave a field of half the width too little room for the date.
+  clear: { position: 'absolute', top: 0, right: 0, bottom: 0, width: TOUCH_SIZE },
+});

@@ -8,7 +8,7 @@ import { useInputBox } from './Field';
 interface PickerBoxProps {
   /** Undefined until something is chosen. */
   text: string | undefined;
-  icon: IconName;
+  icon?: IconName;
   error?: string;
 }
 
@@ -20,7 +20,7 @@ export function PickerBox({ text, icon, error }: PickerBoxProps) {
       <Text variant="input" ink={text ? 'text' : 'secondary'} style={styles.text}>
         {text ?? t('common.choose')}
       </Text>
-      <Icon name={icon} ink="secondary" size={18} />
+      {icon && <Icon name={icon} ink="secondary" size={18} />}
     </View>
   );
 }
