@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GradientHeader } from '../../components/GradientHeader';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { Text } from '../../components/Text';
+import { MAX_BAR_TEXT_SCALE, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { isProfileComplete, mediatorName } from '../../domain/profile';
 import { upperTr } from '../../domain/turkishText';
@@ -23,6 +23,16 @@ export function ProfileHeader() {
   const loaded = useProfile();
   const profile = loaded.status === 'ready' && isProfileComplete(loaded.data) ? loaded.data : null;
 
+  function words() {
+    if (loaded.status === 'failed') return [t('profile.title'), t('common.couldNotOpen')];
+    if (!profile) return [t('settings.profile.empty'), t('settings.profile.emptyHint')];
+    return [
+      t('settings.profile.name', { name: mediatorName(profile) }),
+      t('settings.profile.registryNo', { registryNo: profile.registryNo }),
+    ];
+  }
+  const [title, subtitle] = words();
+
   return (
     <GradientHeader title={t('common.tabs.Settings')}>
       <Touchable
@@ -35,7 +45,7 @@ export function ProfileHeader() {
           style={[layout.centred, styles.avatar, { backgroundColor: useTheme().onBrandVeil }]}
         >
           {profile ? (
-            <Text variant="heading" ink="onBrand" maxFontSizeMultiplier={1.3}>
+            <Text variant="heading" ink="onBrand" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
               {initialsOf(profile.name)}
             </Text>
           ) : (
@@ -44,14 +54,10 @@ export function ProfileHeader() {
         </View>
         <View style={layout.fill}>
           <Text variant="strong" ink="onBrand">
-            {profile
-              ? t('settings.profile.name', { name: mediatorName(profile) })
-              : t('settings.profile.empty')}
+            {title}
           </Text>
           <Text variant="caption" ink="onBrandSecondary">
-            {profile
-              ? t('settings.profile.registryNo', { registryNo: profile.registryNo })
-              : t('settings.profile.emptyHint')}
+            {subtitle}
           </Text>
         </View>
         <Icon name="create-outline" ink="onBrand" size={22} />
