@@ -165,7 +165,7 @@ describe('where speech is recognised', () => {
   test('nowhere, where it lacks Turkish, until the mediator has chosen', async () => {
     const recogniser = await tapMicrophoneWith('unsupported');
 
-    expect(screen.getByText('Cihazda Türkçe dikte yok')).toBeOnTheScreen();
+    expect(screen.getByText('Telefonda Türkçe dikte yok')).toBeOnTheScreen();
     expect(onDevice(recogniser)).toEqual([]);
   });
 
@@ -194,6 +194,6 @@ describe('where speech is recognised', () => {
     await toggle('Çevrimiçi dikte', false);
     for (const name of ['Dosyalar', 'Yeni dosya', MICROPHONE]) await tap(name);
 
-    expect(screen.getByText('Cihazda Türkçe dikte yok')).toBeOnTheScreen();
+    expect(screen.getByText('Telefonda Türkçe dikte yok')).toBeOnTheScreen();
   });
 });

@@ -21,7 +21,7 @@ export const common = {
   tabs: { Files: 'Dosyalar', Calendar: 'Takvim', Fees: 'Ücret', Settings: 'Ayarlar' },
   startFailed: {
     title: 'Dosyalarınız açılamadı',
-    text: 'Hiçbir kaydınız silinmedi veya değiştirilmedi. {{reason}}',
+    text: '{{reason}} Hiçbir kaydınız silinmedi veya değiştirilmedi.',
   },
   screenFailed: {
     title: 'Bu ekran gösterilemedi',
@@ -45,7 +45,7 @@ export const common = {
       empty: 'Tutarı yazın.',
       negative: 'Tutar eksi olamaz.',
       notANumber: 'Tutarı yalnızca rakamla yazın: 1.250,50',
-      ambiguous: 'Binlik ve kuruş ayrımı belirsiz. Binleri noktayla, kuruşu virgülle ayırın: 1.250,50',
+      ambiguous: 'Binlik ve kuruş ayrımı belirsiz. Binlikleri noktayla, kuruşu virgülle ayırın: 1.250,50',
       tooLarge: 'Tutar en çok 9.999.999.999,99 olabilir.',
     },
   },

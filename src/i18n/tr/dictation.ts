@@ -7,13 +7,13 @@ export const dictation = {
     leftScreen: 'Ekrandan ayrıldığınız için dikte durdu. Duyulanlar korundu.',
     leftApp: 'Uygulamadan ayrıldığınız için dikte durdu. Duyulanlar korundu.',
     interrupted: 'Bir arama veya başka bir uygulama mikrofonu aldığı için dikte durdu. Duyulanlar korundu.',
-    refused: 'Dikte için gereken izin verilmedi. İzni telefonun ayarlarından açabilirsiniz.',
+    refused: 'Dikte için gereken izin verilmedi.',
     offline: 'İnternet bağlantısı olmadığı için çevrimiçi dikte durdu. Duyulanlar korundu.',
     unavailable: 'Telefonun Türkçe konuşma tanıması kullanılamıyor. Telefonun ayarlarından dikteyi açın.',
     failed: 'Dikte beklenmedik biçimde durdu. Duyulanlar korundu; sürdürmek için mikrofona dokunun.',
   },
   missingTurkish: {
-    title: 'Cihazda Türkçe dikte yok',
+    title: 'Telefonda Türkçe dikte yok',
     downloadable:
       'Türkçe dil paketi bu telefonda yüklü değil. Paketi indirirseniz söyledikleriniz telefondan çıkmadan yazıya dökülür.',
     unsupported: 'Bu telefon, Türkçe konuşmayı sesi dışarı göndermeden yazıya dökemiyor.',
@@ -30,7 +30,7 @@ export const dictation = {
   },
   setting: {
     title: 'Çevrimiçi dikte',
-    subtitle: 'Cihazda Türkçe yoksa sesiniz telefonun tanıma hizmetine gönderilir',
-    revoked: 'Çevrimiçi dikte kapatıldı',
+    subtitle: 'Telefonda Türkçe yoksa sesiniz telefonun tanıma hizmetine gönderilir',
+    revoked: 'Çevrimiçi dikte kapatıldı.',
   },
 } as const;

@@ -37,7 +37,7 @@ export const fees = {
     partyCount: 'Taraf sayısı',
     mediators: 'Arabulucu sayısı',
     unreachedCount: 'Ulaşılamayan taraf sayısı',
-    unreachedCountHint: 'Ek taraf ücreti yalnız ulaşılan taraflar için ödenir.',
+    unreachedCountHint: 'Ek taraf ücreti yalnızca ulaşılan taraflar için ödenir.',
     serial: 'Seri uyuşmazlık',
     serialHint: 'Bir tarafı aynı olan ve bir ay içinde başvurulan en az on dosyadan biri',
     scenario: 'KDV ve stopaj',
@@ -151,8 +151,8 @@ export const fees = {
     totals: 'Genel toplam',
   },
   readings: {
-    title: 'Tarifenin açık bıraktıkları',
-    vatOnTop: 'Tarife, tutarlara KDV’nin dahil olup olmadığını söylemez. KDV ücrete eklendi.',
+    title: 'Yoruma açık noktalar',
+    vatOnTop: 'Tarife, tutarlara KDV’nin dahil olup olmadığını belirtmez. KDV ücrete eklendi.',
     ministrysReceipt:
       'Bakanlığın payı, uygulamadaki gibi KDV dahil sayıldı; stopaj ve damga vergisi kesildi.',
     partOfAnHour: 'Saatin kesri dakika hesabıyla ücretlendirildi. Başlanan saati tam sayan görüş de vardır.',
@@ -182,9 +182,9 @@ export const fees = {
     remove: 'Ücret hesabını sil',
   },
   done: {
-    saved: 'Ücret hesabı {{fileNo}} dosyasına kaydedildi',
-    replaced: '{{fileNo}} dosyasının ücret hesabı yenilendi',
-    removed: 'Ücret hesabı silindi',
+    saved: 'Ücret hesabı {{fileNo}} dosyasına kaydedildi.',
+    replaced: '{{fileNo}} dosyasının ücret hesabı yenilendi.',
+    removed: 'Ücret hesabı silindi.',
     carried: 'Dosyanın bilgileri ve tarafları hesaba işlendi. Kontrol edip kaydedin.',
   },
 } as const;

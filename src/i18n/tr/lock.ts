@@ -7,10 +7,10 @@ export const lock = {
   unlock: 'Kilidi aç',
   prompt: {
     unlock: 'Mutabık’ın kilidini açın',
-    turnOn: 'Uygulama kilidini kurun',
+    turnOn: 'Uygulama kilidini etkinleştirin',
     turnOff: 'Uygulama kilidini kaldırın',
   },
   needsPasscode: 'Telefonunuzda ekran kilidi yok. Önce telefonun ayarlarından bir parola belirleyin.',
   passcodeRemoved:
-    'Telefonunuzun ekran kilidi kaldırıldığı için uygulama kilidi de kaldırıldı. Parola belirleyince Ayarlar’dan yeniden kurabilirsiniz.',
+    'Telefonunuzun ekran kilidi kaldırıldığı için uygulama kilidi de kaldırıldı. Parola belirleyince Ayarlar’dan yeniden etkinleştirebilirsiniz.',
 } as const;

@@ -56,7 +56,7 @@ export const records = {
       asBefore: 'Önceki oturumdaki gibi',
       everyone: 'Herkes katıldı',
       representativesOnly: 'Asıl yerine vekili katıldı',
-      absent: 'Mazeretsiz gelmediler',
+      absent: 'Mazeretsiz katılmadılar',
       notReached: 'Hiçbirine ulaşılamadı',
     },
     inPerson: 'Kendisi',
@@ -107,7 +107,7 @@ export const records = {
   },
   keeping: {
     title: 'Bu dosya beş yıl saklanmalı',
-    text: 'Kanun, son tutanağın ve dosyadaki belgelerin beş yıl saklanmasını istiyor (6325 md. 17/4): bu dosya için {{day}} tarihine kadar. Çöp kutusundaki dosya ise 30 gün sonra kalıcı olarak silinir.',
+    text: 'Son tutanak ve dosyadaki belgeler beş yıl boyunca, {{day}} tarihine kadar saklanmalıdır (6325 md. 17/4). Çöp kutusundaki dosya ise 30 gün sonra kalıcı olarak silinir.',
     archive: 'Silmek yerine arşivle',
     leaveArchived: 'Arşivde kalsın',
     trash: 'Yine de çöp kutusuna taşı',

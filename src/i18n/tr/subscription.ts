@@ -16,14 +16,14 @@ export const subscription = {
     plans: 'Abonelik planı',
     loading: 'Fiyatlar mağazadan alınıyor…',
     unverified:
-      'Aboneliğinizin yenilendiği doğrulanamadı. Yenilendiyse internete bağlanıp yeniden denemeniz yeter.',
+      'Aboneliğinizin yenilendiği doğrulanamadı. Yenilendiyse internete bağlanıp yeniden denemeniz yeterli.',
     free: 'Dosyalar, takvim ve ücret hesabı ücretsizdir. Oluşturduğunuz belgeler abonelik bitse de sizde kalır.',
     renewalTerms:
       'Ücret, onayınızla {{store}} hesabınızdan alınır. Dönem bitmeden en az 24 saat önce iptal etmezseniz abonelik aynı süreyle yenilenir. {{store}} abonelik sayfanızdan dilediğiniz zaman iptal edebilirsiniz.',
     buy: 'Abone ol',
   },
   outcome: {
-    subscribed: 'Mutabık Pro aboneliğiniz etkin',
+    subscribed: 'Mutabık Pro aboneliğiniz etkin.',
     pending: 'Ödemeniz onay bekliyor. Onaylanınca aboneliğiniz kendiliğinden başlar.',
     refused: 'Mağaza satın almayı onaylamadı. Ödeme yönteminizi kontrol edip yeniden deneyin.',
     notActive:

@@ -8,7 +8,7 @@ export const suggestions = {
     coownership: 'Arşivinizdeki ortaklığın giderilmesi anlaşmalarından',
     family: 'Arşivinizdeki aile anlaşmalarından',
     agricultural: 'Arşivinizdeki tarım anlaşmalarından',
-    other: 'Arşivinizdeki diğer türden anlaşmalardan',
+    other: 'Arşivinizdeki “Diğer” türündeki anlaşmalardan',
   },
   search: 'Önerilerde ara',
   empty: 'Dosya arşivledikçe öneriler artar',
@@ -25,5 +25,5 @@ export const suggestions = {
   add: 'Ekle: {{name}}',
   added: 'Eklendi: {{name}}',
   hide: 'Bir daha önerme: {{name}}',
-  hidden: 'Bir daha önerilmeyecek',
+  hidden: 'Bir daha önerilmeyecek.',
 } as const;

@@ -43,7 +43,7 @@ export const sync = {
       'Silinen kopya kurtarma koduyla geri getirilemez. Eşitlemesi açık başka bir telefonunuz varsa önce onda kapatın; yoksa kayıtları yeniden yükler.',
     confirm: 'Kapat, kopya kalsın',
     confirmErase: 'Kapat ve kopyayı sil',
-    erased: 'Sunucudaki kopya silindi',
+    erased: 'Sunucudaki kopya silindi.',
     notErased: 'Sunucudaki kopya silinemedi; eşitleme açık kaldı. Bağlantınızı kontrol edip yeniden deneyin.',
   },
   banner: {
@@ -79,7 +79,7 @@ export const sync = {
     kept: 'Kodu güvenli bir yere kaydettim',
     enter: 'Kurtarma kodunu girin',
     hint: 'Büyük veya küçük harf, boşluk ve tire fark etmez.',
-    length: 'Kod {{expected}} harf ve rakamdan oluşur; siz {{length}} tane yazdınız.',
+    length: 'Kod {{expected}} harf ve rakamdan oluşur; {{length}} karakter yazdınız.',
     typo: 'Kodda bir yazım hatası var. Harf ve rakamları tek tek karşılaştırın.',
   },
   backup: {
@@ -87,7 +87,7 @@ export const sync = {
     never: 'Henüz yedek alınmadı',
     last: 'Son yedek {{when}}',
     heading: 'Şifreli yedek dosyası',
-    text: 'Bütün kayıtlarınız ve belgeleriniz tek bir şifreli dosyaya yazılır; internet gerekmez. Dosyayı bilgisayarınız gibi telefon dışında bir yere kaydedin.',
+    text: 'Bütün kayıtlarınız ve belgeleriniz tek bir şifreli dosyaya yazılır; internet gerekmez. Dosyayı telefon dışında bir yere, örneğin bilgisayarınıza kaydedin.',
     make: 'Yedek al',
     confirm: 'Yedeği oluştur',
     writing: 'Yedek hazırlanıyor',
@@ -95,10 +95,10 @@ export const sync = {
     stay: 'Bitene kadar bu ekranda kalın.',
     restore: 'Yedekten geri yükle',
     restoreHint: 'Yedek, bu telefondaki kayıtlarla birleştirilir',
-    enterCode: 'Yedeğin alındığı zaman: {{when}}. Açmak için o sırada kullandığınız kodu girin.',
+    enterCode: 'Yedek tarihi: {{when}}. Açmak için o sırada kullandığınız kodu girin.',
     confirmRestore: 'Geri yükle',
-    restored: 'Yedek geri yüklendi',
-    nothingNew: 'Yedekte daha yeni bir kayıt yok',
+    restored: 'Yedek geri yüklendi.',
+    nothingNew: 'Yedekte daha yeni bir kayıt yok.',
     fault: {
       notABackup: 'Bu dosya bir Mutabık yedeği değil. Adı “.mutabik” ile biten dosyayı seçin.',
       laterRelease:

@@ -30,7 +30,7 @@ async function openLog() {
 
 async function logForEveryParty(means) {
   await tap('Kayıt ekle');
-  await select('Kime', 'Bütün taraflar (2)');
+  await select('Kime', 'Tüm taraflar (2)');
   await tap(means);
   await tap('Gönderildi, yanıt yok');
   await tap('Kaydet');
@@ -68,7 +68,7 @@ test('an attempt cannot lie in the future', async () => {
   await pickDay('Tarih', '2027-01-08');
   await tap('Kaydet');
 
-  expect(screen.getByText('Henüz gelmemiş bir gün seçilemez.')).toBeOnTheScreen();
+  expect(screen.getByText('İleri bir tarih seçilemez.')).toBeOnTheScreen();
 });
 
 test('a letter posted to every party is logged for each, at their own address', async () => {
@@ -92,7 +92,7 @@ test('an e-mail to every party is refused where none has an address', async () =
   await openLog();
   await logForEveryParty('E-posta');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/^Hiçbir tarafın bu yol için/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Hiçbir tarafın bu yolla ulaşılacak/);
 });
 
 test('deleting an entry can be undone', async () => {

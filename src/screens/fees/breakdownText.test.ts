@@ -45,7 +45,7 @@ KDV hariç, stopaj dahil
 • Tahsil edilecek toplam: 13.200,00 TL
 
 2027 Yılı Arabuluculuk Asgari Ücret Tarifesi (29.12.2026 tarihli ve 33475 sayılı Resmî Gazete), bitiş tarihi 07.01.2027 olduğu için uygulandı (md. 7).
-Tarife, tutarlara KDV’nin dahil olup olmadığını söylemez. KDV ücrete eklendi.`);
+Tarife, tutarlara KDV’nin dahil olup olmadığını belirtmez. KDV ücrete eklendi.`);
 });
 
 const IN_2026 = { endDay: '2026-06-15' };

@@ -189,7 +189,7 @@ describe('a purchase', () => {
     expect(retryMessage()).not.toBeOnTheScreen();
     await pay();
 
-    expect(screen.getByText('Mutabık Pro aboneliğiniz etkin')).toBeOnTheScreen();
+    expect(screen.getByText('Mutabık Pro aboneliğiniz etkin.')).toBeOnTheScreen();
   });
 
   test('does not lock the app, though Android reports the sheet as leaving it', async () => {

@@ -131,7 +131,7 @@ test('a new phone restores a backup with its code', async () => {
 
   await enterCode(CODE);
 
-  expect(screen.getByText('Yedek geri yüklendi')).toBeOnTheScreen();
+  expect(screen.getByText('Yedek geri yüklendi.')).toBeOnTheScreen();
   expect(await valuesOf(phone, files, 'fileNo')).toEqual(['2027/41']);
 });
 
@@ -141,7 +141,7 @@ test("a new phone takes over the backup's code, and does not ask for it again", 
 
   await tap(/^Yedekten geri yükle/);
 
-  expect(screen.getByText('Yedekte daha yeni bir kayıt yok')).toBeOnTheScreen();
+  expect(screen.getByText('Yedekte daha yeni bir kayıt yok.')).toBeOnTheScreen();
 });
 
 test('a wrong code is refused beside its field', async () => {
