@@ -207,7 +207,7 @@ test('after a rejected objection, the record says why the assignment is later th
 test('two phone numbers print whole and apart', () => {
   const parties = rent.parties.map((party) => ({
     ...party,
-    phones: ['+90 500 000 00 01', '0232 000 00 02'],
+    phones: ['+90 500 000 00 01', '02320000002'],
   }));
 
   expect(finalRecord({ ...rent, parties }, 'agreement')).toContain(

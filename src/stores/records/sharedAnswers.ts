@@ -33,6 +33,7 @@ async function readAnswers(
   keys: readonly string[],
 ): Promise<Values> {
   const answers = (await rowsOfFile(reader, draftValues, fileId)).filter(({ key }) => keys.includes(key));
+  if (answers.length === 0) return {};
   const inWorkingOrder = docTypes.flatMap((docType) => {
     const id = documentIdOf({ fileId, docType });
     return answers.filter(({ documentId }) => documentId === id);
