@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Bound } from '../../components/form/Bound';
 import { FieldRow } from '../../components/form/Field';
 import { Segmented } from '../../components/Segmented';
+import type { FileKind } from '../../domain/caseFile';
 import { DeadlineFields } from './DeadlineFields';
 import { FileField } from './FileField';
 import type { FileFields } from './fileForm';
@@ -14,12 +14,21 @@ import { OptionalFileFields } from './OptionalFileFields';
 export function AllFileFields({ form }: { form: FileFields }) {
   const { t } = useTranslation();
   const kind = useWatch({ control: form.control, name: 'kind' });
+
+  /** A precondition file goes by the bureau's number and a voluntary one by its own, so the two change places. */
+  function chooseKind(chosen: FileKind) {
+    if (chosen === kind) return;
+    form.setValue('kind', chosen);
+    const { fileNo, mediationNo } = form.getValues();
+    if (mediationNo === '') return;
+    form.setValue('fileNo', mediationNo);
+    form.setValue('mediationNo', fileNo);
+  }
+
   return (
     <>
       <Card>
-        <Bound form={form} name="kind">
-          {(field) => <Segmented {...field} label={t('files.editor.kind')} options={KIND_OPTIONS} />}
-        </Bound>
+        <Segmented label={t('files.editor.kind')} options={KIND_OPTIONS} value={kind} onChange={chooseKind} />
         <MatterFields form={form} />
       </Card>
       <Card>

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Hairline } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import { Pill } from '../../components/Pill';
+import { RowTile } from '../../components/RowTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { KIND_NAMES, TYPE_NAMES } from '../../content/names';
@@ -31,7 +31,7 @@ export function FileCard({ file, parties, nextSession }: ListedFile) {
     <Touchable onPress={() => navigation.navigate('FileDetail', { fileId: file.id })} style={styles.item}>
       <Card style={styles.card}>
         <View style={[layout.row, styles.head]}>
-          <IconTile {...TYPE_LOOKS[file.type]} />
+          <RowTile {...TYPE_LOOKS[file.type]} />
           <View style={layout.fill}>
             <View style={layout.spread}>
               <Text variant="strong" style={layout.shrink}>

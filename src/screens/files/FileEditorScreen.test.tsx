@@ -24,9 +24,9 @@ async function openNewFile() {
   return app;
 }
 
-async function editExistingFile() {
+async function editExistingFile(fields) {
   const app = await openTestApp();
-  await givenFile(app);
+  await givenFile(app, fields);
   await launch(app.services);
   await tap('2027/41');
   await tap('Dosyayı düzenle');
@@ -164,4 +164,22 @@ test('the bureau last used is one tap away', async () => {
   await tap('Son kullanılan: İzmir');
 
   expect(screen.getByLabelText('Arabuluculuk bürosu')).toHaveDisplayValue('İzmir');
+});
+
+test('a file that turns voluntary goes by its mediation number, not the bureau’s', async () => {
+  const app = await editExistingFile({ mediationNo: '2027/900' });
+  await tap('İhtiyari');
+  await tap('Kaydet');
+
+  expect(await storedFiles(app)).toMatchObject([{ kind: 'voluntary', fileNo: '2027/900' }]);
+});
+
+test('turning it back restores both numbers, even after an autosave', async () => {
+  const app = await editExistingFile({ mediationNo: '2027/900' });
+  await tap('İhtiyari');
+  await wait(3000);
+  await tap('Dava şartı');
+  await tap('Kaydet');
+
+  expect(await storedFiles(app)).toMatchObject([{ fileNo: '2027/41', mediationNo: '2027/900' }]);
 });
