@@ -10,7 +10,7 @@ function factsOf({ kind = 'precondition', type, subTopics = [], ...rest }) {
     file: { kind, type, subTopics },
     international: false,
     conveysLand: 'no',
-    movablesOnly: false,
+    property: 'land',
     suitPending: false,
     everyPartySigns: true,
     everyPartysLawyerSigns: false,
@@ -43,7 +43,7 @@ test.each([
   ['taşınmazın bulunduğu yer sulh hukuk mahkemesi', { type: 'rent', suitPending: true }],
   [
     'arabulucunun görev yaptığı yer (İzmir) sulh hukuk mahkemesi',
-    { type: 'coownership', movablesOnly: true },
+    { type: 'coownership', property: 'movables' },
   ],
   ['yetkili sulh hukuk mahkemesi', { kind: 'voluntary', type: 'rent' }],
   ['arabulucunun görev yaptığı yer sulh hukuk mahkemesi', { type: 'labour', mediatorCity: '' }],

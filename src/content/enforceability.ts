@@ -20,7 +20,8 @@ export interface EnforceabilityFacts {
   international: boolean;
   /** It transfers land or creates a right on it. `perhaps`: the mediator's own words speak of land. */
   conveysLand: 'yes' | 'perhaps' | 'no';
-  movablesOnly: boolean;
+  /** What is let or shared. An estate that lists no parcel is `unknown`: its assets are free text. */
+  property: 'land' | 'movables' | 'unknown';
   suitPending: boolean;
   everyPartySigns: boolean;
   everyPartysLawyerSigns: boolean;
@@ -41,6 +42,7 @@ export function enforceabilityRuleOf(facts: EnforceabilityFacts): Enforceability
 }
 
 const COURT_OF_THE_LAND = 'taşınmazın bulunduğu yer sulh hukuk mahkemesi';
+const COMPETENT_COURT = 'yetkili sulh hukuk mahkemesi';
 
 function courtOfTheMediator(city: string): string {
   return `arabulucunun görev yaptığı yer ${city && `(${city}) `}sulh hukuk mahkemesi`;
@@ -54,9 +56,10 @@ export function annotationCourtOf(facts: EnforceabilityFacts): string {
     case 'conveyance':
       return COURT_OF_THE_LAND;
     case 'compulsory':
-      return facts.movablesOnly ? courtOfTheMediator(facts.mediatorCity) : COURT_OF_THE_LAND;
+      if (facts.property === 'unknown') return COMPETENT_COURT;
+      return facts.property === 'movables' ? courtOfTheMediator(facts.mediatorCity) : COURT_OF_THE_LAND;
     case 'advised':
-      return 'yetkili sulh hukuk mahkemesi';
+      return COMPETENT_COURT;
     case 'afterHearing':
     case 'onRequest':
       return facts.suitPending ? 'davanın görüldüğü mahkeme' : courtOfTheMediator(facts.mediatorCity);

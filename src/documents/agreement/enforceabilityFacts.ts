@@ -50,11 +50,17 @@ export function enforceabilityFacts(
   const hasSet = (setKey: string) => clauses.some(({ template }) => template?.setKey === setKey);
   const conveysLand = conveyance(clauses, valueOf);
 
+  function property(): EnforceabilityFacts['property'] {
+    if (valueOf('commonParcels')) return 'land';
+    if (hasSet('estatePartition')) return 'unknown';
+    return hasSet('movablesPartition') && conveysLand === 'no' ? 'movables' : 'land';
+  }
+
   return {
     file,
     international: clauses.some(({ originKey }) => originKey === 'extraTerms.international'),
     conveysLand,
-    movablesOnly: hasSet('movablesPartition') && conveysLand === 'no' && !valueOf('commonParcels'),
+    property: property(),
     suitPending: Boolean(file.suitCourt || file.suitNo) || hasSet('pendingSuit'),
     everyPartySigns: allAreBoundBy(SIGNS_AS_THE_PARTY),
     everyPartysLawyerSigns: allAreBoundBy(['lawyer']),

@@ -81,6 +81,12 @@ describe('the enforceability clause', () => {
     );
   });
 
+  test('names no place for an estate that lists no parcel', () => {
+    const draft = newDraft({ type: 'coownership', subTopics: ['estatePartition'] });
+
+    expect(printedClause(draft, 'annotation.compulsory')).toContain('yetkili sulh hukuk mahkemesi');
+  });
+
   test("names the mediator's court when only movables are shared", () => {
     const draft = newDraft({ type: 'coownership', subTopics: ['movablesPartition'] });
 

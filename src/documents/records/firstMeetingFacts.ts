@@ -18,7 +18,7 @@ function bestEnforceability(file: CaseFile) {
     everyPartysLawyerSigns: true,
     international: false,
     conveysLand: 'no',
-    movablesOnly: false,
+    property: 'land',
     suitPending: false,
     mediatorCity: '',
   });
