@@ -4,7 +4,9 @@ import { parseTokens } from './tokens';
 
 const FORMS = [
   ['en geç {{dueDate}} günü', 'en geç [Ödeme tarihi] günü'],
-  ['{{debtor|Borçlu|Borçlular}}', '[Borçlu: Borçlu / Borçlular]'],
+  ['{{debtor|Borçlu|Borçlular}}', '[Borçlu / Borçlular]'],
+  ['{{tenant|kiracıya|kiracılara}}', '[kiracıya / kiracılara]'],
+  ['{{debtor|kendisi|kendileri}}', '[Borçlu: kendisi / kendileri]'],
   ['{{debtor.titled}}', '[Borçlu: sıfatıyla]'],
   ['{{debtor.dative}}', '[Borçlu: kime]'],
   ['{{debtorParts.total}}', '[Borçluların payları: toplamı]'],
@@ -65,4 +67,10 @@ test('a first free blank has no number', () => {
 
 test('a further blank of a kind gets the next number', () => {
   expect(nextFreeBlank('date', '[Tarih] ile [Tarih 2] arasında')).toBe('[Tarih 3]');
+});
+
+test('two different words in brackets stay text', () => {
+  expect(parseTokens(fromEditableText('[kiracı / kefiller]'))).toEqual([
+    { type: 'text', text: '[kiracı / kefiller]' },
+  ]);
 });

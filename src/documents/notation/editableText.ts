@@ -13,7 +13,8 @@ import { parseTokens, SLOT_VIEWS, slotsIn, writeTokens, type Piece, type Token }
 //   {{arrearsItems.total}}              [Ödenmeyen kiralar: toplamı]
 //   {{tenant.titled}}                   [Kiracı: sıfatıyla]
 //   {{tenant.dative}}                   [Kiracı: kime]
-//   {{tenant|kiracıya|kiracılara}}      [Kiracı: kiracıya / kiracılara]
+//   {{tenant|kiracıya|kiracılara}}      [kiracıya / kiracılara]
+//   {{tenant|kendisi|kendileri}}        [Kiracı: kendisi / kendileri]
 //   [[ left out while {{x}} is empty]]  ‹ left out while [X] is empty›
 
 const VIEW_NAMES = { total: 'toplamı', titled: 'sıfatıyla', dative: 'kime' } as const;
@@ -21,13 +22,17 @@ const VIEW_NAMES = { total: 'toplamı', titled: 'sıfatıyla', dative: 'kime' } 
 const OPTIONAL_PART = /(‹[^‹›]*›)/;
 const BRACKETED = /(\[\[[^[\]]*\]\]|\[[^[\]]*\])/;
 const LABEL_AND_DETAIL = /^\[([^[\]:]+)(?:: ([^[\]{}|]*))?\]$/;
+const TWO_FORMS = /^\[([^[\]{}|:/]+) \/ ([^[\]{}|:/]+)\]$/;
 
 function editableToken(token: Token): string {
   if (token.type === 'text') return token.text;
   if (token.type === 'optional') return `‹${token.pieces.map(editableToken).join('')}›`;
 
   const { label } = placeholderOf(token.key);
-  if (token.type === 'plural') return `[${label}: ${token.one} / ${token.many}]`;
+  if (token.type === 'plural') {
+    const forms = `${token.one} / ${token.many}`;
+    return partyNamedBy(token.one, token.many) === token.key ? `[${forms}]` : `[${label}: ${forms}]`;
+  }
   return token.view ? `[${label}: ${VIEW_NAMES[token.view]}]` : `[${label}]`;
 }
 
@@ -53,8 +58,21 @@ function keyLabelled(label: string): string | undefined {
   return kind && freeKey(kind, Number(ordinal));
 }
 
+/** Two forms of a party's own label, such as `kiracıya` and `kiracılara`, need no label before them. */
+function partyNamedBy(one: string, many: string): string | undefined {
+  const [, stem] = /^(.+?)l[ae]r/.exec(many) ?? [];
+  const key = stem && one.startsWith(stem) ? keyLabelled(stem) : undefined;
+  return key && placeholderOf(key).kind === 'party' ? key : undefined;
+}
+
 /** Brackets around anything but a known label are the mediator's own text. */
 function parsePiece(part: string): Piece {
+  const [, one = '', many = ''] = TWO_FORMS.exec(part) ?? [];
+  const key = partyNamedBy(one, many);
+  return key ? { type: 'plural', key, one, many } : parseLabelled(part);
+}
+
+function parseLabelled(part: string): Piece {
   const asText: Piece = { type: 'text', text: part };
   const [, label, detail] = LABEL_AND_DETAIL.exec(part) ?? [];
   const key = label && keyLabelled(label);
