@@ -21,7 +21,10 @@ async function walk(phone: Phone) {
   await phone.tap('Yeni belge');
   await phone.tap(/Anlaşma Belgesi/);
   await phone.tap('Abone ol');
-  await phone.page.getByText('Tahliye tarihi').first().scrollIntoViewIfNeeded();
+  await phone.page.getByText('Tahliye ve teslim', { exact: true }).evaluate((title) => {
+    title.style.scrollMarginTop = '32px';
+    title.scrollIntoView();
+  });
   await shoot(phone, 'agreement');
 
   await phone.tap('Oluştur');
