@@ -3,7 +3,7 @@ import { paragraphsOf } from '../documents/plainText';
 import { createListLabeller } from './createListLabeller';
 import { DataSection } from './DataSection';
 import { MAX_PIECES, MAX_REPEATED_CHARACTERS } from './limits';
-import { childNamed, descendantsOf } from './parseXml';
+import { childNamed } from './parseXml';
 import type { XmlElement } from './parseXml';
 import { readLayout, readWidths } from './readLayout';
 import { readLook, styledRun } from './readLook';
@@ -23,8 +23,11 @@ function partsOf(parent: XmlElement): XmlElement[] {
   );
 }
 
-function runsOf(element: XmlElement): XmlElement[] {
-  return isRun(element) ? [element] : descendantsOf(element).filter(isRun);
+/** In document order. */
+function runsOf(element: XmlElement, found: XmlElement[] = []): XmlElement[] {
+  if (isRun(element)) found.push(element);
+  else element.children.forEach((child) => runsOf(child, found));
+  return found;
 }
 
 /** Turns one parsed `template` into a document. `record` is the entry of a form's data that is being shown. */
@@ -134,7 +137,8 @@ export class TemplateReader {
   }
 
   private lookOf({ attributes }: XmlElement, parentLook: Look): Look {
-    return { ...parentLook, ...this.styles.get(attributes.resolver), ...readLook(attributes) };
+    const style = attributes.resolver && this.styles.get(attributes.resolver);
+    return readLook(attributes, style ? { ...parentLook, ...style } : parentLook);
   }
 
   private textOf(run: XmlElement, paragraph: XmlElement, record?: XmlElement): string {

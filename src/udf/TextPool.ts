@@ -10,8 +10,10 @@ function offset(value: string | undefined): number {
   return number > 0 ? number : 0;
 }
 
-const startOf = (run: XmlElement) => offset(run.attributes.startOffset);
-const endOf = (run: XmlElement) => startOf(run) + offset(run.attributes.length);
+function spanOf(run: XmlElement) {
+  const start = offset(run.attributes.startOffset);
+  return { run, start, end: start + offset(run.attributes.length) };
+}
 
 /** The document's whole text. Other writers leave some of it outside any run; that stray text is shown too. */
 export class TextPool {
@@ -23,7 +25,7 @@ export class TextPool {
 
     let previous: XmlElement | null = null;
     let coveredTo = 0;
-    const spans = runs.map((run) => ({ run, start: startOf(run), end: endOf(run) }));
+    const spans = runs.map(spanOf);
     for (const { run, start, end } of spans.sort((a, b) => a.start - b.start)) {
       if (start > coveredTo) this.keepStray(previous, text.slice(coveredTo, start));
       if (end > coveredTo) {
@@ -35,7 +37,8 @@ export class TextPool {
   }
 
   textOf(run: XmlElement): string {
-    return this.text.slice(startOf(run), endOf(run));
+    const { start, end } = spanOf(run);
+    return this.text.slice(start, end);
   }
 
   /** With `null`, what comes before the first run. */

@@ -13,23 +13,28 @@ function hexColour(argb: string): string {
   return `#${(Number(argb) & 0xffffff).toString(16).padStart(6, '0')}`;
 }
 
-/** Only what the element itself states, so that it can be spread over an inherited look. */
-export function readLook(attributes: Attributes): Look {
-  const { bold, italic, underline, strikethrough, subscript, superscript, foreground, background } =
-    attributes;
-  const size = Number(attributes.size);
-  const look: Look = {};
+/** A background of 0 is transparent, not black. */
+function highlightColour(argb: string): string {
+  return Number(argb) ? hexColour(argb) : PAPER;
+}
 
-  if (bold) look.bold = bold === 'true';
-  if (italic) look.italic = italic === 'true';
-  if (underline) look.underline = underline === 'true';
-  if (strikethrough) look.strikethrough = strikethrough === 'true';
+/** What the element itself states, and for the rest what it inherits. */
+export function readLook(attributes: Attributes, inherited: Look = {}): Look {
+  const { bold, italic, underline, strikethrough, subscript, superscript, size, foreground, background } =
+    attributes;
+  const points = size ? Number(size) : 0;
+  const look: Look = {
+    bold: bold ? bold === 'true' : inherited.bold,
+    italic: italic ? italic === 'true' : inherited.italic,
+    underline: underline ? underline === 'true' : inherited.underline,
+    strikethrough: strikethrough ? strikethrough === 'true' : inherited.strikethrough,
+    script: inherited.script,
+    size: points >= 1 && points <= LARGEST_TEXT_SIZE ? points : inherited.size,
+    colour: foreground ? hexColour(foreground) : inherited.colour,
+    highlight: background ? highlightColour(background) : inherited.highlight,
+  };
   if (subscript === 'true') look.script = 'sub';
   if (superscript === 'true') look.script = 'super';
-  if (size >= 1 && size <= LARGEST_TEXT_SIZE) look.size = size;
-  if (foreground) look.colour = hexColour(foreground);
-  // A background of 0 is transparent, not black.
-  if (background) look.highlight = Number(background) ? hexColour(background) : PAPER;
   return look;
 }
 
