@@ -2,7 +2,6 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useId, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../stores/appCore';
 import { radii, space } from '../theme/tokens';
@@ -14,6 +13,7 @@ import { layout } from './layout';
 import { Notice } from './Notice';
 import { createSheetStore } from './sheetStore';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 interface SheetProps {
   title: string;
@@ -73,7 +73,7 @@ function SheetPanel({ title, subtitle, badge, footer, scrolls = true, onClose, c
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const edges = {
     marginTop: insets.top + space.xxl,
     paddingBottom: Math.max(keyboardHeight, insets.bottom) + space.md,

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp, useAppStore } from '../stores/appCore';
 import { useIsCovered } from '../stores/lock/lockStore';
@@ -14,6 +13,7 @@ import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
@@ -25,7 +25,7 @@ export function ToastHost() {
   const app = useApp();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const footerHeight = useAppStore(createToastStore, (state) => state.footerHeight);
   const covered = useIsCovered();
   // Under the app lock a toast waits, or a screen reader would speak it to whoever holds the phone.

@@ -2,12 +2,9 @@ import { useCallback } from 'react';
 import { createStore } from 'zustand';
 import { deleteUnsavedForm, readUnsavedForm, writeUnsavedForm, type FormId } from '../db/unsavedForms';
 import { useApp, type AppCore } from './appCore';
-import { useLiveQuery, type Loadable } from './useLiveQuery';
+import { NO_TABLES, useLiveQuery, type Loadable } from './useLiveQuery';
 
 export type { FormId };
-
-/** It is read once: from then on the form itself knows best. */
-const NO_TABLES = [] as const;
 
 /** What a full disk would not take, by form. Closing a form then loses nothing while the app runs. */
 function createUnwrittenStore() {
@@ -19,6 +16,7 @@ export async function findUnsavedForm<T>(app: AppCore, formKey: string): Promise
   return app.store(createUnwrittenStore).getState()[formKey] ?? written;
 }
 
+/** It is read once: from then on the form itself knows best. */
 export function useUnsavedForm<T>(formKey: string): Loadable<Partial<T>> {
   const app = useApp();
   const query = useCallback(() => findUnsavedForm<T>(app, formKey), [app, formKey]);

@@ -8,6 +8,9 @@ export type Loadable<T> =
   | { status: 'failed'; error: unknown; retry(): unknown }
   | { status: 'ready'; data: T };
 
+/** For a query that is read once. */
+export const NO_TABLES = [] as const;
+
 /**
  * Reads now, and again after each write to one of `tables`; the last answer stays until the next arrives.
  * Both arguments must keep their identity between renders: a constant, and a `useCallback`.

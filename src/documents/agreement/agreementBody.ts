@@ -6,7 +6,7 @@ import type { DocumentBody } from '../documentBody';
 import { numberedClauseBlocks } from '../layout/clauseBlocks';
 import { fieldBlock } from '../layout/fieldBlock';
 import {
-  dayField,
+  dayAndPlaceFields,
   disputeBlock,
   fileBlock,
   mediatorBlock,
@@ -15,7 +15,6 @@ import {
 } from '../layout/headerBlocks';
 import { spaced, titleBlocks } from '../layout/paragraphs';
 import { signatureBlocks } from '../layout/signatureBlocks';
-import { dottedBlank } from '../values/dottedBlank';
 import type { Agreement } from './renderAgreement';
 import { textsInColumn } from './scopeValues';
 
@@ -34,11 +33,7 @@ export function agreementBody({ dossier, clauses, signers, values, valueOf }: Ag
       disputeBlock(file, claims),
       fieldBlock([
         ...startFields(file, dayIn(valueOf('processStartDate'))),
-        dayField('Düzenlendiği tarih', dayIn(valueOf('agreementDate'))),
-        {
-          label: 'Düzenlendiği yer',
-          value: textIn(valueOf('agreementPlace')) ?? dottedBlank('Yer'),
-        },
+        ...dayAndPlaceFields(dayIn(valueOf('agreementDate')), textIn(valueOf('agreementPlace'))),
         { label: 'Sonuç', value: upperTr(optionIn(valueOf('agreementExtent')) ?? '') },
       ]),
       ...clauses.map(numberedClauseBlocks),

@@ -105,6 +105,13 @@ export function dayField(label: string, day: Day | null | undefined): HeaderFiel
   return { label, value: day && formatDay(day) };
 }
 
+export function dayAndPlaceFields(day: Day | undefined, place: string | undefined): HeaderField[] {
+  return [
+    dayField('Düzenlendiği tarih', day),
+    { label: 'Düzenlendiği yer', value: place ?? dottedBlank('Yer') },
+  ];
+}
+
 /** How the process began. A voluntary one starts when the parties agree to go on (6325 md. 16/1). */
 export function startFields(file: CaseFile, voluntaryStart: Day | undefined): HeaderField[] {
   if (file.kind === 'voluntary') return [dayField('Sürecin başladığı tarih', voluntaryStart)];

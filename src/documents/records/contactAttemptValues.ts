@@ -1,6 +1,14 @@
 import type { Ground } from '../../domain/caseFile';
 import { soughtInVain } from '../../domain/contacts/reach';
-import { itemsValue, ofKind, partyValue, textValue, type Value, type Values } from '../../domain/value';
+import {
+  itemsValue,
+  ofKind,
+  partyValue,
+  textIn,
+  textValue,
+  type Value,
+  type Values,
+} from '../../domain/value';
 import { contactAccounts } from '../contacts/contactAccounts';
 import { neverCame } from './absentees';
 import type { Meeting } from './meeting';
@@ -11,7 +19,7 @@ import type { RecordSource } from './recordFacts';
 export function accountsIn(list: Value | undefined): Map<string, string> {
   return new Map(
     (ofKind('items', list)?.items ?? []).flatMap(({ party, account }) => {
-      const text = ofKind('text', account)?.text;
+      const text = textIn(account);
       return text ? (ofKind('party', party)?.partyIds ?? []).map((id): [string, string] => [id, text]) : [];
     }),
   );

@@ -10,7 +10,7 @@ import {
   countValue,
   dateValue,
   dayIn,
-  ofKind,
+  optionIn,
   textValue,
   type Value,
   type Values,
@@ -34,8 +34,7 @@ import { presumedStart } from './startingMeeting';
 function talksValues({ given }: RecordSource, result: Result, meetings: readonly Meeting[]): Values {
   if (!meetings.some(hadTalks)) return { withdrawalStage: choiceValue(BEFORE_TALKS) };
 
-  const leftBeforeTalks =
-    isWithdrawal(result) && ofKind('choice', given('withdrawalStage'))?.option === BEFORE_TALKS;
+  const leftBeforeTalks = isWithdrawal(result) && optionIn(given('withdrawalStage')) === BEFORE_TALKS;
   const talked = meetings.every(isSettled) && !leftBeforeTalks && result.outcome !== 'lackOfAuthority';
   return talked ? { talksMinutes: countValue(minutesOfTalks(meetings)) } : {};
 }

@@ -8,7 +8,7 @@ import { formatIban } from '../../domain/iban';
 import { PARTY_ROLES, type Party } from '../../domain/party';
 import type { Profile } from '../../domain/profile';
 import { joinWithAnd } from '../../domain/turkishText';
-import { dayIn, ofKind } from '../../domain/value';
+import { dayIn, ofKind, textIn } from '../../domain/value';
 import type { Block } from '../documentBody';
 import { fieldBlock, type HeaderField } from '../layout/fieldBlock';
 import { disputeBlock, fileBlock } from '../layout/headerBlocks';
@@ -60,7 +60,7 @@ export function invitationSections(letter: RenderedRecord): Block[][] {
 
 export function receiptSections(letter: RenderedRecord): Block[][] {
   const { file, parties, profile } = letter.source.dossier;
-  const office = ofKind('text', letter.valueOf('receiptOffice'))?.text ?? dottedBlank('Muhatap');
+  const office = textIn(letter.valueOf('receiptOffice')) ?? dottedBlank('Muhatap');
   const account = ofKind('iban', letter.valueOf('mediatorIban'));
   const enclosures = profile.publicServant ? PUBLIC_SERVANTS_ENCLOSURES : ENCLOSURES;
   return [

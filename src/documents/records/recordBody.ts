@@ -5,10 +5,11 @@ import { resultName } from '../../content/records/result';
 import { BEFORE_TALKS } from '../../content/records/withdrawal';
 import { claimsOf } from '../../content/templates/catalogue';
 import { upperTr } from '../../domain/turkishText';
-import { dayIn, ofKind } from '../../domain/value';
+import { dayIn, optionIn, textIn } from '../../domain/value';
 import type { Block, DocumentBody } from '../documentBody';
 import { fieldBlock, type HeaderField } from '../layout/fieldBlock';
 import {
+  dayAndPlaceFields,
   dayField,
   disputeBlock,
   fileBlock,
@@ -29,10 +30,7 @@ import type { RenderedRecord } from './renderRecord';
 const ROOM_FOR_A_DATE = 'İmza tarihi: …/…/……';
 
 function drawingUpFields({ valueOf }: RenderedRecord): HeaderField[] {
-  return [
-    dayField('Düzenlendiği tarih', dayIn(valueOf('recordDate'))),
-    { label: 'Düzenlendiği yer', value: ofKind('text', valueOf('recordPlace'))?.text ?? dottedBlank('Yer') },
-  ];
+  return dayAndPlaceFields(dayIn(valueOf('recordDate')), textIn(valueOf('recordPlace')));
 }
 
 function signatures({ signers, clauses }: RenderedRecord): Block[] {
@@ -48,7 +46,7 @@ function signatures({ signers, clauses }: RenderedRecord): Block[] {
 function noAgreementHeading({ result, meetings, values }: RenderedRecord): string {
   if (!result?.ground) return `${OUTCOME_NAMES.noAgreement}, ${dottedBlank('Sebebi')}`;
 
-  const leftBeforeTalks = ofKind('choice', values.withdrawalStage)?.option === BEFORE_TALKS;
+  const leftBeforeTalks = optionIn(values.withdrawalStage) === BEFORE_TALKS;
   const talked = result.ground === 'talksFailed' || (meetings.some(hadTalks) && !leftBeforeTalks);
   return talked ? 'Görüşme sonunda anlaşamama' : 'Görüşme yapılmadan anlaşamama';
 }

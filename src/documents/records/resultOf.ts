@@ -1,11 +1,11 @@
 import { GROUND_KEYS, GROUND_NAMES } from '../../content/records/grounds';
 import { OBJECTION_UPHELD } from '../../content/records/venue';
 import { GROUNDS, type FileKind, type Outcome, type Result } from '../../domain/caseFile';
-import { ofKind } from '../../domain/value';
+import { optionIn } from '../../domain/value';
 import type { ValueOf } from '../values/valueLookup';
 
 export function resultOf(outcome: Outcome, kind: FileKind, valueOf: ValueOf): Result {
-  const optionOf = (key: string) => ofKind('choice', valueOf(key))?.option;
+  const optionOf = (key: string) => optionIn(valueOf(key));
   if (outcome === 'lackOfAuthority')
     return { outcome, objectionUpheld: optionOf('venueStage') === OBJECTION_UPHELD };
   if (outcome !== 'noAgreement') return { outcome };

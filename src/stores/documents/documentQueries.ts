@@ -12,7 +12,7 @@ import type { CaseDocument } from '../../domain/caseDocument';
 import type { LabelledVersion } from '../../domain/labelVersions';
 import { useApp } from '../appCore';
 import { loadDraft } from '../drafts/loadDraft';
-import { useLiveQuery, type Loadable } from '../useLiveQuery';
+import { NO_TABLES, useLiveQuery, type Loadable } from '../useLiveQuery';
 import { readVersionBody } from './versionBody';
 
 export type { ListedDocument };
@@ -28,7 +28,6 @@ const LIST_TABLES = [documents, documentVersions];
 const PREVIEW_TABLES = [files, ...LIST_TABLES];
 const BODY_TABLES = [versionParts];
 const DRAFT_TABLES = [...DOSSIER_TABLES, ...FILE_TABLES];
-const NO_TABLES: never[] = [];
 
 export function useFileDocuments(fileId: string): Loadable<ListedDocument[]> {
   const query = useCallback((reader: Reader) => listDocuments(reader, fileId), [fileId]);

@@ -6,14 +6,14 @@ import { searchLibrary } from '../../documents/agreement/searchLibrary';
 import { seedAgreement } from '../../documents/agreement/seedAgreement';
 import { checkAgreement } from '../../documents/checks/checkAgreement';
 import { withoutOverruledFee } from '../../documents/fees/feeClauseValues';
-import { ofKind } from '../../domain/value';
+import { textIn } from '../../domain/value';
 import { i18n } from '../../i18n';
 import { feeInAgreement } from '../fees/knownFees';
 import { answersOutside, scopeInFinalRecord, startInInformationRecord } from '../records/sharedAnswers';
 import type { DraftKind } from './draftKind';
 
 function signingEffect({ enforceability, valueOf }: Agreement): string {
-  const court = ofKind('text', valueOf('annotationCourt'))?.text ?? '';
+  const court = textIn(valueOf('annotationCourt')) ?? '';
   return i18n.t(`drafts.enforceability.${enforceability}`, { court });
 }
 

@@ -8,12 +8,11 @@ import type { Reader } from '../../db/sql';
 import { rowsOfFile } from '../../db/table';
 import type { FeePayment } from '../../domain/fees/feeCalculation';
 import { useToday } from '../nowStore';
-import { useLiveQuery, type Loadable } from '../useLiveQuery';
+import { NO_TABLES, useLiveQuery, type Loadable } from '../useLiveQuery';
 import { readFileFee, readSavedFee, type FileFee, type SavedFee } from './readFileFee';
 
 const FEE_SOURCES = [...DOSSIER_TABLES, draftClauses, draftValues, feeCalculations];
 const PAYMENT_TABLES = [feePayments];
-const NO_TABLES = [] as const;
 
 export function useFileFee(fileId: string): Loadable<FileFee | null> {
   const today = useToday();

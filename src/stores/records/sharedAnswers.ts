@@ -9,7 +9,7 @@ import { scopeValues } from '../../documents/agreement/scopeValues';
 import { partialScope } from '../../documents/records/partialScope';
 import { valueLookup } from '../../documents/values/valueLookup';
 import { DOCUMENT_TYPES, type DocumentType } from '../../domain/caseDocument';
-import { ofKind, type Values } from '../../domain/value';
+import { optionIn, type Values } from '../../domain/value';
 import { documentIdOf } from '../drafts/documentIdOf';
 import type { KnownValues } from '../drafts/draftKind';
 
@@ -91,8 +91,7 @@ export const scopeInAgreement: KnownValues = {
 
     const given = valueLookup([], [values, fromRecord]);
     const { agreementExtent, settledClaims } = scopeValues(file, given);
-    if (ofKind('choice', agreementExtent)?.option !== PARTIAL_AGREEMENT)
-      return { fullyAgreedClaims: settledClaims };
+    if (optionIn(agreementExtent) !== PARTIAL_AGREEMENT) return { fullyAgreedClaims: settledClaims };
     return given('openMatters') ? { settledClaims, openMatters: given('openMatters') } : {};
   },
 };

@@ -5,11 +5,9 @@ import { parties } from '../../db/parties';
 import { representatives } from '../../db/representatives';
 import type { Reader } from '../../db/sql';
 import { withoutLawyerTitle, type Party, type Representative } from '../../domain/party';
-import { useLiveQuery } from '../useLiveQuery';
+import { NO_TABLES, useLiveQuery } from '../useLiveQuery';
 
 export type { Earlier };
-
-const NO_TABLES = [] as const;
 
 /** A form works without its offers, so one that is loading or has failed is simply not made. */
 function useOffer<T>(query: (reader: Reader) => Promise<T>): T | undefined {

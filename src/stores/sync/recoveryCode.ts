@@ -3,11 +3,10 @@ import { i18n } from '../../i18n';
 import { newRecoveryCode, type RecoveryCode } from '../../sync/recoveryCode';
 import { useApp, type AppCore } from '../appCore';
 import { Refusal } from '../describeFailure';
-import { useLiveQuery, type Loadable } from '../useLiveQuery';
+import { NO_TABLES, useLiveQuery, type Loadable } from '../useLiveQuery';
 import { createSyncStore, saveSyncStatus } from './syncStore';
 
 const SECRET_KEY = 'recoveryCode';
-const NO_TABLES = [] as const;
 
 /** Sync is on and has no code: the system's own backup brings the database to a new phone, but not the secure store. */
 export class CodeLostError extends Refusal {

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import type { Cell } from '../../../documents/documentBody';
+import { sum } from '../../../domain/money';
 import { cellShares } from '../../../pdf/cellShares';
 import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -52,7 +53,7 @@ function PageBreakMark() {
 function PaperTable({ table, rows, width, scale }: Room & TableRows) {
   const borderColor = useTheme().onPaper;
   const columns = useMemo(() => tableColumnWidths(table, width, scale.text), [table, width, scale.text]);
-  const tableWidth = columns.reduce((sum, column) => sum + column, 0);
+  const tableWidth = sum(columns);
 
   function cellWidths(row: Cell[]): number[] {
     const hasMergedCells = row.length < columns.length;

@@ -1,5 +1,6 @@
 import { TEXT_AREA, type Table } from '../../../documents/documentBody';
 import { paragraphsOf } from '../../../documents/plainText';
+import { sum } from '../../../domain/money';
 import { longestWordWidth } from './textWidth';
 
 export const CELL_PADDING = 3;
@@ -9,8 +10,6 @@ const CELL_ALLOWANCE = 2 * CELL_PADDING + 3;
 
 /** A longer table is judged by these first rows and by its last, which holds the totals. */
 const ROWS_MEASURED = 60;
-
-const sum = (lengths: readonly number[]) => lengths.reduce((total, length) => total + length, 0);
 
 function longestWords({ columnWidths, rows }: Table): number[] {
   const measured = [...rows.slice(0, ROWS_MEASURED), ...rows.slice(-1)].filter(

@@ -1,5 +1,5 @@
 import type { Column } from '../../../content/templates/template';
-import { ofKind, textValue, type Item, type Parcel } from '../../../domain/value';
+import { ofKind, textIn, textValue, type Item, type Parcel } from '../../../domain/value';
 import { i18n } from '../../../i18n';
 import { readRows, rowFrom, type TypedRow } from './itemsFormat';
 import type { ValueFormat } from './valueFormat';
@@ -34,7 +34,7 @@ function itemFromParcel({ areaM2, share, landShare, ...texts }: Parcel): Item {
 }
 
 function parcelFromItem(item: Item): Parcel {
-  const text = (key: keyof Parcel) => ofKind('text', item[key])?.text ?? '';
+  const text = (key: keyof Parcel) => textIn(item[key]) ?? '';
   return {
     province: text('province'),
     district: text('district'),

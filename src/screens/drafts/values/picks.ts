@@ -2,7 +2,7 @@ import type { Option } from '../../../components/options';
 import { placeholderOf } from '../../../content/templates/catalogue';
 import { amountInFigures } from '../../../domain/amountInWords';
 import { formatDay } from '../../../domain/day';
-import { ofKind } from '../../../domain/value';
+import { dayIn, ofKind } from '../../../domain/value';
 import { i18n } from '../../../i18n';
 import type { Draft } from '../../../stores/drafts/loadDraft';
 import { entryFrom, type Entry } from './entry';
@@ -20,7 +20,7 @@ function latestDistinct(picks: readonly QuickPick[]): QuickPick[] {
 /** Today, and the coming days that the draft already names: several duties often fall due together. */
 export function dayPicks({ source: { today }, rendered }: Draft): QuickPick[] {
   const named = rendered.fields.flatMap(({ key, label }) => {
-    const day = ofKind('date', rendered.values[key])?.day;
+    const day = dayIn(rendered.values[key]);
     return day && day > today ? { label: `${formatDay(day)} · ${label}`, value: { text: day } } : [];
   });
   return [{ label: i18n.t('drafts.value.today'), value: { text: today } }, ...latestDistinct(named)];
